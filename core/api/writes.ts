@@ -1,0 +1,80 @@
+// Everything that a person can change with no network. Each is safe to send twice.
+import { z } from 'zod';
+import { entryDetails } from '../model/entry';
+import { id, instant, timeZone } from '../model/fields';
+import { foodDetails } from '../model/food';
+import { displayName, weightUnit } from '../model/household';
+import { recordRef } from '../model/ledger';
+import { petDetails, score, steps, weightKg } from '../model/pet';
+import { problem } from './errors';
+
+const stamp = z.object({
+  /** Made by the device and recorded by the server, so that a retry changes nothing. */
+  writeId: id,
+  /** When the person made the change. The later of two edits to a record wins. */
+  editedAt: instant,
+});
+export type Stamp = z.infer<typeof stamp>;
+
+const writeOf = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
+  z.object({ ...stamp.shape, type: z.literal(type), ...shape });
+
+export const writes = {
+  savePet: writeOf('savePet', { pet: petDetails }),
+  saveFood: writeOf('saveFood', { food: foodDetails }),
+  saveEntry: writeOf('saveEntry', { entry: entryDetails }),
+  /** Carries the three answers or a vet's score, never both. The write's id is the assessment's. */
+  assess: writeOf('assess', { petId: id, steps: steps.optional(), vetScore: score.optional() }),
+  setGoal: writeOf('setGoal', {
+    petId: id,
+    goalWeightKg: weightKg,
+    weeklyRatePct: z.number().positive().max(100).optional(),
+  }),
+  /** Takes up the offer of 10% more or less, made when a pet drifts from a goal it reached. */
+  correctDrift: writeOf('correctDrift', { petId: id, planVersion: z.int().positive() }),
+  remove: writeOf('remove', { ref: recordRef }),
+  saveProfile: writeOf('saveProfile', {
+    displayName: displayName.optional(),
+    units: weightUnit.optional(),
+  }),
+  setTimeZone: writeOf('setTimeZone', { timeZone }),
+};
+
+export const write = z.discriminatedUnion('type', [
+  writes.savePet,
+  writes.saveFood,
+  writes.saveEntry,
+  writes.assess,
+  writes.setGoal,
+  writes.correctDrift,
+  writes.remove,
+  writes.saveProfile,
+  writes.setTimeZone,
+]);
+export type Write = z.infer<typeof write>;
+export type WriteOf<Type extends Write['type']> = Extract<Write, { type: Type }>;
+
+/** A write before the device has stamped it. */
+export type Intent = { [Type in Write['type']]: Omit<WriteOf<Type>, keyof Stamp> }[Write['type']];
+
+export const receipt = z.object({
+  /** A pull that has reached this revision of this household holds the write's effects. */
+  householdId: id,
+  revision: z.int(),
+});
+export type Receipt = z.infer<typeof receipt>;
+
+export const MAX_BATCH_ENTRIES = 500;
+
+export const entryBatch = z.object({
+  writes: z
+    .array(writes.saveEntry.omit({ type: true }))
+    .min(1)
+    .max(MAX_BATCH_ENTRIES),
+});
+
+/** One refused entry does not hold up the rest of its batch. */
+export const batchReceipt = receipt.extend({
+  refused: z.array(z.object({ writeId: id, error: problem })),
+});
+export type BatchReceipt = z.infer<typeof batchReceipt>;

@@ -1,0 +1,49 @@
+// What the household logs: weigh-ins, and everything a pet is given.
+import { z } from 'zod';
+import { id, instant, text } from './fields';
+import { portion } from './food';
+import { ENTRY_KCAL, MAX_CHARACTERS, MEALS_PER_DAY } from './limits';
+import { weightKg } from './pet';
+
+const logged = {
+  id,
+  petId: id,
+  at: instant,
+  note: text(MAX_CHARACTERS.note).nullable().default(null),
+};
+
+const authorship = {
+  /** Null once its author has deleted their account. */
+  userId: id.nullable(),
+  editedAt: instant,
+};
+
+export const feedKind = z.enum(['meal', 'treat', 'supplement']);
+export type FeedKind = z.infer<typeof feedKind>;
+
+const weightDetails = z.object({ ...logged, kind: z.literal('weight'), kg: weightKg });
+
+/** Name and kcal are copied from the food, so that changing or deleting it leaves history alone. */
+const feedDetails = z.object({
+  ...logged,
+  kind: feedKind,
+  foodId: id.nullable().default(null),
+  foodName: text(MAX_CHARACTERS.foodName).nullable().default(null),
+  portion: portion.nullable().default(null),
+  kcal: z.int().min(ENTRY_KCAL.min).max(ENTRY_KCAL.max),
+  /** Which of the day's planned meals this was, from 1. Foods served together share it. */
+  mealNumber: z.int().min(MEALS_PER_DAY.min).max(MEALS_PER_DAY.max).nullable().default(null),
+});
+export type FeedDetails = z.infer<typeof feedDetails>;
+
+export const entryDetails = z.discriminatedUnion('kind', [weightDetails, feedDetails]);
+export type EntryDetails = z.infer<typeof entryDetails>;
+export type EntryKind = EntryDetails['kind'];
+
+export const weightEntry = weightDetails.extend(authorship);
+export type WeightEntry = z.infer<typeof weightEntry>;
+
+export const feedEntry = feedDetails.extend(authorship);
+export type FeedEntry = z.infer<typeof feedEntry>;
+
+export type Entry = WeightEntry | FeedEntry;

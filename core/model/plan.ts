@@ -1,0 +1,52 @@
+// A pet has one plan. Each change to it is kept as a version, with its date and its reason.
+import { z } from 'zod';
+import { day, id, instant } from './fields';
+
+/** How a budget was reached, kept with it so that later edits to the pet cannot change the story. */
+const working = z.object({
+  method: z.enum(['loss', 'gain', 'maintenance', 'growth', 'lastBudget']),
+  /** The weight whose resting energy the sum starts from. */
+  basisKg: z.number(),
+  /** Resting energy, or the previous budget for `lastBudget`. */
+  baseKcal: z.number(),
+  factor: z.number(),
+  activityFactor: z.number(),
+  breedFactor: z.number(),
+  raisedToFloor: z.boolean(),
+});
+export type Working = z.infer<typeof working>;
+
+export const plan = z.object({
+  /** `<pet id>.<version>`, so that every device gives a version the same id. */
+  id: z.string(),
+  petId: id,
+  version: z.int(),
+  reason: z.enum([
+    'estimate',
+    'growth',
+    'grownUp',
+    'assessment',
+    'goal',
+    'goalReached',
+    'drift',
+    'correction',
+  ]),
+  /** The write that made this version. */
+  writeId: id.nullable(),
+  startsAt: instant,
+  /** The weigh-in behind `startWeightKg`. */
+  weightId: id,
+  startWeightKg: z.number(),
+  /** Null for a growing pet and for one not yet assessed, whose plans follow each weigh-in. */
+  goalWeightKg: z.number().nullable(),
+  direction: z.enum(['lose', 'gain', 'maintain', 'grow']),
+  weeklyRatePct: z.number().nullable(),
+  goalDate: day.nullable(),
+  dailyKcal: z.int(),
+  /** As last fed under this version. Null with no food, or one not known by weight. */
+  gramsPerDay: z.int().nullable(),
+  status: z.enum(['active', 'reached', 'paused']),
+  working,
+});
+export type Plan = z.infer<typeof plan>;
+export type Direction = Plan['direction'];

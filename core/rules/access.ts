@@ -1,0 +1,52 @@
+// Who may do what, and how much of each allowance a household has left.
+import { refusal } from '../api/errors';
+import type { Entry } from '../model/entry';
+import type { Instant } from '../model/fields';
+import type { Household } from '../model/household';
+import type { Ledger } from '../model/ledger';
+import { allowancesOf, type Allowance } from '../tiers';
+
+type Caller = Pick<Ledger, 'user' | 'household'>;
+
+export const isOwner = ({ user, household }: Caller) => user.id === household.ownerId;
+
+export const mayChangeEntry = (caller: Caller, entry: Entry) =>
+  isOwner(caller) || entry.userId === caller.user.id;
+
+export const pendingInvites = (household: Household, now: Instant) =>
+  household.invites.filter(({ status, expiresAt }) => status === 'pending' && expiresAt > now);
+
+/** An archived pet takes no place. A pending invite holds one, and the owner needs none. */
+function used({ household, files }: Ledger, allowance: Allowance, now: Instant) {
+  switch (allowance) {
+    case 'pets':
+      return Object.values(files).filter(({ pet }) => !pet.archived).length;
+    case 'members':
+      return household.members.length - 1 + pendingInvites(household, now).length;
+    case 'assessments':
+      return household.assessmentsUsed;
+  }
+}
+
+export const hasRoomFor = (ledger: Ledger, allowance: Allowance, now: Instant) =>
+  used(ledger, allowance, now) < allowancesOf(ledger.household, now)[allowance];
+
+export const LIMIT_CODES = {
+  pets: 'pet_limit',
+  members: 'member_limit',
+  assessments: 'assessment_limit',
+} as const;
+
+export function requireRoomFor(ledger: Ledger, allowance: Allowance, now: Instant) {
+  if (hasRoomFor(ledger, allowance, now)) return;
+  throw refusal(LIMIT_CODES[allowance], `The household's tier allows no more ${allowance}`);
+}
+
+export function requireOwner(caller: Caller) {
+  if (!isOwner(caller)) throw refusal('owner_only', "Only the household's owner can do this");
+}
+
+export function requireOwnEntry(caller: Caller, entry: Entry) {
+  if (mayChangeEntry(caller, entry)) return;
+  throw refusal('not_your_entry', 'Members can change only their own entries');
+}

@@ -1,0 +1,39 @@
+// Logging and editing a weigh-in or a feed.
+import { invalid } from '../api/errors';
+import type { WriteOf } from '../api/writes';
+import { DAY_MS } from '../days';
+import type { Entry, EntryDetails } from '../model/entry';
+import { refKey, type Change, type Ledger } from '../model/ledger';
+import { requireOwnEntry } from './access';
+import { isOutdated, requireFile, type WriteContext } from './context';
+
+export const entryRef = ({ kind, petId, id }: EntryDetails) =>
+  ({ collection: kind === 'weight' ? 'weights' : 'feeds', petId, id }) as const;
+
+export function saveEntry(
+  ledger: Ledger,
+  write: WriteOf<'saveEntry'>,
+  { now, tombstones }: WriteContext,
+): Change[] {
+  const { entry, editedAt } = write;
+  const ref = entryRef(entry);
+  const siblings: Entry[] = requireFile(ledger, entry.petId)[ref.collection];
+  if (Date.parse(entry.at) - Date.parse(now) > DAY_MS) {
+    throw invalid('entry.at', 'Must not be in the future');
+  }
+
+  const existing = siblings.find(({ id }) => id === entry.id);
+  if (existing) requireOwnEntry(ledger, existing);
+  if (tombstones.has(refKey(ref)) || isOutdated(write, existing)) return [];
+
+  const record = {
+    ...entry,
+    // Less than a day ahead is a fast clock, not a mistake worth losing the entry over.
+    at: entry.at > now ? now : entry.at,
+    userId: existing ? existing.userId : ledger.user.id,
+    editedAt,
+  };
+  return [
+    record.kind === 'weight' ? { collection: 'weights', record } : { collection: 'feeds', record },
+  ];
+}

@@ -1,0 +1,66 @@
+// What screens can read from and ask of the local-first client.
+import type { StoreApi } from 'zustand/vanilla';
+import type { MailRequest, SessionRequest } from '@core/api/auth';
+import type { Problem } from '@core/api/errors';
+import type { NewInvite } from '@core/api/invites';
+import type { FeedSpan } from '@core/api/sync';
+import type { Intent, Write } from '@core/api/writes';
+import type { Instant } from '@core/model/fields';
+import type { Ledger } from '@core/model/ledger';
+
+export interface FailedWrite {
+  write: Write;
+  problem: Problem;
+}
+
+export interface ClientState {
+  /** `expired` is signed out by the server, with the queue kept for the same user's return. */
+  session: 'starting' | 'signedOut' | 'expired' | 'signedIn';
+  /** The server's records with this device's unsent writes on top. Null until first known whole. */
+  ledger: Ledger | null;
+  /** Writes that the server has not yet acknowledged, oldest first. */
+  pending: Write[];
+  failed: FailedWrite[];
+  online: boolean;
+  /** The days whose feeding is all in `ledger`. The span that reaches today ends far in the future. */
+  feedSpans: FeedSpan[];
+}
+
+export interface Client {
+  store: StoreApi<ClientState>;
+  /** Opens what is on disk, then syncs until `stop`. */
+  start(): Promise<void>;
+  stop(): void;
+  /** The device's time, corrected by the server's. */
+  now(): Instant;
+  newId(): string;
+
+  /**
+   * Shows the writes in `ledger` at once and resolves when they are on disk. Rejects, changing
+   * nothing, with a `Refusal` if a rule forbids any of them or a `StorageFailure` if the disk does.
+   */
+  submit(...intents: Intent[]): Promise<void>;
+  retry(writeId: string): Promise<void>;
+  discard(writeId: string): Promise<void>;
+  /** Fetches feeding older than the device keeps. */
+  loadFeeds(span: FeedSpan): Promise<void>;
+
+  // These need the network. Those that change the household resolve once `ledger` shows it.
+  requestSignInMail(request: MailRequest): Promise<void>;
+  signIn(request: SessionRequest): Promise<void>;
+  createInvite(): Promise<NewInvite>;
+  revokeInvite(inviteId: string): Promise<void>;
+  acceptInvite(code: string): Promise<void>;
+  removeMember(userId: string): Promise<void>;
+  deleteAccount(): Promise<void>;
+
+  /** Works with no network too. Clears the cache and keeps the queue. */
+  signOut(): Promise<void>;
+}
+
+export class StorageFailure extends Error {
+  constructor(options?: ErrorOptions) {
+    super('The device could not store the change', options);
+    this.name = 'StorageFailure';
+  }
+}

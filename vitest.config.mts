@@ -1,0 +1,9 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const folder = (name: string) => fileURLToPath(new URL(name, import.meta.url));
+
+export default defineConfig({
+  resolve: { alias: { '@core': folder('core'), '@': folder('src') } },
+  test: { include: ['{core,src,server,dev,test}/**/*.test.ts'], testTimeout: 30_000 },
+});

@@ -43,7 +43,7 @@ export function applyChanges(files: PetFiles, changes: readonly Change[]): PetFi
     } else if (collection !== 'tombstones') {
       edit(record.petId, collection, record.id, record);
     } else if (record.collection === 'pets') {
-      next.delete(record.id);
+      next.delete(record.petId);
     } else {
       edit(record.petId, record.collection, record.id, null);
     }

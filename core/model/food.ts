@@ -15,7 +15,7 @@ export const portion = z
   .object({ amount: z.number(), unit: portionUnit })
   .refine(({ amount, unit }) => within(amount, portionBounds(unit)), {
     path: ['amount'],
-    message: `Must be ${GRAMS.min} to ${GRAMS.max} g, or ${SERVINGS.min} to ${SERVINGS.max} servings`,
+    error: `Must be ${GRAMS.min} to ${GRAMS.max} g, or ${SERVINGS.min} to ${SERVINGS.max} servings`,
   });
 export type Portion = z.infer<typeof portion>;
 

@@ -1,0 +1,48 @@
+// Finds a breed by its name or a nickname, forgiving case, accents and small typos.
+import Fuse from 'fuse.js';
+import type { Species } from '../model/pet';
+import { BREEDS, type Breed } from './breeds';
+
+const plain = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’.]/g, '')
+    .replace(/[\s-]+/g, ' ')
+    .trim()
+    .toLowerCase();
+
+/** Listed first, so that most owners need not type and a short query finds the likely breed. */
+const COMMON = [
+  'cat-domestic-shorthair',
+  'cat-domestic-longhair',
+  'cat-british-shorthair',
+  'cat-maine-coon',
+  'cat-ragdoll',
+  'dog-labrador-retriever',
+  'dog-french-bulldog',
+  'dog-golden-retriever',
+  'dog-german-shepherd-dog',
+  'dog-beagle',
+];
+
+const commonness = ({ id }: Breed) => (COMMON.includes(id) ? COMMON.indexOf(id) : COMMON.length);
+
+export function breedSearch(species: Species): (query: string) => Breed[] {
+  const entries = BREEDS.filter((breed) => breed.species === species)
+    .sort((a, b) => commonness(a) - commonness(b))
+    .map((breed) => ({ breed, names: [breed.name, ...breed.aliases].map(plain) }));
+  const fuzzy = new Fuse(entries, { keys: ['names'], threshold: 0.34, ignoreLocation: true });
+  const named = (matches: (name: string) => boolean) =>
+    entries.filter(({ names }) => names.some(matches));
+
+  return (query) => {
+    const wanted = plain(query);
+    const ranked = [
+      ...named((name) => name === wanted),
+      ...named((name) => name.startsWith(wanted)),
+      ...named((name) => wanted.split(' ').every((word) => ` ${name}`.includes(` ${word}`))),
+    ];
+    const found = ranked.length > 0 ? ranked : fuzzy.search(wanted).map(({ item }) => item);
+    return [...new Set(found)].map(({ breed }) => breed);
+  };
+}

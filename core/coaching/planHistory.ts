@@ -1,0 +1,49 @@
+// A plan's versions: adding one, and finding the one that a day was fed by.
+import { dayBounds, daysBetween } from '../days';
+import { gramsPerDay } from '../feeding/guide';
+import type { Day, Instant } from '../model/fields';
+import type { PetFile } from '../model/ledger';
+import type { Plan } from '../model/plan';
+import { grownUpOn } from './growth';
+import { estimateTerms, type PlanTerms } from './planTerms';
+
+export type Occasion = Pick<Plan, 'reason' | 'writeId' | 'startsAt'>;
+
+export function nextVersion(file: PetFile, terms: PlanTerms, occasion: Occasion): Plan {
+  const last = file.plans.at(-1);
+  const version = (last?.version ?? 0) + 1;
+  return {
+    ...terms,
+    ...occasion,
+    id: `${file.pet.id}.${version}`,
+    petId: file.pet.id,
+    version,
+    startsAt: last && last.startsAt > occasion.startsAt ? last.startsAt : occasion.startsAt,
+    gramsPerDay: gramsPerDay(terms.dailyKcal, file.foods),
+  };
+}
+
+/** An adult's budget for a weight taken in kittenhood would starve it. */
+const GROWN_WEIGHT_WITHIN_DAYS = 60;
+
+/**
+ * The adult plan that takes over from a growth plan by the calendar alone. Every device works it
+ * out alike, and it is stored with the next write that touches the plan.
+ */
+export function grownUpVersion(file: PetFile, day: Day, timeZone: string): Plan | null {
+  if (file.plans.at(-1)?.direction !== 'grow') return null;
+  const grownUp = grownUpOn(file.pet);
+  const weight = file.weights.at(-1);
+  if (!grownUp || day < grownUp || !weight) return null;
+  const startsAt: Instant = dayBounds(grownUp, timeZone).start;
+  if (daysBetween(weight.at, startsAt) > GROWN_WEIGHT_WITHIN_DAYS) return null;
+  const occasion = { reason: 'grownUp', writeId: null, startsAt } as const;
+  return nextVersion(file, estimateTerms(file.pet, weight), occasion);
+}
+
+/** The version in force at the end of `day`, so that a past day keeps the budget that it had. */
+export function planOn(file: PetFile, day: Day, timeZone: string): Plan | null {
+  const { end } = dayBounds(day, timeZone);
+  const versions = [...file.plans, grownUpVersion(file, day, timeZone)];
+  return versions.findLast((plan) => plan !== null && plan.startsAt < end) ?? null;
+}

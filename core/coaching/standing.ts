@@ -1,0 +1,71 @@
+// Where a pet stands: its score as an adult, its ideal band, and how far along its plan it is.
+import { adultRangeKg } from '../breeds/breeds';
+import { dayOf } from '../days';
+import type { Day } from '../model/fields';
+import type { PetFile } from '../model/ledger';
+import { clamp, type Bounds } from '../model/limits';
+import { mean } from '../numbers';
+import { TREND_WINDOW } from '../weights/trend';
+import { steppedBudget, type Budget } from './budget';
+import { idealBandKg, type Scored } from './goal';
+import { isGrowing } from './growth';
+
+/** The newest score, unless it was a youngster's: that says nothing of an adult's ideal weight. */
+export function adultScore({ pet, assessments }: PetFile, timeZone: string): Scored | null {
+  const latest = assessments.at(-1);
+  if (!latest || isGrowing(pet, dayOf(latest.createdAt, timeZone))) return null;
+  return { weightKg: latest.weightKg, score: latest.score, rangeKg: adultRangeKg(pet) };
+}
+
+/** Null for a growing pet, who is meant to be below it. */
+export function chartBandKg(file: PetFile, today: Day, timeZone: string): Bounds | null {
+  if (isGrowing(file.pet, today)) return null;
+  const scored = adultScore(file, timeZone);
+  return scored ? idealBandKg(scored) : adultRangeKg(file.pet);
+}
+
+export interface Progress {
+  startKg: number;
+  currentKg: number;
+  goalKg: number;
+  /** From 0 to 1. */
+  share: number;
+}
+
+/** Counted from where this loss or gain began, so that moving the goal does not wipe it out. */
+export function progressOf({ plans, weights }: PetFile): Progress | null {
+  const plan = plans.at(-1);
+  const currentKg = weights.at(-1)?.kg;
+  if (!plan?.goalWeightKg || plan.direction === 'maintain' || !currentKg) return null;
+  const began = plans.findLast(
+    ({ reason }, index) =>
+      reason === 'correction' || plans[index - 1]?.direction !== plan.direction,
+  );
+  const startKg = (began ?? plan).startWeightKg;
+  const goalKg = plan.goalWeightKg;
+  const share = clamp((currentKg - startKg) / (goalKg - startKg) || 0, { min: 0, max: 1 });
+  return { startKg, currentKg, goalKg, share };
+}
+
+const DRIFT = 0.03;
+/** Fewer readings than this mostly measure the scale. */
+const DRIFT_READINGS = 3;
+
+export interface DriftOffer {
+  drift: 'above' | 'below';
+  budget: Budget;
+}
+
+/** 10% less or more, for a pet whose trend has left the weight that it is meant to hold. */
+export function driftOffer({ plans, weights }: PetFile): DriftOffer | null {
+  const plan = plans.at(-1);
+  if (!plan?.goalWeightKg || plan.direction !== 'maintain') return null;
+  // Readings from the diet before would drag the average and look like regain.
+  const recent = weights.slice(-TREND_WINDOW).filter(({ at }) => at > plan.startsAt);
+  if (recent.length < DRIFT_READINGS) return null;
+  const offBy = mean(recent.map(({ kg }) => kg)) / plan.goalWeightKg - 1;
+  if (Math.abs(offBy) < DRIFT) return null;
+  const budget = steppedBudget(plan.dailyKcal, offBy > 0 ? 0.9 : 1.1, plan.goalWeightKg);
+  if (budget.dailyKcal === plan.dailyKcal) return null;
+  return { drift: offBy > 0 ? 'above' : 'below', budget };
+}

@@ -1,0 +1,68 @@
+// The one place where a write becomes changes. The app runs it to show a write at once, and the
+// server runs it again, on its own records, to decide what is stored.
+import type { Write } from '../api/writes';
+import { applyChanges } from '../model/applyChanges';
+import type { Change, Ledger } from '../model/ledger';
+import type { WriteContext } from './context';
+import { saveEntry } from './entries';
+import { saveFood } from './foods';
+import { savePet } from './pets';
+import { assess, correctDrift, keepPlanInStep, setGoal, storeGrownUpPlan } from './plans';
+import { remove } from './remove';
+import { scopeOf } from './scope';
+import { saveProfile, setTimeZone } from './settings';
+
+export interface Outcome {
+  /** Its `user` and `household` are new objects only where the write changed them. */
+  ledger: Ledger;
+  /** In order. A record may appear twice, and then the later form holds. */
+  changes: Change[];
+}
+
+type RecordWrite = Exclude<Write, { type: 'saveProfile' | 'setTimeZone' }>;
+
+function changesOf(ledger: Ledger, write: RecordWrite, context: WriteContext): Change[] {
+  switch (write.type) {
+    case 'savePet':
+      return savePet(ledger, write, context);
+    case 'saveFood':
+      return saveFood(ledger, write, context);
+    case 'saveEntry':
+      return saveEntry(ledger, write, context);
+    case 'remove':
+      return remove(ledger, write, context);
+    case 'assess':
+      return assess(ledger, write, context);
+    case 'setGoal':
+      return setGoal(ledger, write, context);
+    case 'correctDrift':
+      return correctDrift(ledger, write);
+  }
+}
+
+/** Throws a `Refusal` if the ledger's user may not make this write. */
+export function applyWrite(before: Ledger, sent: Write, context: WriteContext): Outcome {
+  const { now } = context;
+  // A stamp from the future would beat every honest edit until that time came.
+  const write = sent.editedAt > now ? { ...sent, editedAt: now } : sent;
+  if (write.type === 'saveProfile') return { ledger: saveProfile(before, write), changes: [] };
+  if (write.type === 'setTimeZone') return { ledger: setTimeZone(before, write), changes: [] };
+
+  let ledger = before;
+  const changes: Change[] = [];
+  const apply = (step: Change[]) => {
+    changes.push(...step);
+    ledger = { ...ledger, files: applyChanges(ledger.files, step) };
+  };
+
+  const { plannedPetId } = scopeOf(write);
+  if (plannedPetId) apply(storeGrownUpPlan(ledger, plannedPetId, now));
+  const ownChanges = changesOf(ledger, write, context);
+  if (ownChanges.length === 0) return { ledger: before, changes: [] };
+  apply(ownChanges);
+  if (plannedPetId) apply(keepPlanInStep(ledger, plannedPetId, write, now));
+
+  if (write.type !== 'assess') return { ledger, changes };
+  const household = { ...ledger.household, assessmentsUsed: ledger.household.assessmentsUsed + 1 };
+  return { ledger: { ...ledger, household }, changes };
+}

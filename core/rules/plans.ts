@@ -1,0 +1,124 @@
+// The writes that make a plan, and the upkeep that follows any write which bears on one.
+import { invalid, refusal } from '../api/errors';
+import type { Stamp, WriteOf } from '../api/writes';
+import { scoreFromSteps } from '../coaching/bodyCondition';
+import { GOAL_STEP_KG, goalLimitsKg } from '../coaching/goal';
+import { isGrowing } from '../coaching/growth';
+import { grownUpVersion, nextVersion } from '../coaching/planHistory';
+import { goalTerms } from '../coaching/planTerms';
+import { correctedAssessment, reviewPlan, type Revision } from '../coaching/review';
+import { adultScore, driftOffer } from '../coaching/standing';
+import { dayOf } from '../days';
+import { gramsPerDay } from '../feeding/guide';
+import type { Instant } from '../model/fields';
+import type { Change, Ledger, PetFile } from '../model/ledger';
+import { within } from '../model/limits';
+import { roundTo } from '../numbers';
+import { weightToScore } from '../weights/checks';
+import { requireOwner, requireRoomFor } from './access';
+import { requireFile, type WriteContext } from './context';
+
+function newVersion(file: PetFile, { reason, terms }: Revision, write: Stamp): Change {
+  const occasion = { reason, writeId: write.writeId, startsAt: write.editedAt };
+  return { collection: 'plans', record: nextVersion(file, terms, occasion) };
+}
+
+/** A device replays a write until it is acknowledged, and may hear of its result before then. */
+const madeBy = (file: PetFile, write: Stamp) =>
+  file.plans.some(({ writeId }) => writeId === write.writeId);
+
+/** What a new goal would be worked out from. Null unless the pet is a scored, weighed adult. */
+export function goalBasis(file: PetFile, now: Instant, timeZone: string) {
+  const today = dayOf(now, timeZone);
+  const scored = adultScore(file, timeZone);
+  const weight = file.weights.at(-1);
+  if (!scored || !weight || isGrowing(file.pet, today)) return null;
+  return { pet: file.pet, scored, weight, today, previous: file.plans.at(-1) };
+}
+
+export function assess(ledger: Ledger, write: WriteOf<'assess'>, { now }: WriteContext): Change[] {
+  const { writeId, editedAt, petId, steps, vetScore } = write;
+  requireOwner(ledger);
+  const file = requireFile(ledger, petId);
+  const score = steps ? scoreFromSteps(steps) : vetScore;
+  if (!score || (steps && vetScore)) throw invalid('steps', 'Give either steps or vetScore');
+  if (file.assessments.some(({ id }) => id === writeId)) return [];
+  requireRoomFor(ledger, 'assessments', now);
+  const weight = weightToScore(file.weights, editedAt);
+  if (!weight) throw refusal('needs_weight', 'A score needs a weight from the last 30 days');
+
+  const record = {
+    id: writeId,
+    petId,
+    userId: ledger.user.id,
+    steps: steps ?? null,
+    score,
+    weightId: weight.id,
+    weightKg: weight.kg,
+    createdAt: editedAt,
+  };
+  const changes: Change[] = [{ collection: 'assessments', record }];
+  const isNewest = file.assessments.every(({ createdAt }) => createdAt <= editedAt);
+  const basis = goalBasis({ ...file, assessments: [record] }, now, ledger.household.timeZone);
+  if (isNewest && basis) {
+    changes.push(newVersion(file, { reason: 'assessment', terms: goalTerms(basis) }, write));
+  }
+  return changes;
+}
+
+export function setGoal(ledger: Ledger, write: WriteOf<'setGoal'>, { now }: WriteContext) {
+  requireOwner(ledger);
+  const file = requireFile(ledger, write.petId);
+  if (madeBy(file, write)) return [];
+  if (file.weights.length === 0) throw refusal('needs_weight', 'A goal needs a weight');
+  const basis = goalBasis(file, now, ledger.household.timeZone);
+  if (!basis) throw refusal('needs_assessment', 'A goal needs an assessment of the grown pet');
+
+  const goalKg = roundTo(write.goalWeightKg, GOAL_STEP_KG);
+  const limits = goalLimitsKg(basis.scored, basis.weight.kg);
+  if (!within(goalKg, limits)) {
+    throw invalid('goalWeightKg', `Must be from ${limits.min} to ${limits.max} kg for this pet`);
+  }
+  const terms = goalTerms({ ...basis, goalKg, ratePct: write.weeklyRatePct });
+  return [newVersion(file, { reason: 'goal', terms }, write)];
+}
+
+export function correctDrift(ledger: Ledger, write: WriteOf<'correctDrift'>): Change[] {
+  requireOwner(ledger);
+  const file = requireFile(ledger, write.petId);
+  if (madeBy(file, write)) return [];
+  const current = file.plans.at(-1);
+  const offer = driftOffer(file);
+  if (!offer || current?.version !== write.planVersion) {
+    throw refusal('plan_changed', 'The plan or the trend has changed since this was offered');
+  }
+  return [newVersion(file, { reason: 'drift', terms: { ...current, ...offer.budget } }, write)];
+}
+
+/** Stores the adult plan that the calendar has already put in force. */
+export function storeGrownUpPlan(ledger: Ledger, petId: string, now: Instant): Change[] {
+  const { timeZone } = ledger.household;
+  const file = ledger.files[petId];
+  const record = file && grownUpVersion(file, dayOf(now, timeZone), timeZone);
+  return record ? [{ collection: 'plans', record }] : [];
+}
+
+export function keepPlanInStep(ledger: Ledger, petId: string, write: Stamp, now: Instant) {
+  const { timeZone } = ledger.household;
+  const stored = ledger.files[petId];
+  if (!stored) return [];
+
+  const corrected = correctedAssessment(stored);
+  const changes: Change[] = corrected ? [{ collection: 'assessments', record: corrected }] : [];
+  const file = corrected ? { ...stored, assessments: [corrected] } : stored;
+  const today = dayOf(now, timeZone);
+  const revision = reviewPlan({ file, today, timeZone, assessmentWasCorrected: !!corrected });
+  if (revision) return [...changes, newVersion(file, revision, write)];
+
+  const current = file.plans.at(-1);
+  const grams = current ? gramsPerDay(current.dailyKcal, file.foods) : null;
+  if (current && grams !== current.gramsPerDay) {
+    changes.push({ collection: 'plans', record: { ...current, gramsPerDay: grams } });
+  }
+  return changes;
+}

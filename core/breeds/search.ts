@@ -28,21 +28,23 @@ const COMMON = [
 const commonness = ({ id }: Breed) => (COMMON.includes(id) ? COMMON.indexOf(id) : COMMON.length);
 
 export function breedSearch(species: Species): (query: string) => Breed[] {
-  const entries = BREEDS.filter((breed) => breed.species === species)
+  const names = BREEDS.filter((breed) => breed.species === species)
     .sort((a, b) => commonness(a) - commonness(b))
-    .map((breed) => ({ breed, names: [breed.name, ...breed.aliases].map(plain) }));
-  const fuzzy = new Fuse(entries, { keys: ['names'], threshold: 0.34, ignoreLocation: true });
-  const named = (matches: (name: string) => boolean) =>
-    entries.filter(({ names }) => names.some(matches));
+    .flatMap((breed) =>
+      [breed.name, ...breed.aliases].map((name) => ({ breed, name: plain(name) })),
+    );
+  const fuzzy = new Fuse(names, { keys: ['name'], threshold: 0.34, ignoreLocation: true });
 
   return (query) => {
     const wanted = plain(query);
-    const ranked = [
-      ...named((name) => name === wanted),
-      ...named((name) => name.startsWith(wanted)),
-      ...named((name) => wanted.split(' ').every((word) => ` ${name}`.includes(` ${word}`))),
+    const words = wanted.split(' ');
+    const spelledRight = [
+      ...names.filter(({ name }) => name === wanted),
+      ...names.filter(({ name }) => name.startsWith(wanted)),
+      ...names.filter(({ name }) => words.every((word) => ` ${name}`.includes(` ${word}`))),
     ];
-    const found = ranked.length > 0 ? ranked : fuzzy.search(wanted).map(({ item }) => item);
-    return [...new Set(found)].map(({ breed }) => breed);
+    const found =
+      spelledRight.length > 0 ? spelledRight : fuzzy.search(wanted).map(({ item }) => item);
+    return [...new Set(found.map(({ breed }) => breed))];
   };
 }

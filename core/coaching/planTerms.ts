@@ -54,17 +54,25 @@ export interface GoalRequest {
   scored: Scored;
   weight: Weight;
   today: Day;
-  previous: Plan | undefined;
+  /** The versions so far. */
+  plans: Plan[];
   goalKg?: number | null;
   ratePct?: number | null;
 }
 
-function holdingBudget({ pet, weight, previous }: GoalRequest, goalKg: number) {
-  if (previous?.working.method === 'lastBudget')
-    return steppedBudget(previous.dailyKcal, 1, goalKg);
-  const hasDieted = previous?.direction === 'lose' && weight.kg <= previous.startWeightKg * 0.95;
+/** Where the newest plan's loss or gain began, whatever has moved its goal since. */
+export const courseStartKg = (plans: Plan[]) =>
+  plans.findLast(
+    ({ reason, direction }, index) =>
+      reason === 'correction' || plans[index - 1]?.direction !== direction,
+  )?.startWeightKg;
+
+function holdingBudget({ pet, weight, plans }: GoalRequest, goalKg: number) {
+  const last = plans.at(-1);
+  if (last?.working.method === 'lastBudget') return steppedBudget(last.dailyKcal, 1, goalKg);
+  const hasDieted = last?.direction === 'lose' && weight.kg <= (courseStartKg(plans) ?? 0) * 0.95;
   return hasDieted
-    ? steppedBudget(previous.dailyKcal, AFTER_DIET, goalKg)
+    ? steppedBudget(last.dailyKcal, AFTER_DIET, goalKg)
     : maintenanceBudget(pet, goalKg);
 }
 

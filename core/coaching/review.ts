@@ -72,7 +72,7 @@ function reviewGoalPlan(
   const current = plans.at(-1);
   const request = { pet, scored, weight, today };
   if (!current?.goalWeightKg) {
-    return { reason: 'assessment', terms: goalTerms({ ...request, previous: current }) };
+    return { reason: 'assessment', terms: goalTerms({ ...request, plans }) };
   }
 
   const reached = (plan: Plan): Revision | null => {
@@ -83,7 +83,7 @@ function reviewGoalPlan(
   if (startKg === current.startWeightKg && !assessmentWasCorrected) return reached(current);
 
   const unfinished = plans.findLast(({ status }) => status === 'active');
-  if (current.status === 'reached' && unfinished) {
+  if (current.status === 'reached' && unfinished && !assessmentWasCorrected) {
     const stillReached = weights.some(
       (other) => other.at >= unfinished.startsAt && reachedTerms(pet, unfinished, other),
     );
@@ -97,7 +97,8 @@ function reviewGoalPlan(
     within(current.goalWeightKg, goalLimitsKg(scored, weight.kg));
   const terms = goalTerms({
     ...request,
-    previous: current.direction === 'maintain' ? current : undefined,
+    // A diet that began from a mistyped weight is no budget to build on.
+    plans: current.direction === 'maintain' ? plans : [],
     goalKg: keepsGoal ? current.goalWeightKg : null,
     ratePct: current.weeklyRatePct,
   });

@@ -9,6 +9,7 @@ import { TREND_WINDOW } from '../weights/trend';
 import { steppedBudget, type Budget } from './budget';
 import { idealBandKg, type Scored } from './goal';
 import { isGrowing } from './growth';
+import { courseStartKg } from './planTerms';
 
 /** The newest score, unless it was a youngster's: that says nothing of an adult's ideal weight. */
 export function adultScore({ pet, assessments }: PetFile, timeZone: string): Scored | null {
@@ -36,12 +37,8 @@ export interface Progress {
 export function progressOf({ plans, weights }: PetFile): Progress | null {
   const plan = plans.at(-1);
   const currentKg = weights.at(-1)?.kg;
-  if (!plan?.goalWeightKg || plan.direction === 'maintain' || !currentKg) return null;
-  const began = plans.findLast(
-    ({ reason }, index) =>
-      reason === 'correction' || plans[index - 1]?.direction !== plan.direction,
-  );
-  const startKg = (began ?? plan).startWeightKg;
+  const startKg = courseStartKg(plans);
+  if (!plan?.goalWeightKg || plan.direction === 'maintain' || !currentKg || !startKg) return null;
   const goalKg = plan.goalWeightKg;
   const share = clamp((currentKg - startKg) / (goalKg - startKg) || 0, { min: 0, max: 1 });
   return { startKg, currentKg, goalKg, share };

@@ -1,7 +1,7 @@
 // A food as its label describes it: by weight, by the serving, or both.
 import { z } from 'zod';
 import { id, instant, text } from './fields';
-import { GRAMS, KCAL_PER_100G, KCAL_PER_SERVING, MAX_CHARACTERS, SERVINGS, within } from './limits';
+import { GRAMS, MAX_CHARACTERS, SERVINGS, within } from './limits';
 
 export const servingUnit = z.enum(['cup', 'can', 'pouch', 'piece']);
 export type ServingUnit = z.infer<typeof servingUnit>;
@@ -27,11 +27,11 @@ export const foodDetails = z.object({
   petId: id,
   name: text(MAX_CHARACTERS.foodName),
   kind: foodKind,
-  kcalPer100g: z.number().min(KCAL_PER_100G.min).max(KCAL_PER_100G.max).nullable().default(null),
+  kcalPer100g: z.number().nonnegative().nullable().default(null),
   serving: z
     .object({
       unit: servingUnit,
-      kcal: z.number().min(KCAL_PER_SERVING.min).max(KCAL_PER_SERVING.max),
+      kcal: z.number().nonnegative(),
     })
     .nullable()
     .default(null),

@@ -9,11 +9,6 @@ export const WEIGHT_KG: Bounds = { min: 0.3, max: 120 };
 export const GRAMS: Bounds = { min: 0.1, max: 5000 };
 export const SERVINGS: Bounds = { min: 0.01, max: 100 };
 export const ENTRY_KCAL: Bounds = { min: 0, max: 45_000 };
-/** Pure fat is 900. */
-export const KCAL_PER_100G: Bounds = { min: 0, max: 900 };
-export const KCAL_PER_SERVING: Bounds = { min: 0, max: 5000 };
-/** No complete food is thinner than these, so a lower figure is a slip that would overfeed. */
-export const MAIN_FOOD_LEAST_KCAL = { per100g: 30, cup: 70, can: 20, pouch: 15, piece: 5 };
 export const MEALS_PER_DAY: Bounds = { min: 1, max: 4 };
 export const MAX_AGE_YEARS = 35;
 

@@ -1,11 +1,11 @@
 // Adding and editing a food.
 import { invalid } from '../api/errors';
 import type { WriteOf } from '../api/writes';
+import { energyDoubt } from '../feeding/believable';
 import { fillsTheRest } from '../feeding/guide';
 import { kcalIn } from '../feeding/portions';
 import type { FoodDetails } from '../model/food';
 import { refKey, type Change, type Ledger } from '../model/ledger';
-import { MAIN_FOOD_LEAST_KCAL } from '../model/limits';
 import { requireOwner } from './access';
 import { isOutdated, requireFile, type WriteContext } from './context';
 
@@ -17,13 +17,11 @@ function requireUsableEnergy(food: FoodDetails) {
   if (fixedPerDay && kcalIn(food, fixedPerDay) === null) {
     throw invalid('food.fixedPerDay.unit', "The food's energy is not known in this unit");
   }
-  if (food.kind !== 'main') return;
-  const least = MAIN_FOOD_LEAST_KCAL;
-  if (kcalPer100g !== null && kcalPer100g < least.per100g) {
-    throw invalid('food.kcalPer100g', `Must be ${least.per100g} or more for a main food`);
+  if (kcalPer100g !== null && energyDoubt(kcalPer100g, '100g', food.kind)) {
+    throw invalid('food.kcalPer100g', 'No such food has this energy. Is it in kJ, or per kg?');
   }
-  if (serving && serving.kcal < least[serving.unit]) {
-    throw invalid('food.serving.kcal', `Must be ${least[serving.unit]} or more for a main food`);
+  if (serving && energyDoubt(serving.kcal, serving.unit, food.kind)) {
+    throw invalid('food.serving.kcal', `No such food has this energy in a ${serving.unit}`);
   }
 }
 

@@ -33,7 +33,7 @@ export function goalBasis(file: PetFile, now: Instant, timeZone: string) {
   const scored = adultScore(file, timeZone);
   const weight = file.weights.at(-1);
   if (!scored || !weight || isGrowing(file.pet, today)) return null;
-  return { pet: file.pet, scored, weight, today, previous: file.plans.at(-1) };
+  return { pet: file.pet, scored, weight, today, plans: file.plans };
 }
 
 export function assess(ledger: Ledger, write: WriteOf<'assess'>, { now }: WriteContext): Change[] {

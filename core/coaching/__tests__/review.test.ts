@@ -1,0 +1,123 @@
+import { describe, expect, test } from 'vitest';
+import { dogOnADiet, homeWith, refusedWith, thrownBy } from '../../__tests__/home';
+import { driftOffer, progressOf } from '../standing';
+
+function weighWeekly(home, ...kgs) {
+  return kgs.map((kg) => {
+    home.pass(7);
+    return home.weigh(kg);
+  });
+}
+
+test('a plan with a goal is fixed as the weight moves', () => {
+  const home = dogOnADiet();
+  const { plan } = home;
+  weighWeekly(home, 20.2, 19, 18);
+  expect(home.plan).toBe(plan);
+});
+
+test('progress counts from the start of the diet, through a change of goal', () => {
+  const home = dogOnADiet();
+  weighWeekly(home, 18.5);
+  home.setGoal(17);
+  expect(progressOf(home.file)).toEqual({ startKg: 20, currentKg: 18.5, goalKg: 17, share: 0.5 });
+});
+
+describe('reaching the goal', () => {
+  test('after a loss gives the last budget and a tenth', () => {
+    const home = dogOnADiet();
+    weighWeekly(home, 16.1, 16);
+    const held = { status: 'reached', direction: 'maintain', goalWeightKg: 16, dailyKcal: 615 };
+    expect(home.plan).toMatchObject(held);
+  });
+
+  test('after a gain gives the maintenance formula', () => {
+    const home = homeWith({ range: [25, 36] }, 20);
+    home.score(2);
+    weighWeekly(home, 25.2);
+    expect(home.plan).toMatchObject({ status: 'reached', dailyKcal: 1250 });
+  });
+
+  test('an ideal score after a diet brings no jump to the formula', () => {
+    const home = dogOnADiet();
+    weighWeekly(home, 16.5);
+    home.score(5);
+    expect(home.plan).toMatchObject({ direction: 'maintain', dailyKcal: 615 });
+  });
+
+  test('is not judged on a weight dated before the plan', () => {
+    const home = dogOnADiet();
+    home.log({ kind: 'weight', kg: 15, at: '2025-01-01T09:00:00Z' });
+    expect(home.plan.direction).toBe('lose');
+  });
+
+  test.each([
+    ['corrected', (home, slip) => home.log({ ...slip, kg: 19.9 })],
+    ['deleted', (home, slip) => home.remove('weights', slip.id)],
+  ])('is undone when the weight behind it is %s', (_, mend) => {
+    const home = dogOnADiet();
+    mend(home, weighWeekly(home, 15.9)[0]);
+    expect(home.plan).toMatchObject({ reason: 'correction', direction: 'lose', dailyKcal: 560 });
+    expect(progressOf(home.file).startKg).toBe(20);
+  });
+
+  test('stands when that weight is deleted but a later one bears it out', () => {
+    const home = dogOnADiet();
+    home.remove('weights', weighWeekly(home, 16, 15.9, 16.2)[0].id);
+    expect(home.plan).toMatchObject({ status: 'reached', dailyKcal: 615 });
+  });
+});
+
+describe('drift', () => {
+  test.each([
+    [[16.5, 16.6, 16.7], 555],
+    [[15.5, 15.4, 15.3], 675],
+  ])('readings of %j after the goal offer %s kcal, once', (kgs, dailyKcal) => {
+    const home = dogOnADiet();
+    weighWeekly(home, 16, ...kgs);
+    const offer = { type: 'correctDrift', petId: home.petId, planVersion: home.plan.version };
+    home.send(offer);
+    expect(home.plan).toMatchObject({ reason: 'drift', dailyKcal });
+    expect(thrownBy(() => home.send(offer))).toMatchObject(refusedWith('plan_changed'));
+  });
+
+  test("the diet's own readings are not taken for regain", () => {
+    const home = dogOnADiet();
+    weighWeekly(home, 19, 18, 17, 16, 16.1, 16, 16.1);
+    expect(driftOffer(home.file)).toBeNull();
+  });
+});
+
+describe('a first weight typed as 65 for 6.5', () => {
+  const mistyped = () => {
+    const home = homeWith({ species: 'cat', breedId: 'cat-domestic-shorthair' }, 65);
+    home.score(8);
+    return { home, slip: home.file.weights[0] };
+  };
+  const rightPlan = { direction: 'lose', goalWeightKg: 5, dailyKcal: 185 };
+
+  test('is mended by correcting it, with no new assessment', () => {
+    const { home, slip } = mistyped();
+    home.log({ ...slip, kg: 6.5 });
+    expect(home.plan).toMatchObject(rightPlan);
+    expect(home.ledger.household.assessmentsUsed).toBe(1);
+  });
+
+  test('is mended by deleting it and weighing again, in either order', () => {
+    const first = mistyped();
+    first.home.remove('weights', first.slip.id);
+    first.home.weigh(6.5);
+    expect(first.home.plan).toMatchObject(rightPlan);
+
+    const second = mistyped();
+    second.home.weigh(6.5);
+    second.home.remove('weights', second.slip.id);
+    expect(second.home.plan).toMatchObject(rightPlan);
+  });
+
+  test('stops being fed for as soon as the true weight is logged', () => {
+    const { home } = mistyped();
+    home.weigh(6.5);
+    expect(home.plan.dailyKcal).toBe(340);
+  });
+});

@@ -1,0 +1,46 @@
+// One pet's day: what it was given, against the budget that it had.
+import { planOn } from '../coaching/planHistory';
+import { dayBounds, type DayBounds } from '../days';
+import type { Entry, FeedEntry, FeedKind } from '../model/entry';
+import type { Day } from '../model/fields';
+import type { PetFile } from '../model/ledger';
+import { sum } from '../numbers';
+
+export const during = <Item extends Pick<Entry, 'at'>>(items: Item[], { start, end }: DayBounds) =>
+  items.filter(({ at }) => at >= start && at < end);
+
+export const totalKcal = (feeds: FeedEntry[]) => sum(feeds.map(({ kcal }) => kcal));
+
+export interface DayTotals {
+  feeds: FeedEntry[];
+  eatenKcal: number;
+  kcalByKind: Record<FeedKind, number>;
+  /** Null before the pet's first weight. */
+  budgetKcal: number | null;
+  /** Negative when over budget. */
+  leftKcal: number | null;
+}
+
+export function dayTotals(file: PetFile, day: Day, timeZone: string): DayTotals {
+  const feeds = during(file.feeds, dayBounds(day, timeZone));
+  const ofKind = (wanted: FeedKind) => totalKcal(feeds.filter(({ kind }) => kind === wanted));
+  const eatenKcal = totalKcal(feeds);
+  const budgetKcal = planOn(file, day, timeZone)?.dailyKcal ?? null;
+  return {
+    feeds,
+    eatenKcal,
+    kcalByKind: { meal: ofKind('meal'), treat: ofKind('treat'), supplement: ofKind('supplement') },
+    budgetKcal,
+    leftKcal: budgetKcal === null ? null : budgetKcal - eatenKcal,
+  };
+}
+
+/** Who gave what, the most first. */
+export function feedsByPerson(feeds: FeedEntry[]) {
+  return [...new Set(feeds.map(({ userId }) => userId))]
+    .map((userId) => {
+      const given = feeds.filter((feed) => feed.userId === userId);
+      return { userId, feeds: given, kcal: totalKcal(given) };
+    })
+    .sort((a, b) => b.kcal - a.kcal);
+}

@@ -1,0 +1,151 @@
+// Who is signed in on this device. A token is stored and used only together with its user's id,
+// so a queue can never be sent as someone else's.
+import { z } from 'zod';
+import type { Session } from '@core/api/auth';
+import { refusal, Refusal } from '@core/api/errors';
+import { id } from '@core/model/fields';
+import type { SignedInBackend } from '@/services/backend';
+import { clearOtherCaches } from './cache/diskCache';
+import { NO_RECORDS, type Context } from './context';
+import type { Cancel } from './ports';
+import { createReplica, type Replica } from './replica';
+import { CREDENTIALS_KEY, parseStored, queuePrefix } from './stored';
+import { startSync, type Sync } from './sync/startSync';
+import { oneAtATime } from './tasks';
+import { StorageFailure } from './types';
+
+const credentials = z.object({ token: z.string(), userId: id });
+type Credentials = z.infer<typeof credentials>;
+
+export interface SignedIn extends Credentials {
+  backend: SignedInBackend;
+  replica: Replica;
+  sync: Sync;
+}
+
+export function createAccount(context: Context) {
+  const { storage, tokenVault, store, show, reportError } = context;
+  const inTurn = oneAtATime();
+  let current: SignedIn | null = null;
+  let isRunning = false;
+  let isDeleting = false;
+  let stopWatching: Cancel | undefined;
+
+  const readVault = async () => parseStored(credentials, await tokenVault.read());
+
+  async function open({ token, userId }: Credentials) {
+    const backend = context.backend.as(token);
+    const replica = createReplica(context, userId);
+    await replica.load();
+    if (!isRunning) return;
+    const sync = startSync(context, backend, replica, (error) => void noteFailure(token, error));
+    current = { token, userId, backend, replica, sync };
+    replica.open();
+  }
+
+  async function close() {
+    const closing = current;
+    current = null;
+    closing?.sync.stop();
+    await closing?.replica.close();
+  }
+
+  /** Opens the records of the user in `stored`, or of nobody, and clears every other cache. */
+  async function become(stored: Credentials | null, otherwise: 'signedOut' | 'expired') {
+    if (stored && stored.token === current?.token) return;
+    await close();
+    if (stored) await open(stored);
+    else show({ session: otherwise, online: true, ...NO_RECORDS });
+    await clearOtherCaches(storage, stored?.userId).catch(reportError);
+  }
+
+  async function followVault() {
+    try {
+      await become(
+        await readVault(),
+        store.getState().session === 'expired' ? 'expired' : 'signedOut',
+      );
+    } catch (error) {
+      // The keychain may open next time, so the cache stays.
+      reportError(error);
+      if (!current) show({ session: 'signedOut', ...NO_RECORDS });
+    }
+  }
+
+  /** Another tab may have signed in since, and then its token stays and this tab follows it. */
+  async function leave(token: string, session: 'signedOut' | 'expired') {
+    const stored = await readVault().catch(reportError);
+    const newer = stored && stored.token !== token ? stored : null;
+    if (!newer) await tokenVault.clear().catch(reportError);
+    await become(newer, session);
+  }
+
+  async function noteFailure(token: string, error: unknown) {
+    const isExpiry = error instanceof Refusal && error.problem.code === 'unauthenticated';
+    if (!isExpiry || isDeleting) return;
+    await inTurn(() => (current?.token === token ? leave(token, 'expired') : undefined));
+  }
+
+  /** With no network the token is only forgotten, and lapses on the server by itself. */
+  const revoke = (signedIn: SignedIn | null) =>
+    void signedIn?.backend.endSession().catch(() => undefined);
+
+  function signedIn() {
+    if (!current) throw refusal('unauthenticated', 'Nobody is signed in');
+    return current;
+  }
+
+  return {
+    signedIn,
+    noteFailure,
+
+    start: () => {
+      isRunning = true;
+      stopWatching ??= storage.watch?.(CREDENTIALS_KEY, () => void inTurn(followVault));
+      return inTurn(async () => {
+        await context.serverClock.load().catch(reportError);
+        await followVault();
+      });
+    },
+
+    stop: () => {
+      isRunning = false;
+      stopWatching?.();
+      stopWatching = undefined;
+      const closed = close();
+      void inTurn(() => closed);
+    },
+
+    signIn: async ({ token, user }: Session) => {
+      await inTurn(async () => {
+        const previous = current;
+        const stored = { token, userId: user.id };
+        await tokenVault.write(JSON.stringify(stored)).catch((cause: unknown) => {
+          throw new StorageFailure({ cause });
+        });
+        await become(stored, 'signedOut');
+        revoke(previous);
+      });
+      await current?.sync.pullNow();
+    },
+
+    signOut: () =>
+      inTurn(async () => {
+        const leaving = current;
+        if (leaving) await leave(leaving.token, 'signedOut');
+        revoke(leaving);
+      }),
+
+    erase: async ({ backend, token, userId }: SignedIn) => {
+      // The waiting pull may be refused before this call returns, and that is no expiry.
+      isDeleting = true;
+      try {
+        await backend.deleteAccount();
+        await inTurn(() => leave(token, 'signedOut'));
+        await storage.remove(await storage.keys(queuePrefix(userId))).catch(reportError);
+      } finally {
+        isDeleting = false;
+      }
+    },
+  };
+}

@@ -1,0 +1,94 @@
+// Cuts pets' records into chunks named by their content, and reads them back.
+import { str as crc32 } from 'crc-32';
+import { dequal } from 'dequal/lite';
+import { z } from 'zod';
+import { feedEntry, weightEntry } from '@core/model/entry';
+import type { Instant } from '@core/model/fields';
+import { food } from '@core/model/food';
+import type { PetFile, PetFiles } from '@core/model/ledger';
+import { assessment } from '@core/model/pet';
+import { plan } from '@core/model/plan';
+import { parseStored } from '../stored';
+import { columns, fromColumns, toColumns } from './columns';
+
+/** With the longest notes, still a fifth of the 2 MB that Android can read as one value. */
+const MAX_CHUNK_RECORDS = 200;
+
+const SCHEMAS = {
+  assessments: assessment,
+  foods: food,
+  plans: plan,
+  weights: weightEntry,
+  feeds: feedEntry,
+};
+const listName = z.object(SCHEMAS).keyof();
+type ListName = z.infer<typeof listName>;
+type ListItem = PetFile[ListName][number];
+
+export interface Chunk {
+  /** `<pet id>/<list>/<checksum>` */
+  name: string;
+  list: ListName;
+  records: ListItem[];
+  text: string;
+  bytes: number;
+}
+
+const checksum = (text: string) => `${(crc32(text) >>> 0).toString(36)}.${text.length}`;
+
+/** Never under the size in UTF-8, where a code unit takes three bytes at most. */
+export const bytesOf = (text: string) => text.length + 2 * (text.match(/[^ -~]/g)?.length ?? 0);
+
+const chunksByFirstRecord = new WeakMap<ListItem, Chunk>();
+
+function chunkOf(list: ListName, records: [ListItem, ...ListItem[]]): Chunk {
+  const [first] = records;
+  const known = chunksByFirstRecord.get(first);
+  if (known && dequal(known.records, records)) return known;
+  const text = JSON.stringify(toColumns(records));
+  const name = `${first.petId}/${list}/${checksum(text)}`;
+  const chunk = { name, list, records, text, bytes: bytesOf(text) };
+  chunksByFirstRecord.set(first, chunk);
+  return chunk;
+}
+
+/** Feeds are also cut every ten days, so that letting go of the oldest leaves the rest in place. */
+const periodOf = (record: ListItem) =>
+  'kcal' in record ? record.at.slice(0, 'YYYY-MM-D'.length) : '';
+
+function cut(list: ListName, records: ListItem[]): Chunk[] {
+  const runs: [ListItem, ...ListItem[]][] = [];
+  for (const record of records) {
+    const run = runs.at(-1);
+    const fits = run && run.length < MAX_CHUNK_RECORDS && periodOf(run[0]) === periodOf(record);
+    if (fits) run.push(record);
+    else runs.push([record]);
+  }
+  return runs.map((run) => chunkOf(list, run));
+}
+
+/** The chunks of each list of each pet, oldest first. */
+export const toChunks = (files: PetFiles, feedsSince: Instant): Chunk[][] =>
+  Object.values(files).flatMap((file) => {
+    const recent = { ...file, feeds: file.feeds.filter(({ at }) => at >= feedsSince) };
+    return listName.options.map((list) => cut(list, recent[list]));
+  });
+
+/**
+ * Adds a stored chunk's records to their file, or returns false if it is damaged. They were parsed
+ * when they arrived and the checksum shows them unchanged. All have the same fields, so parsing one
+ * shows that the model still fits, at a fraction of the cost of parsing each.
+ */
+export function readChunkInto(files: PetFiles, name: string, text: string | null | undefined) {
+  const [petId = '', listText, sum] = name.split('/');
+  const file = files[petId];
+  const list = listName.safeParse(listText).data;
+  const packed = text && checksum(text) === sum ? parseStored(columns, text) : null;
+  if (!file || !list || !packed) return false;
+
+  const records = fromColumns(packed);
+  if (!dequal(SCHEMAS[list].safeParse(records[0]).data, records[0])) return false;
+  const held: unknown[] = file[list];
+  held.push(...records);
+  return true;
+}

@@ -1,0 +1,57 @@
+// The local-first client: what screens call, laid over the account, its replica and its sync.
+import { createAccount, type SignedIn } from './account';
+import { createContext } from './context';
+import type { Ports } from './ports';
+import type { Replica } from './replica';
+import type { Client } from './types';
+
+export function createClient(ports: Ports): Client {
+  const context = createContext(ports);
+  const account = createAccount(context);
+
+  async function changeQueue(change: (replica: Replica) => Promise<void>) {
+    const { replica, sync } = account.signedIn();
+    await change(replica).finally(sync.sendSoon);
+  }
+
+  async function askServer<Result>(ask: (signedIn: SignedIn) => Promise<Result>) {
+    const signedIn = account.signedIn();
+    try {
+      return await ask(signedIn);
+    } catch (error) {
+      await account.noteFailure(signedIn.token, error);
+      throw error;
+    }
+  }
+
+  /** The queue goes first, since it was written for the household as it is now. */
+  const changeHousehold = <Result>(change: (signedIn: SignedIn) => Promise<Result>) =>
+    askServer(async (signedIn) => {
+      await signedIn.sync.sendAll();
+      const result = await change(signedIn);
+      await signedIn.sync.pullNow();
+      return result;
+    });
+
+  return {
+    store: context.store,
+    start: account.start,
+    stop: account.stop,
+    now: context.serverClock.now,
+    newId: ports.newId,
+
+    submit: (...intents) => changeQueue((replica) => replica.submit(intents)),
+    retry: (writeId) => changeQueue((replica) => replica.retry(writeId)),
+    discard: (writeId) => changeQueue((replica) => replica.discard(writeId)),
+    loadFeeds: (span) => askServer(({ sync }) => sync.loadFeeds(span)),
+
+    requestSignInMail: (request) => ports.backend.requestSignInMail(request),
+    signIn: async (request) => account.signIn(await ports.backend.createSession(request)),
+    createInvite: () => changeHousehold(({ backend }) => backend.createInvite()),
+    revokeInvite: (inviteId) => changeHousehold(({ backend }) => backend.revokeInvite(inviteId)),
+    acceptInvite: (code) => changeHousehold(({ backend }) => backend.acceptInvite(code)),
+    removeMember: (userId) => changeHousehold(({ backend }) => backend.removeMember(userId)),
+    deleteAccount: () => changeHousehold(account.erase),
+    signOut: account.signOut,
+  };
+}

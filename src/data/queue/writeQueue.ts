@@ -1,0 +1,124 @@
+// One user's writes, in order, from the tap until the cache holds their effects.
+import type { Problem } from '@core/api/errors';
+import type { Receipt, Write } from '@core/api/writes';
+import type { Ports } from '../ports';
+import { coalesced } from '../tasks';
+import { deletesSubjectOf, idOf, type Item, type Progress } from './item';
+import { createQueueDisk } from './queueDisk';
+
+export type WriteQueue = ReturnType<typeof createWriteQueue>;
+
+const byId = (items: Item[]) => new Map(items.map((item) => [idOf(item), item]));
+const inOrder = (items: Item[]) => items.sort((a, b) => a.order - b.order);
+const movedTo = (progress: Progress, items: Item[]): Item[] =>
+  items.map(({ write, order }) => ({ write, order, ...progress }));
+
+export function createWriteQueue(ports: Ports, userId: string, onChange: () => void) {
+  const disk = createQueueDisk(ports.storage, userId);
+  let items: Item[] = [];
+
+  const at = <Stage extends Item['stage']>(...stages: Stage[]) =>
+    items.filter((item): item is Item & { stage: Stage } => stages.includes(item.stage as Stage));
+
+  function set(next: Item[]) {
+    items = next;
+    onChange();
+  }
+
+  function update(changed: Item[]) {
+    if (changed.length === 0) return;
+    const changes = byId(changed);
+    set(items.map((item) => changes.get(idOf(item)) ?? item));
+  }
+
+  function forget(gone: Item[]) {
+    const ids = byId(gone);
+    set(items.filter((item) => !ids.has(idOf(item))));
+  }
+
+  async function remove(gone: Item[]) {
+    if (gone.length === 0) return;
+    await disk.remove(gone);
+    forget(gone);
+  }
+
+  /** In the queue at once, and out of it again if the disk will not take them all. */
+  async function add(writes: Write[], firstOrder: number) {
+    const added = writes.map((write, index): Item => ({
+      write,
+      order: firstOrder + index,
+      stage: 'storing',
+    }));
+    set(inOrder([...items, ...added]));
+    try {
+      await disk.write(added);
+    } catch (error) {
+      await disk.remove(added).catch(ports.reportError);
+      forget(added);
+      throw error;
+    }
+    update(movedTo({ stage: 'waiting' }, added));
+  }
+
+  /** Takes in what is on disk, where another tab may have added, retried or discarded writes. */
+  async function load() {
+    const before = byId(items);
+    const stored = byId(await disk.read());
+    const held = byId(items);
+    const kept = items.flatMap((item) => {
+      const onDisk = stored.get(idOf(item));
+      const changedMeanwhile = before.get(idOf(item)) !== item;
+      if (changedMeanwhile || onDisk?.stage === item.stage) return item;
+      if (item.stage === 'failed') return onDisk ?? [];
+      return item.stage === 'waiting' && onDisk ? onDisk : item;
+    });
+    const isNew = (item: Item) => !before.has(idOf(item)) && !held.has(idOf(item));
+    set(inOrder([...kept, ...[...stored.values()].filter(isNew)]));
+  }
+
+  return {
+    at,
+    remove,
+    load: coalesced(load),
+    idle: disk.idle,
+
+    // Counting from the time puts the writes of two tabs in the order that they were made.
+    append: (writes: Write[]) =>
+      add(writes, Math.max(ports.clock.nowMs(), (items.at(-1)?.order ?? 0) + 1)),
+    prepend: (writes: Write[]) => add(writes, (items[0]?.order ?? 0) - writes.length),
+
+    async acknowledge(sent: Item[], receipt: Receipt) {
+      // Retrying a failed write must not bring back what the person went on to delete.
+      const moot = at('failed').filter((failed) =>
+        sent.some(({ write }) => deletesSubjectOf(write, failed.write)),
+      );
+      update(movedTo({ stage: 'acknowledged', receipt }, sent));
+      await remove(moot).catch(ports.reportError);
+    },
+
+    async fail(problems: Map<string, Problem>) {
+      const failed = items.flatMap((item) => {
+        const problem = problems.get(idOf(item));
+        return problem ? movedTo({ stage: 'failed', problem }, [item]) : [];
+      });
+      update(failed);
+      if (failed.length > 0) await disk.write(failed).catch(ports.reportError);
+    },
+
+    async retry(failed: Item[]) {
+      const waiting = movedTo({ stage: 'waiting' }, failed);
+      update(waiting);
+      await disk.write(waiting).catch(ports.reportError);
+    },
+
+    markPulled: (isPulled: (receipt: Receipt) => boolean) =>
+      update(
+        movedTo(
+          { stage: 'pulled' },
+          at('acknowledged').filter(({ receipt }) => isPulled(receipt)),
+        ),
+      ),
+
+    voidReceipts: () => update(movedTo({ stage: 'waiting' }, at('acknowledged', 'pulled'))),
+  };
+}

@@ -1,0 +1,134 @@
+// One user's records on this device: those the server confirmed, the queue, and the view of both.
+import { dequal } from 'dequal/lite';
+import type { FeedSpan, SyncPage } from '@core/api/sync';
+import type { Intent, Write } from '@core/api/writes';
+import type { FeedEntry } from '@core/model/entry';
+import { refKey } from '@core/model/ledger';
+import { scopeOf } from '@core/rules/scope';
+import { Unreachable } from '@/services/backend';
+import { createDiskCache } from './cache/diskCache';
+import type { Context } from './context';
+import { hasReached, withHistory, withNews, type Confirmed } from './ledger/confirmed';
+import { keepIfEqual } from './ledger/keepUnchanged';
+import { lostInRestore } from './ledger/lostInRestore';
+import { replay, withIntents, type View } from './ledger/view';
+import { idOf, withDependents } from './queue/item';
+import { createWriteQueue } from './queue/writeQueue';
+import { coalesced } from './tasks';
+
+export type Replica = ReturnType<typeof createReplica>;
+
+export function createReplica(context: Context, userId: string) {
+  const { serverClock, newId, reportError } = context;
+  const cache = createDiskCache(context.storage, userId);
+  const queue = createWriteQueue(context, userId, publish);
+  let isOpen = false;
+  let confirmed: Confirmed | null = null;
+  let saved: Confirmed | null = null;
+  let view: View | null = null;
+  /** What `view` was made from, so that it is played again only when that changes. */
+  let basis: { confirmed: Confirmed | null; writes: Write[] } = { confirmed, writes: [] };
+
+  function publish(): void {
+    if (!isOpen) return;
+    const writes = queue.at('storing', 'waiting', 'acknowledged').map(({ write }) => write);
+    if (basis.confirmed !== confirmed || !dequal(basis.writes, writes)) {
+      view = confirmed && replay(view, confirmed, writes, serverClock.now());
+      basis = { confirmed, writes };
+    }
+    const pending = queue.at('storing', 'waiting').map(({ write }) => write);
+    const failed = queue.at('failed').map(({ write, problem }) => ({ write, problem }));
+    const shown = context.store.getState();
+    context.show({
+      session: 'signedIn',
+      ledger: view?.ledger ?? null,
+      pending: keepIfEqual(shown.pending, pending),
+      failed: keepIfEqual(shown.failed, failed),
+      feedSpans: keepIfEqual(shown.feedSpans, confirmed?.feedSpans ?? []),
+    });
+  }
+
+  /** After a restart, only a tombstone that a queued write names can matter. */
+  function withNeededTombstones(records: Confirmed): Confirmed {
+    const items = queue.at('storing', 'waiting', 'failed', 'acknowledged', 'pulled');
+    const named = new Set(items.flatMap(({ write }) => scopeOf(write).target ?? []).map(refKey));
+    return { ...records, tombstones: records.tombstones.filter((key) => named.has(key)) };
+  }
+
+  /** A write leaves the disk only after a cache that holds its effects has reached it. */
+  const persist = coalesced(async () => {
+    const records = confirmed;
+    const pulled = new Set(queue.at('pulled'));
+    if (!isOpen || !records) return;
+    if (records !== saved) await cache.save(withNeededTombstones(records), serverClock.now());
+    saved = records;
+    await queue.remove(queue.at('pulled').filter((item) => pulled.has(item)));
+  });
+
+  /** Takes the pages of a pull so far. The records change only once there are no more. */
+  async function receive(news: SyncPage) {
+    if (!isOpen) return;
+    if (confirmed && confirmed.ledger.household.id !== news.household.id) {
+      confirmed = saved = null;
+      cache.clear().catch(reportError);
+    }
+    if (!news.more) {
+      const next = withNews(confirmed, news);
+      if (news.reset === 'restored') {
+        if (confirmed) await queue.prepend(lostInRestore(confirmed.ledger, next.ledger, newId));
+        queue.voidReceipts();
+      }
+      confirmed = next;
+      queue.markPulled((receipt) => hasReached(next, receipt));
+      persist().catch(reportError);
+    }
+    publish();
+  }
+
+  async function submit(intents: Intent[]) {
+    if (!view) throw new Unreachable();
+    const outcome = withIntents(view, intents, serverClock.now(), newId);
+    view = outcome.view;
+    basis = { ...basis, writes: [...basis.writes, ...outcome.writes] };
+    await queue.append(outcome.writes);
+  }
+
+  function failedWithDependents(writeId: string) {
+    const item = queue.at('failed').find((failed) => idOf(failed) === writeId);
+    const unsent = queue.at('waiting', 'failed');
+    return item ? withDependents(item, unsent, view?.ledger.files ?? {}) : [];
+  }
+
+  return {
+    userId,
+    queue,
+    confirmed: () => confirmed,
+    receive,
+    submit,
+    retry: (writeId: string) => queue.retry(failedWithDependents(writeId)),
+    discard: (writeId: string) => queue.remove(failedWithDependents(writeId)),
+
+    addHistory(span: FeedSpan, feeds: FeedEntry[]) {
+      confirmed &&= withHistory(confirmed, span, feeds);
+      publish();
+    },
+
+    async load() {
+      // The queue first: a write that another tab takes from it meanwhile is then in the cache.
+      await queue.load().catch(reportError);
+      confirmed = saved = (await cache.load().catch(reportError)) ?? null;
+    },
+
+    open() {
+      isOpen = true;
+      publish();
+    },
+
+    /** Resolves once what was on its way to the disk has arrived. */
+    async close() {
+      isOpen = false;
+      await cache.idle();
+      await queue.idle();
+    },
+  };
+}

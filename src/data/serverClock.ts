@@ -1,0 +1,33 @@
+// The device's clock, corrected by the server's, so that edits from two phones compare fairly.
+import { z } from 'zod';
+import type { Instant } from '@core/model/fields';
+import { within } from '@core/model/limits';
+import type { Ports } from './ports';
+import { CLOCK_OFFSET_KEY, parseStored } from './stored';
+
+export type ServerClock = ReturnType<typeof createServerClock>;
+
+export function createServerClock({ clock, storage, reportError }: Ports) {
+  let offsetMs = 0;
+
+  return {
+    now: (): Instant => new Date(clock.nowMs() + offsetMs).toISOString(),
+
+    async load() {
+      const [text] = await storage.read([CLOCK_OFFSET_KEY]);
+      offsetMs = parseStored(z.int(), text) ?? offsetMs;
+    },
+
+    /**
+     * The server read its clock at some time between the request and the reply, so a round trip
+     * only bounds the offset, and a long poll bounds it loosely. An offset within bounds stays.
+     */
+    learn(serverTime: Instant, sentAtMs: number) {
+      const serverMs = Date.parse(serverTime);
+      const bounds = { min: serverMs - clock.nowMs(), max: serverMs - sentAtMs };
+      if (within(offsetMs, bounds)) return;
+      offsetMs = bounds.min;
+      storage.write([[CLOCK_OFFSET_KEY, String(offsetMs)]]).catch(reportError);
+    },
+  };
+}

@@ -1,0 +1,94 @@
+// Keeps a replica in step with the server: one loop sends its queue, and another pulls the news.
+import { Refusal } from '@core/api/errors';
+import type { FeedSpan } from '@core/api/sync';
+import type { Receipt } from '@core/api/writes';
+import { Unreachable, type SignedInBackend } from '@/services/backend';
+import { hasReached } from '../ledger/confirmed';
+import { firstGap } from '../ledger/feedSpans';
+import type { Context } from '../context';
+import type { Replica } from '../replica';
+import { queuePrefix } from '../stored';
+import { oneAtATime } from '../tasks';
+import { createPullStep } from './pullStep';
+import { createRetryLoop } from './retryLoop';
+import { createSendStep } from './sendStep';
+
+export type Sync = ReturnType<typeof startSync>;
+
+export function startSync(
+  context: Context,
+  backend: SignedInBackend,
+  replica: Replica,
+  onRefusal: (refused: Refusal) => void,
+) {
+  const { store, show, serverClock, reportError } = context;
+  const inTurn = oneAtATime();
+  let isStopped = false;
+
+  /** The first answer after a silence ends the other loop's back-off too. */
+  function noteAnswer(otherLoop: { wake: () => void }) {
+    if (isStopped || store.getState().online) return;
+    show({ online: true });
+    otherLoop.wake();
+  }
+
+  function onFailure(error: unknown) {
+    if (isStopped) return;
+    if (error instanceof Unreachable) show({ online: false });
+    else if (error instanceof Refusal) onRefusal(error);
+    else reportError(error);
+  }
+
+  const pull: SignedInBackend['pull'] = async (query, signal) => {
+    const sentAtMs = context.clock.nowMs();
+    const page = await backend.pull(query, signal);
+    serverClock.learn(page.serverTime, sentAtMs);
+    noteAnswer(sender);
+    return page;
+  };
+
+  function onReceipt(receipt: Receipt) {
+    noteAnswer(puller);
+    // Either the news outran the receipt, or a restore has set the counter back. A pull tells which.
+    const confirmed = replica.confirmed();
+    if (confirmed && hasReached(confirmed, receipt)) puller.wake();
+  }
+
+  const puller = createRetryLoop(context, createPullStep(pull, replica), onFailure);
+  const sender = createRetryLoop(context, createSendStep(backend, replica, onReceipt), onFailure);
+
+  const sendWhatIsOnDisk = () => void replica.queue.load().catch(reportError).then(sender.wake);
+  const watches = [
+    context.storage.watch?.(queuePrefix(replica.userId), sendWhatIsOnDisk),
+    context.connectivity.watch(() => {
+      puller.wake();
+      sendWhatIsOnDisk();
+    }),
+  ];
+  puller.start();
+  sender.start();
+
+  async function loadFeeds(span: FeedSpan): Promise<void> {
+    const confirmed = replica.confirmed();
+    if (!confirmed || isStopped) throw new Unreachable();
+    const gap = firstGap(confirmed.feedSpans, span);
+    if (!gap) return;
+    const { feeds } = await backend.feedHistory(gap);
+    if (replica.confirmed()?.origin === confirmed.origin) replica.addHistory(gap, feeds);
+    return loadFeeds(span);
+  }
+
+  return {
+    sendSoon: sender.wake,
+    sendAll: () => sender.catchUp(),
+    /** Resolves even if the pull fails, since it follows a call that has already succeeded. */
+    pullNow: () => puller.catchUp().catch(() => undefined),
+    loadFeeds: (span: FeedSpan) => inTurn(() => loadFeeds(span)),
+    stop() {
+      isStopped = true;
+      for (const cancel of watches) cancel?.();
+      puller.stop();
+      sender.stop();
+    },
+  };
+}

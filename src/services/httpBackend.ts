@@ -1,0 +1,132 @@
+// The backend over HTTP. A reply counts only if it has the shape that our server gives it.
+import type { z } from 'zod';
+import { session } from '@core/api/auth';
+import { errorReply, Refusal, STATUS_BY_CODE } from '@core/api/errors';
+import { newInvite } from '@core/api/invites';
+import { feedHistory, syncPage } from '@core/api/sync';
+import { batchReceipt, receipt, type Write } from '@core/api/writes';
+import { Unreachable, type Backend, type SignedInBackend } from './backend';
+
+const TIMEOUT_MS = 15_000;
+/** For calls that may carry hundreds of records over a poor connection, or wait on a mail server. */
+const SLOW_TIMEOUT_MS = 45_000;
+
+export interface Call {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  body?: object;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+async function exchange(apiUrl: string, token: string | undefined, call: Call) {
+  const { method, path, body, timeoutMs = TIMEOUT_MS, signal } = call;
+  // Older phone browsers have no `AbortSignal.any`.
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const timer = setTimeout(abort, timeoutMs);
+  signal?.addEventListener('abort', abort);
+  if (signal?.aborted) abort();
+  try {
+    const response = await fetch(apiUrl + path, {
+      method,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(body && { 'Content-Type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+      signal: controller.signal,
+    });
+    const text = await response.text();
+    return { status: response.status, json: text ? (JSON.parse(text) as unknown) : null };
+  } catch (cause) {
+    throw new Unreachable({ cause });
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+}
+
+function failureOf(status: number, json: unknown) {
+  const problem = errorReply.safeParse(json).data?.error;
+  return problem && problem.code !== 'server_error' && STATUS_BY_CODE[problem.code] === status
+    ? new Refusal(problem)
+    : new Unreachable({ cause: new Error(`Unexpected reply with status ${status}`) });
+}
+
+/** Makes a function that calls the server. With no `reply` schema, it expects a 204. */
+export function createRequest(apiUrl: string, token?: string) {
+  function request(call: Call): Promise<void>;
+  function request<Reply>(call: Call, reply: z.ZodType<Reply>): Promise<Reply>;
+  async function request(call: Call, reply?: z.ZodType): Promise<unknown> {
+    const { status, json } = await exchange(apiUrl, token, call);
+    if (status !== (reply ? 200 : 204)) throw failureOf(status, json);
+    const parsed = reply?.safeParse(json);
+    if (parsed?.error) throw new Unreachable({ cause: parsed.error });
+    return parsed?.data;
+  }
+  return request;
+}
+
+function callFor(write: Write): Call {
+  const { type, petId, ...body } = { petId: '', ...write };
+  switch (write.type) {
+    case 'savePet':
+      return { method: 'POST', path: '/pets', body };
+    case 'saveFood':
+      return { method: 'POST', path: '/foods', body };
+    case 'saveEntry':
+      return { method: 'POST', path: '/entries', body };
+    case 'assess':
+      return { method: 'POST', path: '/assessments', body: { ...body, petId } };
+    case 'setGoal':
+      return { method: 'PUT', path: `/plans/${petId}`, body };
+    case 'correctDrift':
+      return { method: 'POST', path: `/plans/${petId}/drift`, body };
+    case 'saveProfile':
+      return { method: 'PATCH', path: '/account', body };
+    case 'setTimeZone':
+      return { method: 'PATCH', path: '/household', body };
+    case 'remove': {
+      const { ref } = write;
+      const withinPet = ref.collection === 'pets' ? '' : `/${ref.collection}/${ref.id}`;
+      return { method: 'DELETE', path: `/pets/${ref.petId}${withinPet}` };
+    }
+  }
+}
+
+function signedInBackend(apiUrl: string, token: string): SignedInBackend {
+  const request = createRequest(apiUrl, token);
+  return {
+    pull({ since, wait }, signal) {
+      const path = `/sync?wait=${wait}${since ? `&since=${encodeURIComponent(since)}` : ''}`;
+      return request({ method: 'GET', path, timeoutMs: SLOW_TIMEOUT_MS, signal }, syncPage);
+    },
+    feedHistory({ from, to }) {
+      const path = `/entries?from=${from}&to=${to}`;
+      return request({ method: 'GET', path, timeoutMs: SLOW_TIMEOUT_MS }, feedHistory);
+    },
+    write: (write) => request(callFor(write), receipt),
+    writeEntries(writes) {
+      const body = { writes: writes.map(({ type, ...write }) => write) };
+      const path = '/entries/batch';
+      return request({ method: 'POST', path, body, timeoutMs: SLOW_TIMEOUT_MS }, batchReceipt);
+    },
+    createInvite: () => request({ method: 'POST', path: '/invites' }, newInvite),
+    revokeInvite: (inviteId) => request({ method: 'DELETE', path: `/invites/${inviteId}` }),
+    acceptInvite: (code) => request({ method: 'POST', path: '/invites/accept', body: { code } }),
+    removeMember: (userId) => request({ method: 'DELETE', path: `/members/${userId}` }),
+    endSession: () => request({ method: 'DELETE', path: '/auth/session' }),
+    deleteAccount: () => request({ method: 'DELETE', path: '/account' }),
+  };
+}
+
+export function createHttpBackend(apiUrl: string): Backend {
+  const request = createRequest(apiUrl);
+  return {
+    requestSignInMail: (body) =>
+      request({ method: 'POST', path: '/auth/email', body, timeoutMs: SLOW_TIMEOUT_MS }),
+    createSession: (body) => request({ method: 'POST', path: '/auth/session', body }, session),
+    as: (token) => signedInBackend(apiUrl, token),
+  };
+}

@@ -1,26 +1,63 @@
-// Puts together the body check's pictures.
+// Puts together the body check's pictures from each species' parts.
 import type { Species, StepAnswer } from '@core/model/pet';
-import { accent, oval, patch, solid, type Artwork } from './shapes';
+import { catSide, catTop } from './cat';
+import { dogSide, dogTop } from './dog';
+import type { SideFigure, TopFigure } from './figures';
+import {
+  accent,
+  bothSides,
+  detail,
+  placed,
+  solid,
+  symmetric,
+  wash,
+  type Artwork,
+  type Shape,
+} from './shapes';
 
 export type BodyView = 'ribs' | 'waist' | 'tuck';
 
-const BELLY = {
-  1: 'C150 126 156 88 192 88',
-  2: 'C150 130 164 108 192 104',
-  3: 'C130 150 180 150 204 128',
+const SIDES = { cat: catSide, dog: dogSide };
+const TOPS = { cat: catTop, dog: dogTop };
+
+// The ribs fade as their cover thickens.
+const RIB_LOOKS = {
+  1: { weight: 1.5, opacity: 1, coverOpacity: 0 },
+  2: { weight: 1, opacity: 0.5, coverOpacity: 0.18 },
+  3: { weight: 1, opacity: 0.13, coverOpacity: 0.36 },
 };
 
-export function bodyArtwork(_species: Species, _view: BodyView, answer: StepAnswer): Artwork {
-  const shapes = [
-    solid(
-      `M104 124 ${BELLY[answer]} L223 78 C200 58 150 70 116 62 C100 58 96 44 88 30 C78 10 52 8 46 25 C44 28 36 30 24 32 C14 36 22 52 33 52 L56 56 C68 72 60 116 104 124 Z`,
-    ),
-    accent(`M104 124 ${BELLY[answer]}`),
-    solid('M80 108 C88 130 89 156 87 176 C76 180 74 188 81 188 H95 C102 186 102 150 109 124 V106'),
-    solid(
-      'M186 88 C184 140 228 146 222 177 C210 180 210 188 216 188 H232 L238 152 C214 126 234 100 223 78',
-    ),
-    patch(oval(52, 29, 2.4)),
+function fromSide(figure: SideFigure, view: 'ribs' | 'tuck', answer: StepAnswer): Shape[] {
+  const { belly, chest, back, creases, ribs, cover } = figure.builds[answer];
+  const { coverOpacity, ...ribPen } = RIB_LOOKS[answer];
+  const ribcage = [...(cover ? [wash(cover, coverOpacity)] : []), { ...accent(ribs), ...ribPen }];
+  return [
+    ...figure.behind,
+    solid(`${belly} ${chest} ${figure.head} ${back} ${figure.tail}`),
+    ...(view === 'ribs' ? ribcage : [accent(belly, 2.4)]),
+    ...figure.inFront,
+    ...(creases ? [detail(creases)] : []),
   ];
-  return { width: 300, height: 200, lineWidth: 2.4, shapes };
 }
+
+const endOf = (path: string) => path.split(/\s+/).slice(-2).join(' ');
+
+function fromAbove(figure: TopFigure, answer: StepAnswer): Shape[] {
+  const { shoulder, flank, rump, creases } = figure.builds[answer];
+  const waist = `M${endOf(shoulder)} ${flank}`;
+  return placed('translate(4 100) rotate(-90) scale(1.06 0.96)', [
+    ...figure.behind,
+    solid(symmetric(`${shoulder} ${flank} ${rump}`)),
+    ...(creases ? bothSides(detail(creases)) : []),
+    ...bothSides(accent(waist, 2.4)),
+    ...figure.inFront,
+  ]);
+}
+
+export const bodyArtwork = (species: Species, view: BodyView, answer: StepAnswer): Artwork => ({
+  width: 300,
+  height: 200,
+  lineWidth: 2.5,
+  shapes:
+    view === 'waist' ? fromAbove(TOPS[species], answer) : fromSide(SIDES[species], view, answer),
+});

@@ -1,0 +1,61 @@
+// Draws the icons and the splash in assets/ from the mark: npx tsx dev/artwork/renderIcons.ts
+import { chromium } from '@playwright/test';
+import { mark } from '@/components/drawings/art/mark';
+import { pathProps, type Shape } from '@/components/drawings/art/shapes';
+import { palettes } from '@/theme/tokens';
+import { findChromium } from '../chromium';
+
+interface Icon {
+  file: string;
+  pixels: number;
+  /** How much of the picture's width the mark takes. */
+  share: number;
+  /** The corner radius of a page-coloured ground. Without it the picture is transparent. */
+  groundRadius?: string;
+}
+
+const ICONS: Icon[] = [
+  { file: 'icon.png', pixels: 1024, share: 0.66, groundRadius: '0' },
+  // Android may mask all but a centred circle, 66/108 of the picture across.
+  { file: 'adaptive-icon.png', pixels: 1024, share: 0.44 },
+  // Android masks the splash with a circle too.
+  { file: 'splash.png', pixels: 1024, share: 0.72 },
+  { file: 'favicon.png', pixels: 96, share: 0.8, groundRadius: '20%' },
+];
+
+function pathMarkup(shape: Shape) {
+  const attributes = Object.entries(pathProps(shape, mark.lineWidth, palettes.dark)).map(
+    ([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`,
+  );
+  return `<path ${attributes.join(' ')} />`;
+}
+
+function pageMarkup({ pixels, share, groundRadius }: Icon) {
+  const side = pixels * share;
+  const inset = (pixels - side) / 2;
+  const ground = groundRadius
+    ? `<rect width="100%" height="100%" rx="${groundRadius}" fill="${palettes.dark.page}" />`
+    : '';
+  return `<body style="margin: 0">
+    <svg width="${pixels}" height="${pixels}" display="block">
+      ${ground}
+      <svg x="${inset}" y="${inset}" width="${side}" height="${side}"
+        viewBox="0 0 ${mark.width} ${mark.height}">${mark.shapes.map(pathMarkup).join('')}</svg>
+    </svg>
+  </body>`;
+}
+
+async function renderIcons() {
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  try {
+    for (const icon of ICONS) {
+      const page = await browser.newPage({ viewport: { width: icon.pixels, height: icon.pixels } });
+      await page.setContent(pageMarkup(icon));
+      await page.screenshot({ path: `assets/${icon.file}`, omitBackground: true });
+    }
+  } finally {
+    await browser.close();
+  }
+}
+
+void renderIcons();

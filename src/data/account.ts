@@ -126,7 +126,7 @@ export function createAccount(context: Context) {
         await become(stored, 'signedOut');
         revoke(previous);
       });
-      await current?.sync.pullNow();
+      await current?.sync.pullNow().catch(() => undefined);
     },
 
     signOut: () =>

@@ -29,7 +29,8 @@ export function createClient(ports: Ports): Client {
     askServer(async (signedIn) => {
       await signedIn.sync.sendAll();
       const result = await change(signedIn);
-      await signedIn.sync.pullNow();
+      // The change is made, so a pull that fails is no reason to say that it was not.
+      await signedIn.sync.pullNow().catch(() => undefined);
       return result;
     });
 
@@ -44,6 +45,7 @@ export function createClient(ports: Ports): Client {
     retry: (writeId) => changeQueue((replica) => replica.retry(writeId)),
     discard: (writeId) => changeQueue((replica) => replica.discard(writeId)),
     loadFeeds: (span) => askServer(({ sync }) => sync.loadFeeds(span)),
+    syncNow: () => askServer(({ sync }) => sync.sendAll().then(sync.pullNow)),
 
     requestSignInMail: (request) => ports.backend.requestSignInMail(request),
     signIn: async (request) => account.signIn(await ports.backend.createSession(request)),

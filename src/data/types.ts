@@ -44,6 +44,8 @@ export interface Client {
   discard(writeId: string): Promise<void>;
   /** Fetches feeding older than the device keeps. */
   loadFeeds(span: FeedSpan): Promise<void>;
+  /** Sends the queue and pulls the news without waiting out a back-off. Rejects if either fails. */
+  syncNow(): Promise<void>;
 
   // These need the network. Those that change the household resolve once `ledger` shows it.
   requestSignInMail(request: MailRequest): Promise<void>;

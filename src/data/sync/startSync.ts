@@ -81,8 +81,7 @@ export function startSync(
   return {
     sendSoon: sender.wake,
     sendAll: () => sender.catchUp(),
-    /** Resolves even if the pull fails, since it follows a call that has already succeeded. */
-    pullNow: () => puller.catchUp().catch(() => undefined),
+    pullNow: () => puller.catchUp(),
     loadFeeds: (span: FeedSpan) => inTurn(() => loadFeeds(span)),
     stop() {
       isStopped = true;

@@ -1,0 +1,84 @@
+// Answers pulls, in pages, and requests for old feeding.
+import { invalid } from '@core/api/errors';
+import { MAX_FEED_SPAN_DAYS, RECENT_FEED_DAYS, type FeedSpan, type SyncPage } from '@core/api/sync';
+import { addDays, dayBounds, dayOf, daysBetween } from '@core/days';
+import type { Change } from '@core/model/ledger';
+import type { Clock } from '@/data/ports';
+import type { Database, HouseholdRow } from './database';
+
+function readCursor(db: Database, row: HouseholdRow, since: string | undefined) {
+  const startOver = (reset: SyncPage['reset']) => ({ reset, after: 0, isFresh: true });
+  if (!since) return startOver('first');
+  const [householdId, epoch, revision, stage] = since.split('.');
+  if (householdId !== row.id) return startOver('moved');
+  if (Number(epoch) !== db.epoch) return startOver('restored');
+  return { reset: null, after: Number(revision), isFresh: stage === 'fresh' };
+}
+
+export function readPage(
+  db: Database,
+  userId: string,
+  since: string | undefined,
+  pageSize: number,
+): SyncPage {
+  const row = db.householdOf(userId);
+  const { user, household, files } = db.ledgerOf(userId);
+  const { reset, after, isFresh } = readCursor(db, row, since);
+  const feedsSince = isFresh
+    ? dayBounds(addDays(dayOf(db.now(), row.timeZone), 1 - RECENT_FEED_DAYS), row.timeZone).start
+    : '';
+
+  const isSent = ({ collection, record }: Change) => {
+    if (collection === 'pets' || collection === 'tombstones') return true;
+    return record.petId in files && (collection !== 'feeds' || record.at >= feedsSince);
+  };
+  const news = Object.values(row.log)
+    .filter(({ revision, change }) => revision > after && isSent(change))
+    .sort((a, b) => a.revision - b.revision);
+  const revision = news.length > pageSize ? news[pageSize - 1].revision : row.revision;
+  const more = revision < row.revision;
+  // A pet edited since is sent ahead of its turn, so that no record arrives before its pet.
+  const page = news.filter(
+    (item) => item.revision <= revision || item.change.collection === 'pets',
+  );
+
+  return {
+    cursor: [row.id, db.epoch, revision, isFresh && more ? 'fresh' : 'news'].join('.'),
+    revision,
+    more,
+    reset,
+    serverTime: db.now(),
+    user,
+    household,
+    changes: page.map(({ change }) => change),
+  };
+}
+
+/** Resolves to true at the next change to the database, or to false once the time is up. */
+export function nextChange(db: Database, clock: Clock, ms: number, signal?: AbortSignal) {
+  return new Promise<boolean>((resolve) => {
+    const end = (hasChanged: boolean) => {
+      cancel();
+      db.listeners.delete(onChange);
+      signal?.removeEventListener('abort', giveUp);
+      resolve(hasChanged);
+    };
+    const onChange = () => end(true);
+    const giveUp = () => end(false);
+    const cancel = clock.after(ms, giveUp);
+    db.listeners.add(onChange);
+    signal?.addEventListener('abort', giveUp);
+    if (signal?.aborted) giveUp();
+  });
+}
+
+export function readFeeds(db: Database, userId: string, { from, to }: FeedSpan) {
+  const { revision, files, timeZone } = db.householdOf(userId);
+  if (to < from || daysBetween(from, to) >= MAX_FEED_SPAN_DAYS) {
+    throw invalid('to', `Must span 1 to ${MAX_FEED_SPAN_DAYS} days`);
+  }
+  const { start } = dayBounds(from, timeZone);
+  const { end } = dayBounds(to, timeZone);
+  const feeds = Object.values(files).flatMap((file) => file.feeds);
+  return { revision, feeds: feeds.filter(({ at }) => at >= start && at < end) };
+}

@@ -1,0 +1,107 @@
+// Puts the server together from the services that an entry point hands in.
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Pool } from 'pg';
+import { sweepExpired } from './auth/sweep';
+import { HOUR_MS, MINUTE_MS, type Clock } from './clock';
+import { databaseOn } from './db/database';
+import { requireSession } from './http/bearer';
+import { sendError, sendNotFound, sendUnreadableRequest } from './http/errors';
+import { privateLogger, type LoggerOptions } from './http/logging';
+import { applyZodSchemas } from './http/schemas';
+import { drainOnClose } from './http/shutdown';
+import { serveWebApp } from './http/webApp';
+import type { Mailer } from './mail/mailer';
+import { openRoutes } from './routes/open';
+import { peopleRoutes } from './routes/people';
+import { readRoutes } from './routes/reads';
+import { writeRoutes } from './routes/writes';
+import type { Services } from './services';
+import type { ServerSettings } from './settings';
+import { Announcer } from './sync/announcer';
+import { listenForNews } from './sync/listener';
+import { WaitingRoom } from './sync/waitingRoom';
+
+export interface ServerParts {
+  /** From `createPool`, and migrated. End it after closing the server. */
+  pool: Pool;
+  mailer: Mailer;
+  clock: Clock;
+  settings: ServerSettings;
+  /** With none, nothing is logged. */
+  logger?: LoggerOptions;
+}
+
+/** Room for a full batch of entries that all have the longest note. */
+const MAX_BODY_BYTES = 2 * 1024 * 1024;
+
+function runBackgroundWork(app: FastifyInstance, services: Services) {
+  let stopListening: (() => Promise<void>) | undefined;
+  let sweeping: NodeJS.Timeout | undefined;
+
+  app.addHook('onReady', (done) => {
+    stopListening = listenForNews(services);
+    sweeping = setInterval(() => void sweepExpired(services), HOUR_MS);
+    done();
+  });
+  app.addHook('preClose', (done) => {
+    clearInterval(sweeping);
+    services.waitingRoom.close();
+    done();
+  });
+  app.addHook('onClose', async () => {
+    await services.announcer.close();
+    await stopListening?.();
+  });
+}
+
+/** The instance is not yet started, so an entry point can add routes of its own. */
+export function buildServer(parts: ServerParts): FastifyInstance {
+  const { pool, mailer, clock, settings, logger } = parts;
+  const app = Fastify({
+    logger: logger ? privateLogger(logger) : false,
+    trustProxy: settings.trustedProxies ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 2 * MINUTE_MS,
+    // Left alone, Fastify would answer these three cases in a shape of its own.
+    frameworkErrors: sendError,
+    clientErrorHandler: sendUnreadableRequest,
+    return503OnClosing: false,
+  });
+  const services: Services = {
+    pool,
+    db: databaseOn(pool),
+    mailer,
+    now: () => clock().toISOString(),
+    settings,
+    log: app.log,
+    announcer: new Announcer(pool, app.log),
+    waitingRoom: new WaitingRoom(),
+  };
+
+  app.setErrorHandler(sendError);
+  drainOnClose(app);
+  runBackgroundWork(app, services);
+
+  app.register(cors, {
+    origin: [new URL(settings.appUrl).origin, ...(settings.extraOrigins ?? [])],
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Retry-After'],
+    maxAge: 7200,
+    strictPreflight: false,
+  });
+  app.register(async (api) => {
+    applyZodSchemas(api);
+    await api.register(openRoutes, services);
+    await api.register(async (signedIn) => {
+      requireSession(signedIn, services);
+      await signedIn.register(readRoutes, services);
+      await signedIn.register(writeRoutes, services);
+      await signedIn.register(peopleRoutes, services);
+    });
+  });
+
+  if (settings.webRoot) serveWebApp(app, settings.webRoot);
+  else app.setNotFoundHandler(sendNotFound);
+  return app;
+}

@@ -1,0 +1,16 @@
+// Brings the database's tables up to date.
+import { join } from 'node:path';
+import { migrate as runMigrations } from 'drizzle-orm/node-postgres/migrator';
+import type { Pool } from 'pg';
+import { databaseOn } from './database';
+
+export async function migrate(pool: Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    // Processes that start together take turns. Closing the connection frees the lock.
+    await client.query("select pg_advisory_lock(hashtext('tuckwell migrations'))");
+    await runMigrations(databaseOn(client), { migrationsFolder: join(__dirname, 'migrations') });
+  } finally {
+    client.release(true);
+  }
+}

@@ -1,0 +1,12 @@
+// Column types that several tables use.
+import { bigint, customType } from 'drizzle-orm/pg-core';
+import type { Instant } from '@core/model/fields';
+
+/** Reads back in the one form that core compares as plain strings. */
+export const instant = customType<{ data: Instant; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  fromDriver: (stored) => new Date(stored).toISOString(),
+});
+
+/** A value of a household's counter. */
+export const revision = () => bigint({ mode: 'number' }).notNull();

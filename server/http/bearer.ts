@@ -1,0 +1,18 @@
+// Turns away requests with no live bearer token, before their body is read.
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { refusal } from '@core/api/errors';
+import type { Caller } from '../auth/caller';
+import { resumeSession } from '../auth/sessions';
+import type { Services } from '../services';
+
+export function requireSession(app: FastifyInstance, services: Services) {
+  app.decorateRequest('caller', null);
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) throw refusal('unauthenticated', 'Send a token as Authorization: Bearer');
+    request.setDecorator('caller', await resumeSession(services, token));
+  });
+}
+
+export const callerOf = (request: FastifyRequest) => request.getDecorator<Caller>('caller');

@@ -1,0 +1,129 @@
+// How each kind of record lies in its table, and how it is read back.
+import type { InferSelectModel } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { PortionUnit } from '@core/model/food';
+import type { Change } from '@core/model/ledger';
+import { upsertInto } from '../db/bulk';
+import type { Database } from '../db/database';
+import { assessments, feeds, foods, pets, plans, tombstones, weights } from '../db/schema/records';
+
+type Name = Change['collection'];
+type RecordOf<In extends Name> = Extract<Change, { collection: In }>['record'];
+/** A row without the two columns that only the server knows of. */
+type Columns<Table extends PgTable> = Omit<InferSelectModel<Table>, 'householdId' | 'revision'>;
+
+export interface Revised {
+  change: Change;
+  revision: number;
+}
+
+function collection<In extends Name, Table extends PgTable>(
+  name: In,
+  table: Table,
+  toColumns: (record: RecordOf<In>) => Columns<Table>,
+  toRecord: (columns: Columns<Table>) => RecordOf<In>,
+) {
+  type Row = InferSelectModel<Table> & { householdId: string; revision: number };
+  const upsert = upsertInto(table);
+  const recordOf = ({ householdId, revision, ...columns }: Row) => toRecord(columns);
+  return {
+    recordOf,
+
+    read: (rows: Row[]): Revised[] =>
+      rows.map((row) => ({
+        change: { collection: name, record: recordOf(row) } as Change,
+        revision: row.revision,
+      })),
+
+    /** Stores those of `revised` that belong to this collection. */
+    async store(db: Database, householdId: string, revised: Revised[]) {
+      const rows = revised
+        .filter(({ change }) => change.collection === name)
+        .map(({ change, revision }) => {
+          const columns = toColumns(change.record as RecordOf<In>);
+          return { ...columns, householdId, revision } as InferSelectModel<Table>;
+        });
+      if (rows.length > 0) await upsert(db, rows);
+    },
+  };
+}
+
+const asIs = <Value>(value: Value) => value;
+
+const portionOf = (amount: number | null, unit: PortionUnit | null) =>
+  amount === null || unit === null ? null : { amount, unit };
+
+/** Pets come first, since the other rows refer to them. */
+export const collections = {
+  pets: collection('pets', pets, asIs, asIs),
+  assessments: collection('assessments', assessments, asIs, asIs),
+  foods: collection(
+    'foods',
+    foods,
+    ({ serving, fixedPerDay, ...food }) => ({
+      ...food,
+      servingUnit: serving?.unit ?? null,
+      servingKcal: serving?.kcal ?? null,
+      fixedAmount: fixedPerDay?.amount ?? null,
+      fixedUnit: fixedPerDay?.unit ?? null,
+    }),
+    ({ servingUnit: unit, servingKcal: kcal, fixedAmount, fixedUnit, ...food }) => ({
+      ...food,
+      serving: unit === null || kcal === null ? null : { unit, kcal },
+      fixedPerDay: portionOf(fixedAmount, fixedUnit),
+    }),
+  ),
+  plans: collection(
+    'plans',
+    plans,
+    ({ working, ...plan }) => ({ ...plan, ...working }),
+    ({
+      method,
+      basisKg,
+      baseKcal,
+      factor,
+      activityFactor,
+      breedFactor,
+      raisedToFloor,
+      ...plan
+    }) => ({
+      ...plan,
+      working: { method, basisKg, baseKcal, factor, activityFactor, breedFactor, raisedToFloor },
+    }),
+  ),
+  weights: collection(
+    'weights',
+    weights,
+    ({ kind, ...weight }) => weight,
+    (weight) => ({ ...weight, kind: 'weight' as const }),
+  ),
+  feeds: collection(
+    'feeds',
+    feeds,
+    ({ portion, ...feed }) => ({
+      ...feed,
+      portionAmount: portion?.amount ?? null,
+      portionUnit: portion?.unit ?? null,
+    }),
+    ({ portionAmount, portionUnit, ...feed }) => ({
+      ...feed,
+      portion: portionOf(portionAmount, portionUnit),
+    }),
+  ),
+  tombstones: collection('tombstones', tombstones, asIs, asIs),
+} satisfies Record<Name, unknown>;
+
+type Lists = {
+  [In in Exclude<Name, 'pets' | 'tombstones'>]: Parameters<(typeof collections)[In]['read']>[0];
+};
+
+/** The records in lists of rows from each of the tables that hang from a pet. */
+export const petRecordsIn = (lists: Lists): Revised[] => [
+  ...collections.assessments.read(lists.assessments),
+  ...collections.foods.read(lists.foods),
+  ...collections.plans.read(lists.plans),
+  ...collections.weights.read(lists.weights),
+  ...collections.feeds.read(lists.feeds),
+];
+
+export const changesOf = (revised: Revised[]) => revised.map(({ change }) => change);

@@ -1,0 +1,53 @@
+// The path of every write: lock, load what its rules read, run them, and store the outcome.
+import { Refusal } from '@core/api/errors';
+import type { BatchReceipt, Receipt, Write } from '@core/api/writes';
+import { applyWrite, type Outcome } from '@core/rules/applyWrite';
+import { scopeOf } from '@core/rules/scope';
+import type { Caller } from '../auth/caller';
+import { underLock } from '../households/lock';
+import type { Services } from '../services';
+import { loadLedger } from './load';
+import { storeOutcome } from './store';
+
+/** Applies the writes in order, in one transaction. A refused one leaves no trace. */
+export const commitWrites = (services: Services, seen: Caller, writes: Write[]) =>
+  underLock(services, seen, async (locked): Promise<BatchReceipt> => {
+    const { db, caller, now } = locked;
+    const scopes = writes.map(scopeOf);
+    const { ledger, tombstones, appliedWriteIds } = await loadLedger(db, caller, {
+      targets: scopes.flatMap(({ target }) => target ?? []),
+      plannedPetIds: [...new Set(scopes.flatMap(({ plannedPetId }) => plannedPetId ?? []))],
+      writeIds: writes.map(({ writeId }) => writeId),
+    });
+
+    const total: Outcome = { ledger, changes: [] };
+    const toRecord = new Set<string>();
+    const refused: BatchReceipt['refused'] = [];
+    for (const write of writes) {
+      const { writeId } = write;
+      if (appliedWriteIds.has(writeId) || toRecord.has(writeId)) continue;
+      try {
+        const outcome = applyWrite(total.ledger, write, { now, tombstones });
+        total.ledger = outcome.ledger;
+        total.changes.push(...outcome.changes);
+        // A delete has a new id each time that it is sent. Its tombstone is its record.
+        if (write.type !== 'remove') toRecord.add(writeId);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        refused.push({ writeId, error: error.problem });
+      }
+    }
+
+    const revision = await storeOutcome(locked, total, [...toRecord]);
+    return { householdId: caller.household.id, revision, refused };
+  });
+
+export async function commitWrite(
+  services: Services,
+  seen: Caller,
+  write: Write,
+): Promise<Receipt> {
+  const { refused, ...receipt } = await commitWrites(services, seen, [write]);
+  if (refused[0]) throw new Refusal(refused[0].error);
+  return receipt;
+}

@@ -1,0 +1,80 @@
+// Loads, in one statement, as much of a household's ledger as some rules will read.
+import { and, eq, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { applyChanges } from '@core/model/applyChanges';
+import { refKey, type Ledger, type RecordRef } from '@core/model/ledger';
+import type { Caller } from '../auth/caller';
+import { listOf } from '../db/bulk';
+import { onlyRow, prepared, type Database } from '../db/database';
+import { households } from '../db/schema/households';
+import * as tables from '../db/schema/records';
+import { changesOf, collections, petRecordsIn } from './collections';
+
+interface Wanted {
+  /** Records whose rows and tombstones to load. */
+  targets?: RecordRef[];
+  /** Pets whose whole files to load, but for their feeds. */
+  plannedPetIds?: string[];
+  /** Writes to look for among those already applied. */
+  writeIds?: string[];
+}
+
+/** Binds a prepared statement's rows to its `householdId` parameter. */
+export const inHousehold = (table: { householdId: PgColumn }) =>
+  eq(table.householdId, sql.placeholder('householdId'));
+
+type PetTable = Record<'householdId' | 'petId' | 'id', PgColumn>;
+
+const ofPlannedPets = (table: PetTable) =>
+  and(inHousehold(table), sql`${table.petId} = any(${sql.placeholder('plannedPetIds')})`);
+
+const targeted = (table: PetTable) =>
+  and(
+    inHousehold(table),
+    sql`(${table.petId}, ${table.id}) in (select * from unnest(
+      ${sql.placeholder('targetPetIds')}::uuid[], ${sql.placeholder('targetIds')}::uuid[]
+    ))`,
+  );
+
+const selectLedger = prepared((db) => {
+  const { pets, assessments, foods, plans, weights, feeds, tombstones, appliedWrites } = tables;
+  const isAskedFor = sql`${appliedWrites.writeId} = any(${sql.placeholder('writeIds')})`;
+  return db
+    .select({
+      pets: listOf(pets, inHousehold(pets), sql`order by ${pets.createdAt}, ${pets.id}`),
+      assessments: listOf(assessments, ofPlannedPets(assessments)),
+      foods: listOf(foods, ofPlannedPets(foods)),
+      plans: listOf(plans, ofPlannedPets(plans)),
+      weights: listOf(weights, ofPlannedPets(weights)),
+      feeds: listOf(feeds, targeted(feeds)),
+      tombstones: listOf(tombstones, targeted(tombstones)),
+      applied: listOf(appliedWrites, and(inHousehold(appliedWrites), isAskedFor)),
+    })
+    .from(households)
+    .where(eq(households.id, sql.placeholder('householdId')))
+    .prepare('select_ledger');
+});
+
+/** The ledger always holds every pet. */
+export async function loadLedger(
+  db: Database,
+  { user, household }: Caller,
+  { targets = [], plannedPetIds = [], writeIds = [] }: Wanted = {},
+) {
+  const lists = await selectLedger(db)
+    .execute({
+      householdId: household.id,
+      targetPetIds: targets.map(({ petId }) => petId),
+      targetIds: targets.map(({ id }) => id),
+      plannedPetIds,
+      writeIds,
+    })
+    .then(onlyRow);
+  const records = [...collections.pets.read(lists.pets), ...petRecordsIn(lists)];
+  const ledger: Ledger = { user, household, files: applyChanges({}, changesOf(records)) };
+  return {
+    ledger,
+    tombstones: new Set(lists.tombstones.map(refKey)),
+    appliedWriteIds: new Set(lists.applied.map(({ writeId }) => writeId)),
+  };
+}

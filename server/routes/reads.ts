@@ -1,0 +1,37 @@
+// The routes that read the caller's household.
+import { z } from 'zod';
+import { feedHistory, feedSpan, syncPage, syncQuery } from '@core/api/sync';
+import { household } from '@core/model/household';
+import { pet } from '@core/model/pet';
+import { plan } from '@core/model/plan';
+import { callerOf } from '../http/bearer';
+import type { Routes } from '../http/schemas';
+import { readFeedHistory, readPets } from '../ledger/reads';
+import { pull } from '../sync/pull';
+
+const petList = z.object({ pets: z.array(pet.extend({ plan: plan.nullable() })) });
+
+export const readRoutes: Routes = (app, services, done) => {
+  app.get(
+    '/sync',
+    { schema: { querystring: syncQuery, response: { 200: syncPage } } },
+    (request, reply) => pull(services, callerOf(request), request.query, reply.raw),
+  );
+
+  app.get(
+    '/entries',
+    { schema: { querystring: feedSpan, response: { 200: feedHistory } } },
+    (request) => readFeedHistory(services, callerOf(request), request.query),
+  );
+
+  app.get(
+    '/household',
+    { schema: { response: { 200: household } } },
+    (request) => callerOf(request).household,
+  );
+
+  app.get('/pets', { schema: { response: { 200: petList } } }, async (request) => ({
+    pets: await readPets(services, callerOf(request)),
+  }));
+  done();
+};

@@ -1,0 +1,74 @@
+// The routes that each carry one of core's writes. They only put the write together.
+import { randomUUID } from 'node:crypto';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { batchReceipt, entryBatch, receipt, writes, type Write } from '@core/api/writes';
+import { id } from '@core/model/fields';
+import { recordRef, type RecordRef } from '@core/model/ledger';
+import { callerOf } from '../http/bearer';
+import type { Routes } from '../http/schemas';
+import { commitWrite, commitWrites } from '../ledger/commit';
+
+const TYPE = { type: true } as const;
+const TYPE_AND_PET = { type: true, petId: true } as const;
+
+const petPath = z.object({ petId: id });
+const recordPath = recordRef.extend({ collection: recordRef.shape.collection.exclude(['pets']) });
+
+const takes = <Input extends object>(input: Input) => ({
+  schema: { ...input, response: { 200: receipt } },
+});
+
+export const writeRoutes: Routes = (app, services, done) => {
+  const commit = (request: FastifyRequest, write: Write) =>
+    commitWrite(services, callerOf(request), write);
+  const remove = (request: FastifyRequest, ref: RecordRef) =>
+    commit(request, { type: 'remove', writeId: randomUUID(), editedAt: services.now(), ref });
+
+  app.post('/pets', takes({ body: writes.savePet.omit(TYPE) }), (request) =>
+    commit(request, { type: 'savePet', ...request.body }),
+  );
+  app.post('/foods', takes({ body: writes.saveFood.omit(TYPE) }), (request) =>
+    commit(request, { type: 'saveFood', ...request.body }),
+  );
+  app.post('/entries', takes({ body: writes.saveEntry.omit(TYPE) }), (request) =>
+    commit(request, { type: 'saveEntry', ...request.body }),
+  );
+  app.post('/assessments', takes({ body: writes.assess.omit(TYPE) }), (request) =>
+    commit(request, { type: 'assess', ...request.body }),
+  );
+  app.put(
+    '/plans/:petId',
+    takes({ params: petPath, body: writes.setGoal.omit(TYPE_AND_PET) }),
+    (request) => commit(request, { type: 'setGoal', ...request.body, ...request.params }),
+  );
+  app.post(
+    '/plans/:petId/drift',
+    takes({ params: petPath, body: writes.correctDrift.omit(TYPE_AND_PET) }),
+    (request) => commit(request, { type: 'correctDrift', ...request.body, ...request.params }),
+  );
+  app.patch('/account', takes({ body: writes.saveProfile.omit(TYPE) }), (request) =>
+    commit(request, { type: 'saveProfile', ...request.body }),
+  );
+  app.patch('/household', takes({ body: writes.setTimeZone.omit(TYPE) }), (request) =>
+    commit(request, { type: 'setTimeZone', ...request.body }),
+  );
+
+  app.delete('/pets/:petId', takes({ params: petPath }), (request) => {
+    const { petId } = request.params;
+    return remove(request, { collection: 'pets', petId, id: petId });
+  });
+  app.delete('/pets/:petId/:collection/:id', takes({ params: recordPath }), (request) =>
+    remove(request, request.params),
+  );
+
+  app.post(
+    '/entries/batch',
+    { schema: { body: entryBatch, response: { 200: batchReceipt } } },
+    (request) => {
+      const batch = request.body.writes.map((write): Write => ({ type: 'saveEntry', ...write }));
+      return commitWrites(services, callerOf(request), batch);
+    },
+  );
+  done();
+};

@@ -1,0 +1,89 @@
+// The server's settings, read from the environment and checked before anything starts.
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+
+/** What `buildServer` needs to know. */
+export interface ServerSettings {
+  /** Where the web app lives, with no slash at the end. Links in mails and invites lead there. */
+  appUrl: string;
+  /** Origins that may call the API from a browser, besides that of `appUrl`. */
+  extraOrigins?: string[];
+  /** The absolute path of a folder made by `expo export`, to serve beside the API. */
+  webRoot?: string;
+  /** The proxies whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
+  /** The most records, pets aside, in one page of a pull. */
+  syncPageSize?: number;
+}
+
+const mustBe = (expected: string) => ({
+  error: ({ input }: { input?: unknown }) =>
+    input === undefined ? `is missing. Set it to ${expected}` : `must be ${expected}`,
+});
+
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const environment = z.object({
+  DATABASE_URL: z
+    .string(mustBe("PostgreSQL's address, such as postgres://user:password@localhost/tuckwell"))
+    .regex(/^postgres(ql)?:\/\//),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    ...mustBe("the mail server's address, such as smtps://user:password@mail.example.com"),
+  }),
+  MAIL_FROM: z
+    .string(mustBe('the sender of sign-in mails, such as Tuckwell <hello@example.com>'))
+    .includes('@'),
+  APP_URL: z
+    .url({
+      protocol: /^https?$/,
+      ...mustBe("the web app's address, such as https://tuckwell.example.com"),
+    })
+    .transform((url) => url.replace(/\/+$/, '')),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number(mustBe('a port number')).int().min(0).max(65_535).default(4000),
+  WEB_ROOT: z
+    .string()
+    .transform((folder) => resolve(folder))
+    .refine(
+      (folder) => existsSync(join(folder, 'index.html')),
+      mustBe('a folder made by `expo export`, with an index.html'),
+    )
+    .optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(',').map((item) => item.trim()))
+    .refine(
+      (items) => items.every((item) => proxy.safeParse(item).success),
+      mustBe('addresses or ranges with commas between, such as loopback,10.0.0.0/8'),
+    )
+    .optional(),
+});
+
+/** Throws one error that names every setting at fault. An empty value counts as none. */
+export function readSettings(env: Record<string, string | undefined>) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const { data, error } = environment.safeParse(given);
+  if (error) {
+    throw new Error(
+      error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('\n'),
+    );
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    appUrl: data.APP_URL,
+    host: data.HOST,
+    port: data.PORT,
+    webRoot: data.WEB_ROOT,
+    trustedProxies: data.TRUSTED_PROXIES,
+  };
+}

@@ -56,7 +56,10 @@ async function erase(locked: Locked, householdIds: string[]) {
   const { db, caller } = locked;
   const { id, email } = caller.user;
   if (isOwner(caller)) await emptyOwnHousehold(locked);
-  for (const householdId of householdIds) await removeAuthor(db, householdId, id);
+  // Their own household may have had its first entry from them since the list was made.
+  for (const householdId of new Set([...householdIds, caller.household.id])) {
+    await removeAuthor(db, householdId, id);
+  }
 
   // The mail goes first, as in a sign-in, so that one made at this moment cannot deadlock.
   if (email) await db.delete(signInMails).where(eq(signInMails.email, email));

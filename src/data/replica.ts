@@ -75,7 +75,7 @@ export function createReplica(context: Context, userId: string) {
     if (!news.more) {
       const next = withNews(confirmed, news);
       if (news.reset === 'restored') {
-        if (confirmed) await queue.prepend(lostInRestore(confirmed.ledger, next.ledger, newId));
+        if (confirmed) await queue.prepend(lostInRestore(confirmed.ledger, next, newId));
         queue.voidReceipts();
       }
       confirmed = next;

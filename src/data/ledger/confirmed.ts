@@ -13,7 +13,7 @@ export interface Confirmed {
   ledger: Ledger;
   cursor: string;
   revision: number;
-  /** The cursor of the fresh pull that these grew from. Revisions compare only within one origin. */
+  /** Names the fresh pull that these grew from. Revisions compare only within one origin. */
   origin: string;
   feedSpans: FeedSpan[];
   /** The `refKey` of records heard to be deleted, so that a queued edit does not show them again. */
@@ -31,7 +31,8 @@ function fromFreshPull(before: Confirmed | null, news: SyncPage): Confirmed {
     ledger: keepUnchanged(before?.ledger, { user, household, files: applyChanges({}, changes) }),
     cursor,
     revision,
-    origin: cursor,
+    // A restore can bring an old cursor round again.
+    origin: news.reset === 'restored' ? `${cursor} ${news.serverTime}` : cursor,
     feedSpans: onwardFrom(firstRecentDay(news.serverTime, household.timeZone)),
     tombstones: tombstonesIn(changes),
     partial: false,

@@ -1,8 +1,9 @@
 // After the server is restored from a backup: the writes that give it back what it has lost.
 import { write as writeSchema, type Intent, type Write } from '@core/api/writes';
 import type { Instant } from '@core/model/fields';
-import type { Ledger, PetFile } from '@core/model/ledger';
+import { refKey, type Ledger, type PetFile } from '@core/model/ledger';
 import { isOwner } from '@core/rules/access';
+import type { Confirmed } from './confirmed';
 
 interface Edited {
   id: string;
@@ -17,16 +18,18 @@ function missingOrNewer<Item extends Edited>(held: Item[], restored: Edited[] = 
 const entriesOf = (file: PetFile) => [...file.weights, ...file.feeds];
 
 /** Each keeps its record's stamp, so that it cannot undo an edit made since. */
-export function lostInRestore(held: Ledger, restored: Ledger, newId: () => string): Write[] {
+export function lostInRestore(held: Ledger, restored: Confirmed, newId: () => string): Write[] {
   const again = (intent: Intent, { editedAt }: Edited) =>
     writeSchema.parse({ ...intent, writeId: newId(), editedAt });
 
   return Object.values(held.files).flatMap((file) => {
-    const kept = restored.files[file.pet.id];
+    const { id } = file.pet;
+    if (restored.tombstones.includes(refKey({ collection: 'pets', petId: id, id }))) return [];
+    const kept = restored.ledger.files[id];
     const entries = missingOrNewer(entriesOf(file), kept && entriesOf(kept))
       .filter(({ userId }) => userId === held.user.id)
       .map((entry) => again({ type: 'saveEntry', entry }, entry));
-    if (!isOwner(restored)) return entries;
+    if (!isOwner(restored.ledger)) return entries;
 
     // An entry cannot go back without its pet.
     const pets = missingOrNewer([file.pet], kept && [kept.pet]);

@@ -1,5 +1,5 @@
 // What the screens see: the confirmed records with this device's own writes played on top.
-import { parseOrRefuse, Refusal } from '@core/api/errors';
+import { parseOrRefuse } from '@core/api/errors';
 import { write as writeSchema, type Intent, type Write } from '@core/api/writes';
 import type { Instant } from '@core/model/fields';
 import type { Ledger } from '@core/model/ledger';
@@ -24,14 +24,13 @@ function withWrite({ ledger, tombstones }: View, write: Write, now: Instant): Vi
   };
 }
 
-/** A write that the rules now refuse is skipped, and left for the server to judge. */
 export function replay(shown: View | null, confirmed: Confirmed, writes: Write[], now: Instant) {
   let view: View = { ledger: confirmed.ledger, tombstones: new Set(confirmed.tombstones) };
   for (const write of writes) {
     try {
       view = withWrite(view, write, now);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+    } catch {
+      // A write that the rules now refuse is left for the server to judge.
     }
   }
   return { ...view, ledger: keepUnchanged(shown?.ledger, view.ledger) };

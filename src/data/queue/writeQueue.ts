@@ -96,9 +96,10 @@ export function createWriteQueue(ports: Ports, userId: string, onChange: () => v
       await remove(moot).catch(ports.reportError);
     },
 
-    async fail(problems: Map<string, Problem>) {
+    /** A write that was retried while it was on its way is not failed, and so goes again. */
+    async fail(problems: Map<Item, Problem | undefined>) {
       const failed = items.flatMap((item) => {
-        const problem = problems.get(idOf(item));
+        const problem = problems.get(item);
         return problem ? movedTo({ stage: 'failed', problem }, [item]) : [];
       });
       update(failed);

@@ -9,7 +9,11 @@ const joined = (earlier: SyncPage | null, page: SyncPage): SyncPage =>
     ? { ...page, reset: earlier.reset, changes: earlier.changes.concat(page.changes) }
     : page;
 
-export function createPullStep(pull: SignedInBackend['pull'], replica: Replica) {
+export function createPullStep(
+  pull: SignedInBackend['pull'],
+  replica: Replica,
+  sendSoon: () => void,
+) {
   let unfinished: SyncPage | null = null;
   /** A partial cache is fetched afresh, but only once its cursor has shown any move or restore. */
   let startsOver = false;
@@ -32,6 +36,7 @@ export function createPullStep(pull: SignedInBackend['pull'], replica: Replica) 
     await replica.receive(news);
     unfinished = news.more ? news : null;
     if (news.more) return false;
+    if (news.reset === 'restored') sendSoon();
     startsOver = replica.confirmed()?.partial ?? false;
     return !startsOver;
   };

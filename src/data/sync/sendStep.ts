@@ -43,8 +43,9 @@ export function createSendStep(
     const receipt = await send(backend, batch);
     // The answer may be from before a restore that has undone it, so ask again.
     if (replica.confirmed()?.origin !== origin) return;
-    const problems = new Map(receipt.refused.map(({ writeId, error }) => [writeId, error]));
-    const stored = batch.filter((item) => !problems.has(idOf(item)));
+    const refused = new Map(receipt.refused.map(({ writeId, error }) => [writeId, error]));
+    const problems = new Map(batch.map((item) => [item, refused.get(idOf(item))]));
+    const stored = batch.filter((item) => !problems.get(item));
     await Promise.all([queue.fail(problems), queue.acknowledge(stored, receipt)]);
     onReceipt(receipt);
   }
@@ -65,7 +66,7 @@ export function createSendStep(
       if (!isVerdict(error)) throw error;
       // A batch refused whole is halved until it passes, or the entry at fault stands alone.
       batchLimit = batch.length > 1 ? Math.ceil(batch.length / 2) : MAX_BATCH_ENTRIES;
-      if (batch.length === 1) await queue.fail(new Map([[idOf(batch[0]), error.problem]]));
+      if (batch.length === 1) await queue.fail(new Map([[batch[0], error.problem]]));
     }
     return false;
   };

@@ -54,8 +54,8 @@ export function startSync(
     if (confirmed && hasReached(confirmed, receipt)) puller.wake();
   }
 
-  const puller = createRetryLoop(context, createPullStep(pull, replica), onFailure);
   const sender = createRetryLoop(context, createSendStep(backend, replica, onReceipt), onFailure);
+  const puller = createRetryLoop(context, createPullStep(pull, replica, sender.wake), onFailure);
 
   const sendWhatIsOnDisk = () => void replica.queue.load().catch(reportError).then(sender.wake);
   const watches = [

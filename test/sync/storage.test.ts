@@ -1,0 +1,165 @@
+// What a device keeps on disk, and what it does when the disk is full, damaged or cut off.
+import { describe, expect, it, vi } from 'vitest';
+import { MAX_CACHE_BYTES } from '@/data/cache/format';
+import { ALL_CACHES_PREFIX, queuePrefix } from '@/data/stored';
+import { ANA, cacheKeys, createHome, pass, queueKeys } from './support/home';
+import { addFood, daysAgo, logMeal, logWeight, times } from './support/intents';
+import { fillHousehold } from './support/largeHousehold';
+
+async function restartOffline(device) {
+  device.goOffline();
+  await device.restart();
+  await pass();
+}
+
+it('starts offline with the ledger that it had', async () => {
+  const { ana, petId } = await createHome();
+  const meals = times(2, () => logMeal(petId, { portion: { amount: 30, unit: 'g' }, note: '🐈' }));
+  await ana.client.submit(addFood(petId), logWeight(petId), logMeal(petId), ...meals);
+  await ana.client.submit({ type: 'assess', petId, steps: [3, 3, 2] });
+  await pass();
+  const { ledger } = ana.state;
+  await restartOffline(ana);
+  expect(queueKeys(ana)).toEqual([]);
+  expect(ana.state.ledger).toEqual(ledger);
+});
+
+it('keeps an acknowledged write, shown and on disk, until a pull has brought it', async () => {
+  const { ben, petId, feedsOn } = await createHome();
+  ben.network.setFailure('unreachable', { only: ['pull'] });
+  await ben.client.submit(logMeal(petId));
+  await pass();
+  expect(ben.state.pending).toEqual([]);
+  expect(feedsOn(ben)).toHaveLength(1);
+  await restartOffline(ben);
+  expect(feedsOn(ben)).toHaveLength(1);
+});
+
+it('keeps a pulled write on disk for as long as the cache cannot be saved', async () => {
+  const { ben, petId, feedsOn } = await createHome();
+  ben.disk.allows = (key, value) => !value || !key.startsWith(ALL_CACHES_PREFIX);
+  await ben.client.submit(logMeal(petId));
+  await pass();
+  expect(ben.errors).not.toEqual([]);
+  await restartOffline(ben);
+  expect(feedsOn(ben)).toHaveLength(1);
+
+  ben.disk.allows = () => true;
+  ben.goOnline();
+  await pass();
+  expect(queueKeys(ben)).toEqual([]);
+});
+
+it.each([1, 2, 3, 4, 5])('loses nothing if it dies after change %d to the disk', async (count) => {
+  const { ben, petId, feedsOn } = await createHome();
+  await ben.client.submit(logMeal(petId));
+  await pass();
+  let left = count;
+  ben.disk.allows = () => left-- > 0;
+  await ben.client.submit(logMeal(petId));
+  await pass();
+  await restartOffline(ben);
+  expect(feedsOn(ben)).toHaveLength(2);
+});
+
+it.each([
+  ['a head cut short', '/head', (text) => text.slice(0, 40)],
+  ['a head of another version', '/head', (text) => text.replace('"version":1', '"version":0')],
+  ['a chunk with one digit changed', '/feeds/', (text) => text.replace('[100]', '[700]')],
+  ['a missing chunk', '/feeds/', () => undefined],
+])('fetches again, and mends, a cache with %s', async (_, part, damage) => {
+  const { ben, petId, feedsOn } = await createHome();
+  await ben.client.submit(logMeal(petId));
+  await pass();
+  const key = cacheKeys(ben).find((one) => one.includes(part));
+  ben.disk.change(key, damage(ben.disk.values.get(key)));
+  await restartOffline(ben);
+  expect(ben.state).toMatchObject({ session: 'signedIn', ledger: null });
+
+  ben.goOnline();
+  await pass();
+  await restartOffline(ben);
+  expect(feedsOn(ben)).toMatchObject([{ kcal: 100 }]);
+});
+
+it('keeps a queue item that it cannot read, and sends the others', async () => {
+  const { ana, ben, petId, feedsOn } = await createHome();
+  const key = `${queuePrefix(ben.state.ledger.user.id)}unreadable`;
+  ben.disk.change(key, '{"version":2');
+  ben.goOffline();
+  await ben.client.submit(logMeal(petId));
+  await ben.restart();
+  ben.goOnline();
+  await pass();
+  expect(feedsOn(ana)).toHaveLength(1);
+  expect(queueKeys(ben)).toEqual([key]);
+});
+
+it('keeps every weight but only recent feeding', async () => {
+  const { ana, petId, feedsOn } = await createHome();
+  const at = daysAgo(30);
+  await ana.client.submit(logMeal(petId, { at }), logWeight(petId, { at }));
+  await pass();
+  vi.setSystemTime(daysAgo(-10));
+  await ana.restart();
+  await ana.client.submit(logMeal(petId, { kcal: 5 }));
+  await pass();
+  await restartOffline(ana);
+  expect(ana.state.ledger.files[petId].weights).toHaveLength(1);
+  expect(feedsOn(ana)).toMatchObject([{ kcal: 5 }]);
+  expect(ana.state.feedSpans).toMatchObject([{ from: '2026-12-15' }]);
+});
+
+describe('with 12,800 entries', { timeout: 120_000 }, () => {
+  async function largeHome(note?: string) {
+    const home = await createHome();
+    for (const { client } of [home.ana, home.ben]) client.stop();
+    await fillHousehold(home.backend, ANA, home.petId, note);
+    await home.ana.restart();
+    await pass();
+    return home;
+  }
+
+  it("stays inside Android's limits, and rewrites one chunk for one more", async () => {
+    const { ana, petId } = await largeHome();
+    const written: string[] = [];
+    ana.disk.allows = (key, value) => !value || written.push(key) > 0;
+    await ana.client.submit(logMeal(petId));
+    await pass();
+    expect(written).toEqual(
+      [/queue/, /\/feeds\//, /head$/].map((key) => expect.stringMatching(key)),
+    );
+    expect(ana.disk.usedBytes).toBeLessThan(MAX_CACHE_BYTES);
+
+    const { ledger } = ana.state;
+    await restartOffline(ana);
+    expect(ana.state.ledger).toEqual(ledger);
+  });
+
+  it('leaves the oldest out when long notes pass the cap, and fetches them again', async () => {
+    const { ana, petId } = await largeHome('猫'.repeat(270));
+    const { ledger } = ana.state;
+    expect(ana.disk.usedBytes).toBeLessThan(MAX_CACHE_BYTES);
+
+    await restartOffline(ana);
+    expect(ana.state.ledger.files[petId].weights.length).toBeLessThan(
+      ledger.files[petId].weights.length,
+    );
+    for (const { pet, weights, plans, feeds } of Object.values(ana.state.ledger.files)) {
+      const whole = ledger.files[pet.id];
+      expect([weights.at(-1), plans, feeds]).toEqual([
+        whole.weights.at(-1),
+        whole.plans,
+        whole.feeds,
+      ]);
+    }
+    ana.goOnline();
+    await pass();
+    expect(ana.state.ledger).toEqual(ledger);
+
+    ana.goOffline();
+    const petIds = Object.keys(ledger.files);
+    await ana.client.submit(...times(5000, (index) => logMeal(petIds[index % petIds.length])));
+    expect(ana.errors).toEqual([]);
+  });
+});

@@ -9,7 +9,7 @@ const MAY_IMPORT = {
   core: [],
   src: ['core'],
   app: ['core', 'src'],
-  'index.tsx': ['core', 'src'],
+  'index.ts': ['core', 'src'],
   server: ['core'],
   dev: ['core', 'src', 'app', 'server'],
   test: ['core', 'src', 'app', 'server', 'dev'],

@@ -7,7 +7,8 @@ export const TIERS = {
   pro: { pets: 20, members: 5, assessments: Infinity },
 } as const;
 
-export type Allowance = keyof typeof TIERS.free;
+export const ALLOWANCES = ['pets', 'members', 'assessments'] as const;
+export type Allowance = (typeof ALLOWANCES)[number];
 
 type Subscription = Pick<Household, 'proActive' | 'proExpiresAt'>;
 

@@ -1,15 +1,17 @@
 // Where a pet stands: its score as an adult, its ideal band, and how far along its plan it is.
 import { adultRangeKg } from '../breeds/breeds';
-import { dayOf } from '../days';
-import type { Day } from '../model/fields';
+import { dayOf, daysBetween } from '../days';
+import type { Day, Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import { clamp, type Bounds } from '../model/limits';
-import { mean } from '../numbers';
+import type { PetDetails } from '../model/pet';
+import type { Plan } from '../model/plan';
+import { mean, roundTo } from '../numbers';
 import { TREND_WINDOW } from '../weights/trend';
-import { steppedBudget, type Budget } from './budget';
+import { gainBudget, lossBudget, maintenanceBudget, steppedBudget, type Budget } from './budget';
 import { idealBandKg, type Scored } from './goal';
 import { isGrowing } from './growth';
-import { courseStartKg } from './planTerms';
+import { courseStartKg, type PlanTerms } from './planTerms';
 
 /** The newest score, unless it was a youngster's: that says nothing of an adult's ideal weight. */
 export function adultScore({ pet, assessments }: PetFile, timeZone: string): Scored | null {
@@ -43,6 +45,24 @@ export function progressOf({ plans, weights }: PetFile): Progress | null {
   const share = clamp((currentKg - startKg) / (goalKg - startKg) || 0, { min: 0, max: 1 });
   return { startKg, currentKg, goalKg, share };
 }
+
+/** A goal more than a fifth away calls for a vet's check first. */
+export const isLargeChange = ({ startWeightKg, goalWeightKg }: PlanTerms) =>
+  goalWeightKg !== null && roundTo(Math.abs(goalWeightKg / startWeightKg - 1), 1e-6) > 0.2;
+
+/** Whether the pet's activity, breed or neutering has been edited since the plan was made. */
+export function predatesDetails({ working, goalWeightKg, dailyKcal }: PlanTerms, pet: PetDetails) {
+  const { method, basisKg } = working;
+  if (goalWeightKg === null || method === 'growth' || method === 'lastBudget') return false;
+  const budgetBy = { loss: lossBudget, gain: gainBudget, maintenance: maintenanceBudget }[method];
+  return budgetBy(pet, basisKg, goalWeightKg).dailyKcal !== dailyKcal;
+}
+
+const GROWTH_WEIGH_IN_DAYS = 14;
+
+export const hasOutgrownWeight = ({ weights }: PetFile, plan: Plan | null, now: Instant) =>
+  plan?.direction === 'grow' &&
+  daysBetween(weights.at(-1)?.at ?? plan.startsAt, now) > GROWTH_WEIGH_IN_DAYS;
 
 const DRIFT = 0.03;
 /** Fewer readings than this mostly measure the scale. */

@@ -1,6 +1,6 @@
 // One pet's day: what it was given, against the budget that it had.
 import { planOn } from '../coaching/planHistory';
-import { dayBounds, type DayBounds } from '../days';
+import { dayBounds, dayOf, type DayBounds } from '../days';
 import type { Entry, FeedEntry, FeedKind } from '../model/entry';
 import type { Day } from '../model/fields';
 import type { PetFile } from '../model/ledger';
@@ -44,3 +44,7 @@ export function feedsByPerson(feeds: FeedEntry[]) {
     })
     .sort((a, b) => b.kcal - a.kcal);
 }
+
+/** The days that have a feed, newest first. */
+export const fedDays = (feeds: FeedEntry[], timeZone: string): Day[] =>
+  [...new Set(feeds.map(({ at }) => dayOf(at, timeZone)))].reverse();

@@ -10,7 +10,7 @@ const FINEST_STEP = 0.01;
 
 export const treatAllowanceKcal = (dailyKcal: number) => roundTo(dailyKcal * TREAT_SHARE, 1);
 
-const isServed = ({ kind, onMenu }: FoodDetails) => kind === 'main' && onMenu;
+export const isServed = ({ kind, onMenu }: FoodDetails) => kind === 'main' && onMenu;
 
 export const fillsTheRest = (food: FoodDetails) => isServed(food) && !food.fixedPerDay;
 

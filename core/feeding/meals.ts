@@ -1,5 +1,5 @@
 // The day's planned meals: their names, and which one comes next.
-import { clockTimeOf } from '../days';
+import { clockTimeOf, daysBetween } from '../days';
 import type { Instant } from '../model/fields';
 import type { Food, Portion } from '../model/food';
 import type { PetFile } from '../model/ledger';
@@ -18,8 +18,8 @@ const SCHEDULES: Partial<Record<MealName, string>>[] = [
   { breakfast: '00:00', lunch: '10:30', dinner: '15:00', supper: '19:30' },
 ];
 
-export const mealName = (mealsPerDay: number, mealNumber: number) =>
-  Object.keys(SCHEDULES[mealsPerDay - 1] ?? {})[mealNumber - 1] as MealName | undefined;
+export const mealNames = (mealsPerDay: number) =>
+  Object.keys(SCHEDULES[mealsPerDay - 1] ?? {}) as MealName[];
 
 function mealNumberAt(at: Instant, mealsPerDay: number, timeZone: string) {
   const time = clockTimeOf(at, timeZone);
@@ -60,7 +60,7 @@ export function nextMeal(
     .filter(({ kind }) => kind === 'meal')
     .map((meal) => meal.mealNumber ?? mealNumberAt(meal.at, pet.mealsPerDay, timeZone));
   const number = Math.max(due, ...given.map((mealNumber) => mealNumber + 1));
-  const name = mealName(pet.mealsPerDay, number);
+  const name = mealNames(pet.mealsPerDay)[number - 1];
   if (!guide || !name) return null;
 
   const { rations } = guide;
@@ -73,4 +73,12 @@ export function nextMeal(
     helpingOf(ration, floorTo(plannedAmount(ration) * share, SERVABLE_STEP[ration.unit]));
   const helpings = (share > 0.9 ? planned : rations.map(cut)).filter(({ kcal }) => kcal > 0);
   return helpings.length > 0 ? { number, name, helpings, isDue: number === due } : null;
+}
+
+const JUST_GIVEN_HOURS = 2;
+
+/** The last meal, if it was so recent that another is probably the same one twice. */
+export function mealJustGiven({ feeds }: PetFile, now: Instant) {
+  const last = feeds.findLast(({ kind }) => kind === 'meal');
+  return last && daysBetween(last.at, now) * 24 < JUST_GIVEN_HOURS ? last : null;
 }

@@ -1,5 +1,6 @@
 // Between an amount of a food and its energy. What the label does not give is null, never guessed.
 import type { FoodDetails, Portion, PortionUnit } from '../model/food';
+import { roundTo } from '../numbers';
 
 type Label = Pick<FoodDetails, 'kcalPer100g' | 'serving'>;
 
@@ -35,3 +36,12 @@ export const SERVABLE_STEP: Record<PortionUnit, number> = {
   pouch: 1 / 4,
   piece: 1 / 2,
 };
+
+/** Roughly what an amount in grams is in the food's own cups or cans. */
+export function servingsIn(food: Label, portion: Portion): Portion | null {
+  const kcal = kcalIn(food, portion);
+  if (portion.unit !== 'g' || !kcal || !food.serving?.kcal) return null;
+  const { unit } = food.serving;
+  const amount = roundTo(kcal / food.serving.kcal, SERVABLE_STEP[unit]);
+  return amount > 0 ? { amount, unit } : null;
+}

@@ -38,7 +38,9 @@ export type FeedDetails = z.infer<typeof feedDetails>;
 
 export const entryDetails = z.discriminatedUnion('kind', [weightDetails, feedDetails]);
 export type EntryDetails = z.infer<typeof entryDetails>;
-export type EntryKind = EntryDetails['kind'];
+
+export const ENTRY_KINDS = [...feedKind.options, 'weight'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 export const weightEntry = weightDetails.extend(authorship);
 export type WeightEntry = z.infer<typeof weightEntry>;

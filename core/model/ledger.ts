@@ -33,6 +33,8 @@ export const recordRef = z.object({
 /** A record that can be deleted. Ids are unique within their pet; a pet's own is its `petId`. */
 export type RecordRef = z.infer<typeof recordRef>;
 
+export const petRef = (petId: string): RecordRef => ({ collection: 'pets', petId, id: petId });
+
 export const refKey = (ref: RecordRef) => `${ref.collection}/${ref.petId}/${ref.id}`;
 
 export const change = z.discriminatedUnion('collection', [

@@ -1,10 +1,10 @@
 // Who may do what, and how much of each allowance a household has left.
-import { refusal } from '../api/errors';
+import { refusal, type ErrorCode } from '../api/errors';
 import type { Entry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { Household } from '../model/household';
 import type { Ledger } from '../model/ledger';
-import { allowancesOf, type Allowance } from '../tiers';
+import { ALLOWANCES, allowancesOf, type Allowance } from '../tiers';
 
 type Caller = Pick<Ledger, 'user' | 'household'>;
 
@@ -31,11 +31,15 @@ function used({ household, files }: Ledger, allowance: Allowance, now: Instant) 
 export const hasRoomFor = (ledger: Ledger, allowance: Allowance, now: Instant) =>
   used(ledger, allowance, now) < allowancesOf(ledger.household, now)[allowance];
 
-export const LIMIT_CODES = {
+const LIMIT_CODES = {
   pets: 'pet_limit',
   members: 'member_limit',
   assessments: 'assessment_limit',
 } as const;
+
+/** The allowance that ran out, if that is what this code says. */
+export const allowanceBehind = (code: ErrorCode) =>
+  ALLOWANCES.find((allowance) => LIMIT_CODES[allowance] === code);
 
 export function requireRoomFor(ledger: Ledger, allowance: Allowance, now: Instant) {
   if (hasRoomFor(ledger, allowance, now)) return;

@@ -3,7 +3,7 @@ import { invalid } from '../api/errors';
 import type { WriteOf } from '../api/writes';
 import { findBreed } from '../breeds/breeds';
 import { addDays, dayOf } from '../days';
-import { refKey, type Change, type Ledger } from '../model/ledger';
+import { petRef, refKey, type Change, type Ledger } from '../model/ledger';
 import type { PetDetails } from '../model/pet';
 import { requireOwner, requireRoomFor } from './access';
 import { isOutdated, type WriteContext } from './context';
@@ -33,7 +33,7 @@ export function savePet(
   }
 
   const existing = ledger.files[pet.id]?.pet;
-  if (tombstones.has(refKey({ collection: 'pets', petId: pet.id, id: pet.id }))) return [];
+  if (tombstones.has(refKey(petRef(pet.id)))) return [];
   if (isOutdated(write, existing)) return [];
   if (existing && existing.species !== pet.species) {
     throw invalid('pet.species', 'Cannot change once the pet is added');

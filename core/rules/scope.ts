@@ -1,6 +1,6 @@
 // What a write's rules read, so that the server can load just that.
 import type { Write } from '../api/writes';
-import type { RecordRef } from '../model/ledger';
+import { petRef, type RecordRef } from '../model/ledger';
 import { entryRef } from './entries';
 
 /** Beyond this, rules read only the user, the household and its pets. */
@@ -19,7 +19,7 @@ const scopeOfRecord = (target: RecordRef): WriteScope => ({
 export function scopeOf(write: Write): WriteScope {
   switch (write.type) {
     case 'savePet':
-      return scopeOfRecord({ collection: 'pets', petId: write.pet.id, id: write.pet.id });
+      return scopeOfRecord(petRef(write.pet.id));
     case 'saveFood':
       return scopeOfRecord({ collection: 'foods', petId: write.food.petId, id: write.food.id });
     case 'saveEntry':
@@ -34,4 +34,9 @@ export function scopeOf(write: Write): WriteScope {
     case 'setTimeZone':
       return { target: null, plannedPetId: null };
   }
+}
+
+export function petIdOf(write: Write) {
+  const { target, plannedPetId } = scopeOf(write);
+  return target?.petId ?? plannedPetId;
 }

@@ -8,8 +8,10 @@ import { ceilTo, floorTo, roundTo } from '../numbers';
 import { fromKg } from '../units';
 import { trendKgAt } from './trend';
 
-export const CHART_MONTHS = { '1M': 1, '3M': 3, '1Y': 12, all: null };
-export type ChartRange = keyof typeof CHART_MONTHS;
+export const CHART_RANGES = ['1M', '3M', '1Y', 'all'] as const;
+export type ChartRange = (typeof CHART_RANGES)[number];
+
+const CHART_MONTHS = { '1M': 1, '3M': 3, '1Y': 12, all: null };
 
 /** The index of the oldest weight in the range, or past the end if it has none. */
 export function firstInRange(
@@ -42,6 +44,7 @@ export interface ChartPoint {
 }
 
 export interface ChartGeometry {
+  plot: ChartInput['plot'];
   points: ChartPoint[];
   goalY: number | null;
   band: { top: number; bottom: number } | null;
@@ -54,11 +57,14 @@ export interface ChartGeometry {
 /** The axis covers at least this share of the weight, so that a scale's noise looks small. */
 const LEAST_SPAN = 0.1;
 
-function axisAround(values: number[]) {
+/** The least room between two lines of the grid. */
+const TICK_POINTS = 30;
+
+function axisAround(values: number[], steps: number) {
   const low = values.reduce((a, b) => Math.min(a, b));
   const high = values.reduce((a, b) => Math.max(a, b));
   const margin = Math.max(high * LEAST_SPAN - (high - low), (high - low) * 0.1) / 2;
-  const rough = (high - low + 2 * margin) / 5;
+  const rough = (high - low + 2 * margin) / steps;
   const magnitude = 10 ** Math.floor(Math.log10(rough));
   const step = magnitude * ([1, 2, 5].find((multiple) => multiple * magnitude >= rough) ?? 10);
   return { min: Math.max(0, floorTo(low - margin, step)), max: ceilTo(high + margin, step), step };
@@ -74,7 +80,10 @@ export function chartGeometry(input: ChartInput): ChartGeometry | null {
   if (!from || !to || shown.length < 2) return null;
 
   const kgs = shown.flatMap(({ weight, trendKg }) => [weight.kg, trendKg]).concat(goalKg ?? []);
-  const axis = axisAround(kgs.map((kg) => fromKg(kg, unit)));
+  const axis = axisAround(
+    kgs.map((kg) => fromKg(kg, unit)),
+    (plot.bottom - plot.top) / TICK_POINTS,
+  );
   const yOfValue = (value: number) =>
     plot.bottom - ((value - axis.min) / (axis.max - axis.min)) * (plot.bottom - plot.top);
   const yOf = (kg: number) => yOfValue(clamp(fromKg(kg, unit), axis));
@@ -83,6 +92,7 @@ export function chartGeometry(input: ChartInput): ChartGeometry | null {
   const band = bandKg && { top: yOf(bandKg.max), bottom: yOf(bandKg.min) };
 
   return {
+    plot,
     points: shown.map(({ weight, trendKg }) => ({
       weight,
       x: plot.left + (Date.parse(weight.at) - fromMs) * pointsPerMs,

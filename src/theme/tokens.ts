@@ -16,6 +16,7 @@ const dark = {
   blue: '#86AED1',
   alert: '#FF7A85',
   scrim: 'rgba(4, 6, 7, 0.72)',
+  pressed: 'rgba(140, 160, 162, 0.28)',
 };
 
 export type Palette = typeof dark;
@@ -36,6 +37,7 @@ const light: Palette = {
   blue: '#3F6587',
   alert: '#B00020',
   scrim: 'rgba(15, 22, 24, 0.48)',
+  pressed: 'rgba(116, 131, 130, 0.28)',
 };
 
 export const palettes = { dark, light };
@@ -92,4 +94,4 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { small: 4, medium: 8, large: 12, round: 999 } as const;
 export const durationMs = { quick: 120, usual: 200, slow: 350 } as const;
 export const size = { touch: 44, icon: 20, iconStroke: 1.5, column: 480, chart: 200 } as const;
-export const opacity = { pressed: 0.6, disabled: 0.4, band: 0.15 } as const;
+export const opacity = { disabled: 0.4, band: 0.15 } as const;

@@ -1,0 +1,32 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { AccountRows } from '@/components/settings/AccountRows';
+import { HouseholdRows } from '@/components/settings/HouseholdRows';
+import { ProfileRows } from '@/components/settings/ProfileRows';
+import { Page } from '@/components/shell/Page';
+import { AppText } from '@/components/ui/AppText';
+import { Disclaimer } from '@/components/ui/Disclaimer';
+import { Section } from '@/components/ui/Layout';
+
+export default function Settings() {
+  const { t } = useTranslation();
+  return (
+    <Page kind="tab" title={t('tabs.settings')}>
+      <Section label={t('household.you')}>
+        <ProfileRows />
+      </Section>
+      <Section label={t('tabs.household')}>
+        <HouseholdRows />
+      </Section>
+      <Section label={t('settings.account')}>
+        <AccountRows />
+      </Section>
+      <Section label={t('settings.about')}>
+        <Disclaimer />
+        <AppText kind="caption">
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </AppText>
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { AddPetButton, NoPets } from '@/components/pets/NoPets';
+import { Page } from '@/components/shell/Page';
+import { UnsentNotice } from '@/components/sync/UnsentNotice';
+import { DayArrows, WeekDays } from '@/components/today/DayPicker';
+import { FeedsGate } from '@/components/today/FeedsGate';
+import { PetDay } from '@/components/today/PetDay';
+import { ActionButton } from '@/components/ui/Buttons';
+import { useIsOwner, usePetFiles } from '@/hooks/useClient';
+import { useShownDay } from '@/hooks/useShownDay';
+import { links } from '@/links';
+import * as describe from '@/text/describe';
+
+export default function Today() {
+  const { t } = useTranslation();
+  const files = usePetFiles();
+  const isOwner = useIsOwner();
+  const shown = useShownDay();
+  const { day, today } = shown;
+
+  if (files.length === 0) {
+    return (
+      <Page kind="tab" title={t('tabs.today')} footer={isOwner && <AddPetButton isFirst />}>
+        <NoPets />
+      </Page>
+    );
+  }
+  const log = () => router.push(links.log({ day: day === today ? undefined : day }));
+  return (
+    <Page
+      kind="tab"
+      title={describe.day(day, today)}
+      headerEnd={<DayArrows {...shown} />}
+      footer={<ActionButton look="outline" icon="add" label={t('log.open')} onPress={log} />}
+    >
+      <WeekDays {...shown} />
+      <UnsentNotice />
+      <FeedsGate day={day}>
+        {files.map((file) => (
+          <PetDay key={file.pet.id} file={file} day={day} />
+        ))}
+      </FeedsGate>
+    </Page>
+  );
+}

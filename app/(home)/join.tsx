@@ -1,0 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatInviteCode, inviteCode } from '@core/api/invites';
+import { obstacleToJoining } from '@core/rules/membership';
+import { TextField } from '@/components/fields/TextField';
+import { Page } from '@/components/shell/Page';
+import { AppText } from '@/components/ui/AppText';
+import { ActionButton } from '@/components/ui/Buttons';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/Toast';
+import { matching } from '@/forms/readers';
+import { useTextForm } from '@/forms/useTextForm';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useClient, useIsOwner, useLedger } from '@/hooks/useClient';
+import { links } from '@/links';
+import * as describe from '@/text/describe';
+
+export default function Join() {
+  const { t } = useTranslation();
+  const client = useClient();
+  const isOwner = useIsOwner();
+  const obstacle = useLedger(obstacleToJoining);
+  const linked = inviteCode.safeParse(useLocalSearchParams().code).data;
+  const [failure, setFailure] = useState<string | null>(null);
+  const [attempt, isBusy] = useAttempt((error) => setFailure(describe.failure(error)));
+  const { form, submitWith } = useTextForm(
+    { code: linked ? formatInviteCode(linked) : '' },
+    ({ code }, take) => take('code', matching(inviteCode, code, t('household.badCode'))),
+  );
+
+  const join = submitWith(async (code) => {
+    setFailure(null);
+    if (!(await attempt(() => client.acceptInvite(code)))) return;
+    showToast(t('household.joined'));
+    router.dismissTo(links.pets);
+  });
+
+  return (
+    <Page
+      title={t('household.joinTitle')}
+      back={links.household}
+      footer={
+        !obstacle && <ActionButton label={t('household.join')} isBusy={isBusy} onPress={join} />
+      }
+    >
+      {obstacle ? (
+        <Notice
+          title={t('household.cannotJoin')}
+          text={isOwner ? t(`problems.${obstacle}`) : t('household.leaveFirst')}
+        />
+      ) : (
+        <>
+          <AppText>{t('household.joinIntro')}</AppText>
+          <TextField
+            form={form}
+            name="code"
+            label={t('household.code')}
+            isLarge
+            autoFocus={!linked}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            onSubmitEditing={join}
+          />
+          {failure ? <Notice isAlert text={failure} /> : null}
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,40 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { ENTRY_KINDS } from '@core/model/entry';
+import { day } from '@core/model/fields';
+import { mayChangeEntry } from '@core/rules/access';
+import { EntryForm } from '@/components/log/EntryForm';
+import { DeadEnd } from '@/components/shell/DeadEnd';
+import { useLedger, usePetFiles } from '@/hooks/useClient';
+import { links } from '@/links';
+
+export default function Log() {
+  const params = useLocalSearchParams<{
+    petId?: string;
+    entryId?: string;
+    kind?: string;
+    day?: string;
+  }>();
+  const ledger = useLedger((whole) => whole);
+  const active = usePetFiles();
+  const file = params.petId
+    ? Object.values(ledger.files).find(({ pet }) => pet.id === params.petId)
+    : active[0];
+  // As it was when the form opened, so that deleting it does not pull the form away.
+  const [entry] = useState(
+    () => file && [...file.feeds, ...file.weights].find(({ id }) => id === params.entryId),
+  );
+
+  if (!file) return params.petId ? <DeadEnd why="pet" /> : <Redirect href={links.pets} />;
+  if (params.entryId && !entry) return <DeadEnd why="record" />;
+  if (entry && !mayChangeEntry(ledger, entry)) return <DeadEnd why="notYours" />;
+  return (
+    <EntryForm
+      file={file}
+      choices={entry || file.pet.archived ? [file] : active}
+      entry={entry}
+      kind={ENTRY_KINDS.find((kind) => kind === params.kind) ?? 'meal'}
+      day={day.safeParse(params.day).data}
+    />
+  );
+}

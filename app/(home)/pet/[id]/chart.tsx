@@ -1,0 +1,39 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { firstInRange, type ChartRange } from '@core/weights/chart';
+import { ChartExplorer } from '@/components/chart/ChartExplorer';
+import { LogWeightButton } from '@/components/chart/LogWeightButton';
+import { EntryRow } from '@/components/log/EntryRow';
+import { Page, usePageStyles } from '@/components/shell/Page';
+import { withPet } from '@/components/shell/withPet';
+import { useTimeZone } from '@/hooks/useClient';
+import { useToday } from '@/hooks/useClock';
+import { links } from '@/links';
+
+export default withPet(function Chart({ file }) {
+  const { t } = useTranslation();
+  const { pet, weights } = file;
+  const [range, setRange] = useState<ChartRange>('3M');
+  const first = firstInRange(weights, range, useToday(), useTimeZone());
+  const newestFirst = useMemo(() => weights.slice(first).reverse(), [weights, first]);
+  return (
+    <Page
+      isList
+      title={t('chart.title', pet)}
+      back={links.pet(pet.id)}
+      footer={!pet.archived && <LogWeightButton petId={pet.id} />}
+    >
+      <FlatList
+        data={newestFirst}
+        renderItem={({ item }) => <EntryRow entry={item} showsDay />}
+        ListHeaderComponent={
+          <ChartExplorer file={file} first={first} range={range} onRange={setRange} />
+        }
+        contentContainerStyle={usePageStyles().content}
+        initialNumToRender={4}
+        windowSize={5}
+      />
+    </Page>
+  );
+});

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { foodKind } from '@core/model/food';
+import { EmptyBowl } from '@/components/drawings/EmptyBowl';
+import { FoodGroup } from '@/components/food/FoodGroup';
+import { Page } from '@/components/shell/Page';
+import { withPet } from '@/components/shell/withPet';
+import { ActionButton } from '@/components/ui/Buttons';
+import { Empty } from '@/components/ui/Placeholder';
+import { useIsOwner } from '@/hooks/useClient';
+import { links } from '@/links';
+
+export default withPet(function Foods({ file: { pet, foods } }) {
+  const { t } = useTranslation();
+  const add = () => router.push(links.food(pet.id));
+  return (
+    <Page
+      title={t('food.title')}
+      back={links.pet(pet.id)}
+      footer={useIsOwner() && <ActionButton icon="add" label={t('food.add')} onPress={add} />}
+    >
+      {foods.length === 0 && (
+        <Empty
+          picture={<EmptyBowl width={120} />}
+          title={t('food.none')}
+          text={t('food.noneText', pet)}
+        />
+      )}
+      {foodKind.options.map((kind) => (
+        <FoodGroup key={kind} kind={kind} foods={foods.filter((food) => food.kind === kind)} />
+      ))}
+    </Page>
+  );
+});

@@ -1,0 +1,11 @@
+import { planOn } from '@core/coaching/planHistory';
+import { WeighFirst } from '@/components/assessment/WeighFirst';
+import { PlanView } from '@/components/plan/PlanView';
+import { withPet } from '@/components/shell/withPet';
+import { useTimeZone } from '@/hooks/useClient';
+import { useToday } from '@/hooks/useClock';
+
+export default withPet(function Plan({ file }) {
+  const plan = planOn(file, useToday(), useTimeZone());
+  return plan ? <PlanView file={file} plan={plan} /> : <WeighFirst pet={file.pet} />;
+});

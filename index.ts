@@ -1,0 +1,7 @@
+// The production entry: the app with its real services.
+import '@expo/metro-runtime';
+import { startApp } from '@/startApp';
+import { apiUrl } from '@/services/apiUrl';
+import { createDeviceClient } from '@/services/deviceClient';
+
+startApp({ client: createDeviceClient(apiUrl()) });

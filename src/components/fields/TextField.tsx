@@ -1,0 +1,72 @@
+// An underlined input with its unit trailing.
+import type { ComponentProps, ReactNode } from 'react';
+import { TextInput } from 'react-native-paper';
+import { useField, type Bound } from '@/forms/useField';
+import { size, textStyles } from '@/theme/tokens';
+import { themedStyles, usePalette } from '@/theme/usePalette';
+import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Layout';
+import { Labelled, type Labels } from './Labelled';
+
+type InputProps = Omit<ComponentProps<typeof TextInput>, 'label' | 'error'>;
+
+export interface TextProps extends InputProps, Labels {
+  unit?: string;
+  /** A control after the input, such as a switch for its unit. */
+  trailing?: ReactNode;
+  /** For the one figure that a form is about. */
+  isLarge?: boolean;
+}
+
+export function UnderlinedInput({
+  label,
+  hint,
+  error,
+  unit,
+  trailing,
+  isLarge,
+  ...input
+}: TextProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <Row gap="md">
+        <TextInput
+          dense
+          aria-label={label}
+          aria-invalid={!!error}
+          error={!!error}
+          keyboardAppearance="dark"
+          underlineColor={palette.outline}
+          selectionColor={palette.outline}
+          style={[styles.frame, isLarge && styles.largeFrame]}
+          contentStyle={[styles.text, isLarge && styles.largeText]}
+          {...input}
+        />
+        {unit ? (
+          <AppText kind={isLarge ? 'heading' : 'figure'} tone="inkQuiet">
+            {unit}
+          </AppText>
+        ) : null}
+        {trailing}
+      </Row>
+    </Labelled>
+  );
+}
+
+export function TextField<Values extends object>({
+  form,
+  name,
+  ...rest
+}: TextProps & Bound<Values, string>) {
+  const { value, onChange, onBlur, ref, error } = useField({ form, name });
+  return <UnderlinedInput {...{ value, onBlur, ref, error }} onChangeText={onChange} {...rest} />;
+}
+
+const useStyles = themedStyles(() => ({
+  frame: { flex: 1, minWidth: 0, height: size.touch, paddingHorizontal: 0 },
+  largeFrame: { height: 60 },
+  text: { minWidth: 0, width: '100%', fontSize: textStyles.input.fontSize },
+  largeText: { fontFamily: textStyles.brand.fontFamily, fontSize: textStyles.brand.fontSize },
+}));

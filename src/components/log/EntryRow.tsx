@@ -1,0 +1,71 @@
+// One entry on the time rail: when, what, who and how much. Tap edits it and a swipe deletes it.
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { dayOf } from '@core/days';
+import type { Entry } from '@core/model/entry';
+import { mayChangeEntry } from '@core/rules/access';
+import { useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
+import { useEntryActions } from '@/hooks/useEntryActions';
+import { useNames } from '@/hooks/useNames';
+import * as describe from '@/text/describe';
+import * as format from '@/text/format';
+import { dataTones, space } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
+import { AppText } from '../ui/AppText';
+import { Dot } from '../ui/Figures';
+import { Column, Row } from '../ui/Layout';
+import { SwipeRow } from '../ui/SwipeRow';
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  showsDay,
+}: {
+  entry: Entry;
+  showsDay?: boolean;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [units, timeZone, nameOf] = [useUnits(), useTimeZone(), useNames()];
+  const mayChange = useLedger((ledger) => mayChangeEntry(ledger, entry));
+  const { edit, remove } = useEntryActions();
+  const portion = entry.kind !== 'weight' && entry.portion && format.portion(entry.portion);
+
+  const row = (
+    <Row gap="md" testID="entry" style={styles.row}>
+      <AppText kind="figureSmall" style={styles.time}>
+        {format.time(entry.at, timeZone)}
+      </AppText>
+      <View style={styles.stop}>
+        <View style={styles.rail} />
+        <Dot tone={dataTones[entry.kind]} />
+      </View>
+      <Column fills style={styles.words}>
+        <AppText kind="rowTitle">
+          {showsDay ? format.date(dayOf(entry.at, timeZone)) : describe.entryTitle(entry)}
+        </AppText>
+        <AppText kind="caption">
+          {describe.joined(portion, nameOf(entry.userId), entry.note)}
+        </AppText>
+      </Column>
+      <AppText kind="figure">{describe.entryFigure(entry, units)}</AppText>
+    </Row>
+  );
+  if (!mayChange) return row;
+  return (
+    <SwipeRow
+      onPress={() => edit(entry)}
+      action={{ label: t('common.delete'), onPress: () => remove(entry) }}
+    >
+      {row}
+    </SwipeRow>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  row: { minHeight: 56 },
+  time: { minWidth: 54, flexShrink: 0 },
+  stop: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  rail: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: palette.hairline },
+  words: { paddingVertical: space.sm },
+}));

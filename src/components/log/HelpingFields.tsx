@@ -1,0 +1,97 @@
+// What was given and how much, with its kcal worked out as it is typed.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { unitsOf } from '@core/feeding/portions';
+import {
+  foodChoices,
+  foodKindFor,
+  NO_FOOD,
+  readHelping,
+  type EntryContext,
+  type EntryValues,
+} from '@/forms/entryValues';
+import type { Form } from '@/forms/useField';
+import { peek } from '@/forms/useTextForm';
+import { useIsOwner } from '@/hooks/useClient';
+import { links } from '@/links';
+import * as format from '@/text/format';
+import { dataTones } from '@/theme/tokens';
+import { ChoiceField } from '../fields/ChoiceField';
+import { TextField } from '../fields/TextField';
+import { AppText } from '../ui/AppText';
+import { ActionButton } from '../ui/Buttons';
+import { Column } from '../ui/Layout';
+
+interface Props {
+  form: Form<EntryValues>;
+  values: EntryValues;
+  context: EntryContext;
+  onFood: (foodId: string) => void;
+  onDone: () => unknown;
+}
+
+export function HelpingFields({ form, values, context, onFood, onDone }: Props) {
+  const { t } = useTranslation();
+  const isOwner = useIsOwner();
+  const foods = foodChoices(context, values.kind);
+  const foodOf = (foodId: string) => foods.find(({ id }) => id === foodId);
+  const food = foodOf(values.foodId);
+  const helping = readHelping(values, context, peek);
+  const kind = foodKindFor(values.kind);
+
+  return (
+    <>
+      {(foods.length > 0 || values.foodId !== NO_FOOD) && (
+        <ChoiceField
+          form={form}
+          name="foodId"
+          label={t('log.food')}
+          options={[...foods.map(({ id }) => id), NO_FOOD]}
+          labelOf={(foodId) => foodOf(foodId)?.name ?? t('log.justKcal')}
+          onChosen={onFood}
+        />
+      )}
+      {food && unitsOf(food).length > 1 && (
+        <ChoiceField
+          form={form}
+          name="unit"
+          label={t('log.measuredIn')}
+          options={unitsOf(food)}
+          labelOf={(unit) => t(`units.many.${unit}`)}
+          onChosen={() => form.setValue('amount', '')}
+        />
+      )}
+      <TextField
+        form={form}
+        name="amount"
+        label={t('log.amount')}
+        unit={
+          food
+            ? format.portionUnit(helping?.portion ?? { amount: 1, unit: values.unit })
+            : t('units.kcal')
+        }
+        trailing={
+          food && (
+            <Column>
+              <AppText kind="figureLarge" tone={dataTones[values.kind]} aria-live="polite">
+                {format.kcal(helping?.kcal ?? null)}
+              </AppText>
+            </Column>
+          )
+        }
+        inputMode="decimal"
+        isLarge
+        selectTextOnFocus
+        onSubmitEditing={onDone}
+      />
+      {foods.length === 0 && isOwner && (
+        <ActionButton
+          look="outline"
+          icon="add"
+          label={t(`log.addFood.${kind}`)}
+          onPress={() => router.push(links.food(values.petId, { kind }))}
+        />
+      )}
+    </>
+  );
+}

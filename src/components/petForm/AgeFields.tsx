@@ -1,0 +1,49 @@
+// A rough age or a birth date. It must be answered, or a kitten could be given an adult's diet.
+import { useTranslation } from 'react-i18next';
+import type { Day } from '@core/model/fields';
+import type { PetValues } from '@/forms/petValues';
+import type { Form } from '@/forms/useField';
+import { ChoiceField } from '../fields/ChoiceField';
+import { MomentField } from '../fields/MomentField';
+import { TextField } from '../fields/TextField';
+import { Column, Row } from '../ui/Layout';
+
+interface Props {
+  form: Form<PetValues>;
+  ageBy: PetValues['ageBy'];
+  today: Day;
+}
+
+export function AgeFields({ form, ageBy, today }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="lg">
+      <ChoiceField
+        form={form}
+        name="ageBy"
+        label={t('petForm.age')}
+        hint={ageBy === 'adult' ? t('petForm.adultHint') : null}
+        options={['rough', 'date', 'adult']}
+        labelOf={(way) => t(`petForm.ageBy.${way}`)}
+      />
+      {ageBy === 'date' && (
+        <MomentField
+          form={form}
+          name="birthDate"
+          mode="date"
+          label={t('petForm.born')}
+          latest={today}
+        />
+      )}
+      {ageBy === 'rough' && (
+        <Row gap="xl" align="flex-start">
+          {(['years', 'months'] as const).map((name) => (
+            <Column key={name} fills>
+              <TextField form={form} name={name} label={t(`petForm.${name}`)} inputMode="decimal" />
+            </Column>
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}

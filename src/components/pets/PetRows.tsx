@@ -1,0 +1,96 @@
+// The rows on a pet's page: where to go from it, and what its owner can do to it.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { planOn } from '@core/coaching/planHistory';
+import { petRef } from '@core/model/ledger';
+import { useSubmit } from '@/hooks/useAttempt';
+import { useTimeZone } from '@/hooks/useClient';
+import { useToday } from '@/hooks/useClock';
+import { links } from '@/links';
+import * as describe from '@/text/describe';
+import * as format from '@/text/format';
+import type { PetProps } from '../shell/withPet';
+import { confirm } from '../ui/Confirm';
+import { ListRow, RowGroup } from '../ui/Rows';
+import { showToast } from '../ui/Toast';
+
+export function PetRows({ file }: PetProps) {
+  const { t } = useTranslation();
+  const { pet, assessments, foods } = file;
+  const plan = planOn(file, useToday(), useTimeZone());
+  const latest = assessments.at(-1);
+  const opens = (link: (id: string) => string) => () => router.push(link(pet.id));
+  return (
+    <RowGroup>
+      <ListRow
+        icon="goal"
+        title={t('plan.row')}
+        detail={plan && t('plan.aDay', { amount: format.kcal(plan.dailyKcal) })}
+        onPress={opens(links.plan)}
+      />
+      <ListRow
+        icon="bodyCheck"
+        title={t('assessment.title')}
+        detail={latest ? describe.score(latest.score) : t('assessment.none')}
+        onPress={opens(links.scores)}
+      />
+      <ListRow
+        icon="food"
+        title={t('food.title')}
+        detail={t('food.saved', { count: foods.length })}
+        onPress={opens(links.foods)}
+      />
+      <ListRow icon="chart" title={t('chart.row')} onPress={opens(links.chart)} />
+      <ListRow icon="history" title={t('history.title')} onPress={opens(links.history)} />
+    </RowGroup>
+  );
+}
+
+export function ManagePetRows({ file: { pet } }: PetProps) {
+  const { t } = useTranslation();
+  const submit = useSubmit();
+
+  async function archive() {
+    if (!(await submit({ type: 'savePet', pet: { ...pet, archived: true } }))) return;
+    showToast(t('pets.wasArchived', pet), () => submit({ type: 'savePet', pet }));
+    router.dismissTo(links.pets);
+  }
+
+  async function remove() {
+    const question = {
+      title: t('pets.deleteTitle', pet),
+      body: t('pets.deleteBody'),
+      action: t('common.delete'),
+    };
+    if (!(await confirm({ ...question, isDestructive: true }))) return;
+    router.dismissTo(links.pets);
+    if (await submit({ type: 'remove', ref: petRef(pet.id) }))
+      showToast(t('common.wasDeleted', pet));
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="edit"
+        title={t('petForm.editTitle')}
+        onPress={() => router.push(links.editPet(pet.id))}
+      />
+      {!pet.archived && (
+        <ListRow
+          icon="archive"
+          title={t('pets.archive')}
+          detail={t('pets.archiveHint')}
+          trailing={null}
+          onPress={archive}
+        />
+      )}
+      <ListRow
+        icon="remove"
+        tone="alert"
+        title={t('pets.delete')}
+        trailing={null}
+        onPress={remove}
+      />
+    </RowGroup>
+  );
+}

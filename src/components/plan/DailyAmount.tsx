@@ -1,0 +1,109 @@
+// What to feed: the day's amount, and how it is split into meals.
+import { useTranslation } from 'react-i18next';
+import { treatAllowanceKcal, type FeedingGuide } from '@core/feeding/guide';
+import { mealNames } from '@core/feeding/meals';
+import { servingsIn } from '@core/feeding/portions';
+import type { Pet } from '@core/model/pet';
+import { useSubmit } from '@/hooks/useAttempt';
+import { useIsOwner } from '@/hooks/useClient';
+import * as describe from '@/text/describe';
+import * as format from '@/text/format';
+import { dataTones } from '@/theme/tokens';
+import { AppText } from '../ui/AppText';
+import { SegmentedSwitch } from '../ui/Choices';
+import { Dot, Hero } from '../ui/Figures';
+import { Column, Section } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { ListRow, RowGroup } from '../ui/Rows';
+
+interface Props {
+  pet: Pet;
+  dailyKcal: number;
+  guide: FeedingGuide | null;
+}
+
+export function DailyAmount({ pet, dailyKcal, guide }: Props) {
+  const { t } = useTranslation();
+  const isOwner = useIsOwner();
+  const [first, ...others] = guide?.rations ?? [];
+  if (!guide || !first) {
+    return (
+      <>
+        <Hero
+          figure={format.number(dailyKcal)}
+          unit={t('plan.aDay', { amount: t('units.kcal') })}
+        />
+        <Notice
+          icon="food"
+          text={isOwner ? t('plan.noFood', pet) : t('plan.noFoodForMember', pet)}
+        />
+      </>
+    );
+  }
+  const portion = { amount: first.perDay, unit: first.unit };
+  const servings = servingsIn(first.food, portion);
+  return (
+    <>
+      <Column>
+        <Hero
+          figure={format.portionFigure(portion)}
+          unit={t('plan.aDay', { amount: format.portionUnit(portion) })}
+        />
+        <AppText>
+          {describe.joined(
+            first.food.name,
+            servings && t('plan.about', { amount: format.portion(servings) }),
+          )}
+        </AppText>
+        {others.map(({ food, unit, perDay }) => (
+          <AppText key={food.id}>
+            {t('plan.plus', { amount: format.portion({ amount: perDay, unit }), name: food.name })}
+          </AppText>
+        ))}
+        <AppText>{t('plan.budget', { kcal: format.kcal(dailyKcal) })}</AppText>
+      </Column>
+      {guide.overKcal > 0 && (
+        <Notice isAlert text={t('plan.fixedOver', { kcal: format.kcal(guide.overKcal) })} />
+      )}
+    </>
+  );
+}
+
+export function MealSplit({ pet, dailyKcal, guide }: Props) {
+  const { t } = useTranslation();
+  const submit = useSubmit();
+  const isOwner = useIsOwner();
+  if (!guide) return null;
+  const amountsOf = (meal: number) =>
+    guide.rations
+      .map(({ unit, perMeal }) => format.portion({ amount: perMeal[meal] ?? 0, unit }))
+      .join(' + ');
+  return (
+    <Section label={t('plan.mealsADay')}>
+      {isOwner && (
+        <SegmentedSwitch
+          label={t('plan.mealsADay')}
+          options={[1, 2, 3, 4]}
+          labelOf={format.number}
+          value={pet.mealsPerDay}
+          onChange={(mealsPerDay) => submit({ type: 'savePet', pet: { ...pet, mealsPerDay } })}
+        />
+      )}
+      <RowGroup>
+        {mealNames(pet.mealsPerDay).map((name, meal) => (
+          <ListRow
+            key={name}
+            leading={<Dot tone={dataTones.meal} />}
+            title={t(`plan.meal.${name}`)}
+            value={amountsOf(meal)}
+          />
+        ))}
+        <ListRow
+          leading={<Dot tone={dataTones.treat} />}
+          title={t('today.kind.treat')}
+          value={t('plan.upTo', { kcal: format.kcal(treatAllowanceKcal(dailyKcal)) })}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,139 @@
+// The goal and the pace towards it, which the owner can move within what is safe.
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GOAL_STEP_KG, isBreedSize } from '@core/coaching/goal';
+import { safeRates } from '@core/coaching/pace';
+import type { PlanTerms } from '@core/coaching/planTerms';
+import type { Pet } from '@core/model/pet';
+import { useUnits } from '@/hooks/useClient';
+import type { GoalDraft } from '@/hooks/useGoalDraft';
+import * as format from '@/text/format';
+import { size } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/Buttons';
+import { SegmentedSwitch } from '../ui/Choices';
+import { Stat } from '../ui/Figures';
+import { Icon } from '../ui/Icon';
+import { Panel, Row, Section } from '../ui/Layout';
+
+const RATES_PCT = [0.5, 0.75, 1, 1.5, 2];
+
+interface Props {
+  pet: Pet;
+  terms: PlanTerms;
+  goalKg: number;
+  draft: GoalDraft | null;
+}
+
+function GoalSlider({ goalKg, draft }: { goalKg: number; draft: GoalDraft }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { min, max } = draft.limitsKg;
+  if (min === max) return null;
+  // Android's slider also reports a value that was set for it, which is no wish of the owner's.
+  const moveTo = (kg: number) =>
+    Math.abs(kg - goalKg) > GOAL_STEP_KG / 2 && draft.change({ goalKg: kg });
+  return (
+    <Row gap="xs">
+      <IconButton
+        icon="subtract"
+        label={t('plan.lowerGoal')}
+        disabled={goalKg <= min}
+        onPress={() => moveTo(goalKg - GOAL_STEP_KG)}
+      />
+      <Slider
+        accessibilityLabel={t('plan.goalWeight')}
+        value={goalKg}
+        minimumValue={Math.min(min, goalKg)}
+        maximumValue={Math.max(max, goalKg)}
+        step={GOAL_STEP_KG}
+        onValueChange={moveTo}
+        minimumTrackTintColor={palette.outline}
+        maximumTrackTintColor={palette.outline}
+        thumbTintColor={palette.ink}
+        style={styles.slider}
+      />
+      <IconButton
+        icon="add"
+        label={t('plan.raiseGoal')}
+        disabled={goalKg >= max}
+        onPress={() => moveTo(goalKg + GOAL_STEP_KG)}
+      />
+    </Row>
+  );
+}
+
+function Pace({ pet, terms, draft }: Omit<Props, 'goalKg'>) {
+  const { t } = useTranslation();
+  const { direction, weeklyRatePct, goalDate } = terms;
+  if ((direction !== 'lose' && direction !== 'gain') || !weeklyRatePct || !goalDate) return null;
+  const { min, max } = safeRates(pet.species, direction);
+  const asked = draft?.askedRatePct ?? weeklyRatePct;
+  const rate = format.percent(weeklyRatePct);
+  const whyMoved =
+    asked > max ? t('plan.tooFast', { rate }) : asked < min && t('plan.tooSlow', { rate });
+  return (
+    <Section label={t('plan.pace')}>
+      <Panel>
+        <Row align="flex-start">
+          <Stat label={t('plan.weeklyRate')} figure={rate} note={t('plan.ofBodyWeight')} />
+          <Stat
+            label={t('plan.goalDate')}
+            figure={format.dayAndMonth(goalDate)}
+            note={format.year(goalDate)}
+          />
+        </Row>
+        {draft && (
+          <SegmentedSwitch
+            label={t('plan.weeklyRate')}
+            options={RATES_PCT}
+            labelOf={format.percent}
+            value={weeklyRatePct}
+            onChange={(ratePct) => draft.change({ ratePct })}
+          />
+        )}
+        {whyMoved ? (
+          <AppText kind="proseStrong" role="alert">
+            {whyMoved}
+          </AppText>
+        ) : null}
+        <AppText kind="caption">{t('plan.rateMeaning')}</AppText>
+      </Panel>
+    </Section>
+  );
+}
+
+export function GoalPanel({ pet, terms, goalKg, draft }: Props) {
+  const { t } = useTranslation();
+  const units = useUnits();
+  return (
+    <>
+      <Section label={t(`plan.direction.${terms.direction}`)}>
+        <Panel>
+          <Row gap="lg">
+            <Stat label={t('plan.from')} figure={format.weight(terms.startWeightKg, units)} />
+            <Icon name="to" tone="inkQuiet" />
+            <Stat label={t('plan.goal')} figure={format.roughWeight(goalKg, units)} />
+          </Row>
+          {draft && <GoalSlider goalKg={goalKg} draft={draft} />}
+          {draft && (
+            <AppText kind="caption">
+              {t('plan.goalLimits', {
+                range: format.weightRange(draft.limitsKg, units),
+                kcal: format.kcal(terms.dailyKcal),
+              })}
+            </AppText>
+          )}
+          {draft && !isBreedSize(draft.scored) && (
+            <AppText kind="caption">{t('plan.ownSize', pet)}</AppText>
+          )}
+        </Panel>
+      </Section>
+      <Pace pet={pet} terms={terms} draft={draft} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { flex: 1, height: size.touch } });

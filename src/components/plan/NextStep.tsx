@@ -1,0 +1,63 @@
+// The one thing, if any, that a pet's plan needs from its household now.
+import { useTranslation } from 'react-i18next';
+import { planOn } from '@core/coaching/planHistory';
+import { driftOffer, hasOutgrownWeight } from '@core/coaching/standing';
+import { useAllowance } from '@/hooks/useAllowance';
+import { useSubmit } from '@/hooks/useAttempt';
+import { useIsOwner, useTimeZone } from '@/hooks/useClient';
+import { useNow, useToday } from '@/hooks/useClock';
+import { links } from '@/links';
+import * as format from '@/text/format';
+import type { PetProps } from '../shell/withPet';
+import { Notice } from '../ui/Notice';
+import { WeighInDue } from './WeighInDue';
+
+export function NextStep({ file }: PetProps) {
+  const { t } = useTranslation();
+  const { pet } = file;
+  const submit = useSubmit();
+  const isOwner = useIsOwner();
+  const now = useNow();
+  const assessments = useAllowance('assessments');
+  const plan = planOn(file, useToday(), useTimeZone());
+  const offer = driftOffer(file);
+  const forOwner = (label: string, onPress: () => unknown) => isOwner && { label, onPress };
+
+  if (pet.archived) {
+    const restore = () => submit({ type: 'savePet', pet: { ...pet, archived: false } });
+    return (
+      <Notice
+        icon="archive"
+        text={t('pets.isArchived', pet)}
+        action={forOwner(t('pets.restore'), restore)}
+      />
+    );
+  }
+  if (!plan) return null;
+  if (hasOutgrownWeight(file, plan, now)) return <WeighInDue pet={pet} />;
+  if (offer) {
+    const accept = () => submit({ type: 'correctDrift', petId: pet.id, planVersion: plan.version });
+    const text = t(`plan.drift.${offer.drift}`, {
+      name: pet.name,
+      kcal: format.kcal(offer.budget.dailyKcal),
+    });
+    return (
+      <Notice
+        icon="chart"
+        text={text}
+        action={forOwner(t(`plan.driftAction.${offer.drift}`), accept)}
+      />
+    );
+  }
+  if (plan.status === 'reached')
+    return <Notice icon="goal" title={t('plan.reachedTitle')} text={t('plan.reached', pet)} />;
+  if (plan.goalWeightKg !== null || plan.direction === 'grow') return null;
+  const check = () => assessments.open(links.assess(pet.id));
+  return (
+    <Notice
+      icon="bodyCheck"
+      text={t('plan.estimate', pet)}
+      action={forOwner(t('assessment.start'), check)}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+// A pet's plan: what to feed, towards what goal, and how that was worked out.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { isLargeChange, predatesDetails } from '@core/coaching/standing';
+import { feedingGuide } from '@core/feeding/guide';
+import type { Plan } from '@core/model/plan';
+import { useIsOwner } from '@/hooks/useClient';
+import { useGoalDraft, type GoalDraft } from '@/hooks/useGoalDraft';
+import { links } from '@/links';
+import { Page } from '../shell/Page';
+import type { PetProps } from '../shell/withPet';
+import { ActionButton } from '../ui/Buttons';
+import { Disclaimer } from '../ui/Disclaimer';
+import { Column, Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { showToast } from '../ui/Toast';
+import { DailyAmount, MealSplit } from './DailyAmount';
+import { GoalPanel } from './GoalPanel';
+import { NextStep } from './NextStep';
+import { Working } from './Working';
+
+function SaveGoal({ draft }: { draft: GoalDraft }) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <ActionButton look="quiet" label={t('common.cancel')} onPress={draft.drop} />
+      <Column fills>
+        <ActionButton
+          label={t('plan.saveGoal')}
+          onPress={async () => (await draft.save()) && showToast(t('plan.saved'))}
+        />
+      </Column>
+    </Row>
+  );
+}
+
+export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
+  const { t } = useTranslation();
+  const { pet, foods } = file;
+  const isOwner = useIsOwner();
+  const draft = useGoalDraft(file, plan);
+  const terms = draft?.terms ?? plan;
+  const guide = feedingGuide(terms.dailyKcal, foods, pet.mealsPerDay);
+  const onward =
+    !guide && isOwner
+      ? { label: t('food.add'), onPress: () => router.push(links.food(pet.id)) }
+      : { label: t('plan.toToday'), onPress: () => router.dismissTo(links.today) };
+
+  return (
+    <Page
+      title={t('plan.title', pet)}
+      back={links.pet(pet.id)}
+      footer={draft?.terms ? <SaveGoal draft={draft} /> : <ActionButton {...onward} />}
+    >
+      <DailyAmount pet={pet} dailyKcal={terms.dailyKcal} guide={guide} />
+      <NextStep file={file} />
+      {draft && predatesDetails(terms, pet) && (
+        <Notice
+          text={t('plan.detailsChanged', pet)}
+          action={{ label: t('plan.recalculate'), onPress: () => draft.change({}) }}
+        />
+      )}
+      <MealSplit pet={pet} dailyKcal={terms.dailyKcal} guide={guide} />
+      {terms.goalWeightKg !== null && (
+        <GoalPanel pet={pet} terms={terms} goalKg={terms.goalWeightKg} draft={draft} />
+      )}
+      {terms.direction === 'grow' && (
+        <Notice title={t('plan.growingTitle')} text={t('plan.growing', pet)} />
+      )}
+      <Working pet={pet} terms={terms} />
+      {isLargeChange(terms) ? (
+        <Notice icon="vet" title={t('plan.vetFirstTitle')} text={t('plan.vetFirst', pet)} />
+      ) : (
+        <Notice icon="vet" text={t('plan.vet', pet)} />
+      )}
+      {pet.species === 'cat' && terms.direction === 'lose' && (
+        <Notice text={t('plan.catsMustEat', pet)} />
+      )}
+      <Disclaimer />
+    </Page>
+  );
+}

@@ -1,0 +1,47 @@
+// The settings that the whole household shares.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { isPro } from '@core/tiers';
+import { useSubmit } from '@/hooks/useAttempt';
+import { useIsOwner, useLedger } from '@/hooks/useClient';
+import { useNow } from '@/hooks/useClock';
+import { links } from '@/links';
+import { deviceTimeZone } from '@/services/locale';
+import { LeaveRow } from '../household/Members';
+import { confirm } from '../ui/Confirm';
+import { ListRow, RowGroup } from '../ui/Rows';
+
+const placeOf = (timeZone: string) => timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+
+export function HouseholdRows() {
+  const { t } = useTranslation();
+  const submit = useSubmit();
+  const isOwner = useIsOwner();
+  const household = useLedger((ledger) => ledger.household);
+  const tier = isPro(household, useNow()) ? 'pro' : 'free';
+  const here = deviceTimeZone();
+
+  async function moveHere() {
+    const title = t('settings.moveTitle', { place: placeOf(here) });
+    if (await confirm({ title, body: t('settings.moveBody'), action: t('settings.move') })) {
+      await submit({ type: 'setTimeZone', timeZone: here });
+    }
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        title={t('settings.tier')}
+        value={t(`pro.tier.${tier}`)}
+        onPress={() => router.push(links.paywall())}
+      />
+      <ListRow
+        title={t('settings.timeZone')}
+        detail={t('settings.timeZoneHint')}
+        value={placeOf(household.timeZone)}
+        onPress={isOwner && here !== household.timeZone && moveHere}
+      />
+      {!isOwner && <LeaveRow />}
+    </RowGroup>
+  );
+}

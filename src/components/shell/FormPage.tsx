@@ -1,0 +1,26 @@
+// A page with a pinned Save, which says so when a field that may be out of sight needs mending.
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../ui/AppText';
+import { ActionButton, type Action } from '../ui/Buttons';
+import { Page } from './Page';
+
+interface Props extends Omit<ComponentProps<typeof Page>, 'footer'> {
+  save: Action;
+  errorCount: number;
+}
+
+export function FormPage({ save, errorCount, ...page }: Props) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      {errorCount > 0 && (
+        <AppText kind="caption" tone="alert" centred>
+          {t('fields.toMend', { count: errorCount })}
+        </AppText>
+      )}
+      <ActionButton {...save} />
+    </>
+  );
+  return <Page {...page} footer={footer} />;
+}

@@ -1,0 +1,57 @@
+// The four tabs, on the page's colour under a thin line.
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { space } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { Tappable } from '../ui/Tappable';
+
+const TABS = [
+  { route: 'my-pets', label: 'tabs.pets', icon: 'pets' },
+  { route: 'today', label: 'tabs.today', icon: 'meal' },
+  { route: 'people', label: 'tabs.household', icon: 'people' },
+  { route: 'settings', label: 'tabs.settings', icon: 'settings' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ route, label, icon }) => {
+        const isActive = state.routes[state.index]?.name === route;
+        const tone = isActive ? 'ink' : 'inkQuiet';
+        return (
+          <Tappable
+            key={route}
+            role="tab"
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(route)}
+            style={[styles.tab, isActive && styles.active]}
+          >
+            <Icon name={icon} tone={tone} />
+            <AppText kind="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {t(label)}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: { gap: 0, paddingHorizontal: space.sm, borderTopWidth: 1, borderTopColor: palette.hairline },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    marginTop: -1,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  active: { borderTopColor: palette.ink },
+}));

@@ -1,0 +1,61 @@
+// A write that the server turned down: what it was, why, and the choice to retry or discard it.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { dayOf } from '@core/days';
+import { allowanceBehind } from '@core/rules/access';
+import { petIdOf } from '@core/rules/scope';
+import type { FailedWrite } from '@/data/types';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useClient, useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
+import { links } from '@/links';
+import * as describe from '@/text/describe';
+import * as format from '@/text/format';
+import { AppText } from '../ui/AppText';
+import { ActionButton } from '../ui/Buttons';
+import { Column, Panel, Row } from '../ui/Layout';
+
+export function FailedWriteCard({ write, problem }: FailedWrite) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const [attempt] = useAttempt();
+  const [units, timeZone] = [useUnits(), useTimeZone()];
+  const petName = useLedger(({ files }) => files[petIdOf(write) ?? '']?.pet.name);
+  const allowance = allowanceBehind(problem.code);
+  const at = write.type === 'saveEntry' ? write.entry.at : write.editedAt;
+  const when = t('days.at', {
+    day: format.dayAndMonth(dayOf(at, timeZone)),
+    time: format.time(at, timeZone),
+  });
+
+  return (
+    <Panel>
+      <Column gap="xs">
+        <AppText kind="tag" tone="alert">
+          {t('sync.failed')}
+        </AppText>
+        <AppText kind="rowTitle">{describe.write(write, units)}</AppText>
+        <AppText kind="caption">{describe.joined(petName, when)}</AppText>
+        <AppText>{describe.problem(problem)}</AppText>
+      </Column>
+      {allowance && (
+        <ActionButton label={t('pro.see')} onPress={() => router.push(links.paywall(allowance))} />
+      )}
+      <Row>
+        <Column fills>
+          <ActionButton
+            look="outline"
+            label={t('common.retry')}
+            onPress={() => attempt(() => client.retry(write.writeId))}
+          />
+        </Column>
+        <Column fills>
+          <ActionButton
+            look="destructive"
+            label={t('common.discard')}
+            onPress={() => attempt(() => client.discard(write.writeId))}
+          />
+        </Column>
+      </Row>
+    </Panel>
+  );
+}

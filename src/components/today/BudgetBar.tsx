@@ -1,0 +1,31 @@
+// The day's energy split into meals, treats and supplements.
+import { useTranslation } from 'react-i18next';
+import type { DayTotals } from '@core/feeding/dayTotals';
+import { feedKind } from '@core/model/entry';
+import * as format from '@/text/format';
+import { dataTones } from '@/theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Bar, Dot } from '../ui/Figures';
+import { Row } from '../ui/Layout';
+
+export function BudgetBar({ totals }: { totals: DayTotals }) {
+  const parts = feedKind.options.map((kind) => ({
+    tone: dataTones[kind],
+    amount: totals.kcalByKind[kind],
+  }));
+  return <Bar parts={parts} whole={totals.budgetKcal ?? 0} />;
+}
+
+export function BudgetKey({ totals }: { totals: DayTotals }) {
+  const { t } = useTranslation();
+  return (
+    <Row wraps spread>
+      {feedKind.options.map((kind) => (
+        <Row key={kind} gap="xs">
+          <Dot tone={dataTones[kind]} />
+          <AppText kind="caption">{`${t(`today.kind.${kind}`)} ${format.number(totals.kcalByKind[kind])}`}</AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,94 @@
+// The next planned meal as one tap, with Undo. One that comes soon after another asks first.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { DayTotals } from '@core/feeding/dayTotals';
+import { isServed } from '@core/feeding/guide';
+import { mealJustGiven, nextMeal, type NextMeal } from '@core/feeding/meals';
+import type { FeedDetails } from '@core/model/entry';
+import { entryRef } from '@core/rules/entries';
+import { useSubmit } from '@/hooks/useAttempt';
+import { useClient, useIsOwner, useTimeZone } from '@/hooks/useClient';
+import { useNow } from '@/hooks/useClock';
+import { useNames } from '@/hooks/useNames';
+import { links } from '@/links';
+import * as format from '@/text/format';
+import type { PetProps } from '../shell/withPet';
+import { AppText } from '../ui/AppText';
+import { ActionButton } from '../ui/Buttons';
+import { confirm } from '../ui/Confirm';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { showToast } from '../ui/Toast';
+
+export function NextMealButton({ file, totals }: PetProps & { totals: DayTotals }) {
+  const { t } = useTranslation();
+  const { pet } = file;
+  const client = useClient();
+  const submit = useSubmit();
+  const [timeZone, isOwner, nameOf] = [useTimeZone(), useIsOwner(), useNames()];
+  const meal = nextMeal(file, totals, useNow(), timeZone);
+
+  async function feed({ number, name, helpings }: NextMeal) {
+    const recent = mealJustGiven(file, client.now());
+    const question = recent && {
+      title: t('today.justFedTitle', pet),
+      body: t('today.justFed', {
+        who: nameOf(recent.userId),
+        time: format.time(recent.at, timeZone),
+      }),
+      action: t('today.feedAnyway'),
+    };
+    if (question && !(await confirm(question))) return;
+
+    const served = {
+      petId: pet.id,
+      kind: 'meal',
+      at: client.now(),
+      mealNumber: number,
+      note: null,
+    } as const;
+    const entries = helpings.map(({ food, portion, kcal }): FeedDetails => ({
+      ...served,
+      id: client.newId(),
+      foodId: food.id,
+      foodName: food.name,
+      portion,
+      kcal,
+    }));
+    const undo = () =>
+      submit(...entries.map((entry) => ({ type: 'remove', ref: entryRef(entry) }) as const));
+    if (await submit(...entries.map((entry) => ({ type: 'saveEntry', entry }) as const))) {
+      showToast(t('today.fed', { meal: t(`plan.meal.${name}`), name: pet.name }), undo);
+    }
+  }
+
+  if (meal) {
+    const figure = meal.helpings.map(({ portion }) => format.portion(portion)).join(' + ');
+    return (
+      <ActionButton
+        look={meal.isDue ? 'solid' : 'outline'}
+        label={t(`today.feed.${meal.name}`)}
+        figure={figure}
+        onPress={() => feed(meal)}
+      />
+    );
+  }
+  if (!file.foods.some(isServed)) {
+    return (
+      isOwner && (
+        <ActionButton
+          look="outline"
+          label={t('today.addFood')}
+          onPress={() => router.push(links.food(pet.id))}
+        />
+      )
+    );
+  }
+  if (totals.budgetKcal === null) return null;
+  return (
+    <Row>
+      <Icon name="check" tone="teal" />
+      <AppText kind="proseStrong">{t('today.allFed')}</AppText>
+    </Row>
+  );
+}

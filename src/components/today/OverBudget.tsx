@@ -1,0 +1,32 @@
+// Over budget: by how much, and who logged what.
+import { useTranslation } from 'react-i18next';
+import { feedsByPerson, type DayTotals } from '@core/feeding/dayTotals';
+import { useNames } from '@/hooks/useNames';
+import * as describe from '@/text/describe';
+import * as format from '@/text/format';
+import { AppText } from '../ui/AppText';
+import { Column, Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+
+export function OverBudget({ totals }: { totals: DayTotals }) {
+  const { t } = useTranslation();
+  const nameOf = useNames();
+  if (totals.leftKcal === null || totals.leftKcal >= 0) return null;
+  return (
+    <Notice isAlert title={t('today.overBudget', { kcal: format.kcal(-totals.leftKcal) })}>
+      {feedsByPerson(totals.feeds).map(({ userId, feeds, kcal }) => (
+        <Row key={userId ?? ''} align="flex-start">
+          <Column fills>
+            <AppText>
+              {t('today.gave', {
+                who: nameOf(userId),
+                what: [...new Set(feeds.map(describe.entryTitle))].join(', '),
+              })}
+            </AppText>
+          </Column>
+          <AppText kind="figure">{format.kcal(kcal)}</AppText>
+        </Row>
+      ))}
+    </Notice>
+  );
+}

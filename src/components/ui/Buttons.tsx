@@ -1,0 +1,78 @@
+// Buttons are ink, never a hue. Each must have a label, shown or spoken.
+import { ActivityIndicator } from 'react-native-paper';
+import { corner, size, space, type Tone } from '@/theme/tokens';
+import { themedStyles, usePalette } from '@/theme/usePalette';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+export interface Action {
+  label: string;
+  onPress: () => unknown;
+  disabled?: boolean;
+}
+
+const TONES = {
+  solid: 'page',
+  outline: 'ink',
+  quiet: 'inkSoft',
+  destructive: 'alert',
+} satisfies Record<string, Tone>;
+
+interface Props extends Action {
+  look?: keyof typeof TONES;
+  icon?: IconName;
+  /** An amount after the label, kept out of capitals so that its unit reads right. */
+  figure?: string;
+  isBusy?: boolean;
+}
+
+export function ActionButton({ label, look = 'solid', icon, figure, isBusy, ...rest }: Props) {
+  const styles = useStyles();
+  const tone = TONES[look];
+  const color = usePalette()[tone];
+  return (
+    <Tappable
+      aria-label={figure ? `${label} · ${figure}` : label}
+      aria-busy={isBusy}
+      style={[styles.button, styles[look]]}
+      {...rest}
+    >
+      {isBusy ? (
+        <ActivityIndicator size={size.icon} color={color} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      <AppText kind="button" tone={tone} centred>
+        {label}
+      </AppText>
+      {figure ? <AppText kind="rowTitle" tone={tone}>{`·  ${figure}`}</AppText> : null}
+    </Tappable>
+  );
+}
+
+export function IconButton({ label, icon, ...rest }: Action & { icon: IconName }) {
+  return (
+    <Tappable aria-label={label} style={useStyles().round} {...rest}>
+      <Icon name={icon} points={space.xl} />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    minHeight: size.touch + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corner.medium,
+  },
+  solid: { backgroundColor: palette.ink },
+  outline: { borderWidth: 1, borderColor: palette.outline },
+  quiet: { minHeight: size.touch },
+  destructive: { borderWidth: 1, borderColor: palette.outline },
+  round: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.round },
+}));

@@ -1,0 +1,99 @@
+// Three ways to pick one of a few: chips, a segmented switch, and cards with a picture.
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { corner, space } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
+import { AppText } from './AppText';
+import { Row, usePanelStyles } from './Layout';
+import { Tappable } from './Tappable';
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Value[];
+  labelOf: (option: Value) => string;
+  value: Value | null;
+  onChange: (option: Value) => unknown;
+}
+
+type Option = string | number | boolean;
+
+export function ChoiceChips<Value extends Option>(props: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <Row wraps role="radiogroup" aria-label={props.label}>
+      {props.options.map((option) => (
+        <Radio
+          key={String(option)}
+          isChosen={option === props.value}
+          onPress={() => props.onChange(option)}
+          style={[styles.chip, option === props.value && styles.chosenChip]}
+        >
+          <AppText kind="proseStrong" tone={option === props.value ? 'page' : 'inkSoft'}>
+            {props.labelOf(option)}
+          </AppText>
+        </Radio>
+      ))}
+    </Row>
+  );
+}
+
+export function SegmentedSwitch<Value extends Option>(props: ChoiceProps<Value>) {
+  const styles = useStyles();
+  const segment = (option: Value, isChosen: boolean) => (
+    <Radio
+      key={String(option)}
+      style={[styles.segment, isChosen && styles.chosenSegment]}
+      isChosen={isChosen}
+      onPress={() => props.onChange(option)}
+    >
+      <AppText kind="tag" tone={isChosen ? 'ink' : 'inkQuiet'} centred>
+        {props.labelOf(option)}
+      </AppText>
+    </Radio>
+  );
+  return (
+    <Row wraps role="radiogroup" aria-label={props.label} style={styles.track}>
+      {props.options.map((option) => segment(option, option === props.value))}
+    </Row>
+  );
+}
+
+interface RadioProps {
+  isChosen: boolean;
+  onPress: () => unknown;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+function Radio({ isChosen, ...rest }: RadioProps) {
+  return <Tappable role="radio" aria-checked={isChosen} {...rest} />;
+}
+
+export function ChoiceCard({ style, ...rest }: RadioProps) {
+  const { panel, chosen } = usePanelStyles();
+  return <Radio style={[panel, rest.isChosen && chosen, style]} {...rest} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  chip: {
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: space.xl,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.raised,
+  },
+  chosenChip: { borderColor: palette.ink, backgroundColor: palette.ink },
+  track: { gap: 0, borderRadius: corner.medium, backgroundColor: palette.card },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: corner.medium,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  chosenSegment: { borderColor: palette.outline, backgroundColor: palette.raised },
+}));

@@ -1,0 +1,32 @@
+// Reading the local store. Screens never wait for the server.
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Ledger } from '@core/model/ledger';
+import { isOwner } from '@core/rules/access';
+import type { ClientState } from '@/data/types';
+import { useServices } from '@/services/services';
+
+export const useClient = () => useServices().client;
+
+export const useClientState = <Slice>(select: (state: ClientState) => Slice) =>
+  useStore(useClient().store, useShallow(select));
+
+/** For screens inside the signed-in layout, which renders them only once there is a ledger. */
+export const useLedger = <Slice>(select: (ledger: Ledger) => Slice) =>
+  useClientState(({ ledger }) => {
+    if (!ledger) throw new Error('There is no household to show');
+    return select(ledger);
+  });
+
+export const useIsSignedIn = () => useClientState(({ session }) => session === 'signedIn');
+export const useUnits = () => useLedger(({ user }) => user.units);
+export const useTimeZone = () => useLedger(({ household }) => household.timeZone);
+export const useIsOwner = () => useLedger(isOwner);
+
+/** In the order that they were added. */
+export const usePetFiles = ({ archived = false } = {}) =>
+  useLedger(({ files }) =>
+    Object.values(files)
+      .filter(({ pet }) => pet.archived === archived)
+      .sort((a, b) => (a.pet.createdAt + a.pet.id < b.pet.createdAt + b.pet.id ? -1 : 1)),
+  );

@@ -1,0 +1,51 @@
+// A goal and rate that the owner is trying out, and the plan that they would give.
+import { useState } from 'react';
+import { goalLimitsKg } from '@core/coaching/goal';
+import { goalTerms } from '@core/coaching/planTerms';
+import type { PetFile } from '@core/model/ledger';
+import type { Plan } from '@core/model/plan';
+import { goalBasis } from '@core/rules/plans';
+import { useSubmit } from './useAttempt';
+import { useIsOwner, useTimeZone } from './useClient';
+import { useNow } from './useClock';
+
+interface Wish {
+  goalKg?: number;
+  ratePct?: number;
+}
+
+export type GoalDraft = NonNullable<ReturnType<typeof useGoalDraft>>;
+
+/** Null for a plan whose goal this person cannot move. */
+export function useGoalDraft(file: PetFile, plan: Plan) {
+  const submit = useSubmit();
+  const basis = goalBasis(file, useNow(), useTimeZone());
+  const [wish, setWish] = useState<Wish | null>(null);
+  if (!useIsOwner() || !basis) return null;
+
+  const terms =
+    wish &&
+    goalTerms({ ...basis, goalKg: plan.goalWeightKg, ratePct: plan.weeklyRatePct, ...wish });
+
+  async function save() {
+    if (!terms?.goalWeightKg) return false;
+    const goal = {
+      goalWeightKg: terms.goalWeightKg,
+      weeklyRatePct: terms.weeklyRatePct ?? undefined,
+    };
+    const isSaved = await submit({ type: 'setGoal', petId: file.pet.id, ...goal });
+    if (isSaved) setWish(null);
+    return isSaved;
+  }
+
+  return {
+    /** Null until something is changed. */
+    terms,
+    askedRatePct: wish?.ratePct,
+    scored: basis.scored,
+    limitsKg: goalLimitsKg(basis.scored, basis.weight.kg),
+    change: (changes: Wish) => setWish((before) => ({ ...before, ...changes })),
+    drop: () => setWish(null),
+    save,
+  };
+}

@@ -1,0 +1,17 @@
+// What an entry point builds and hands to the app.
+import { createContext, use, type ComponentType } from 'react';
+import type { Client } from '@/data/types';
+
+export interface Services {
+  client: Client;
+  /** Shown under the sign-in form, for an entry that has more ways in. */
+  SignInExtras?: ComponentType;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices() {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('The app was started with no services');
+  return services;
+}

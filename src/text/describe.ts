@@ -1,0 +1,77 @@
+// Short phrases for our own things: a pet, a food, an entry, a day, an error.
+import { Refusal, type Problem } from '@core/api/errors';
+import type { Write } from '@core/api/writes';
+import { findBreed } from '@core/breeds/breeds';
+import { bandOf } from '@core/coaching/bodyCondition';
+import { daysBetween, wholeMonthsBetween } from '@core/days';
+import type { DayTotals } from '@core/feeding/dayTotals';
+import type { EntryDetails } from '@core/model/entry';
+import type { Day } from '@core/model/fields';
+import type { FoodDetails } from '@core/model/food';
+import type { WeightUnit } from '@core/model/household';
+import type { Pet } from '@core/model/pet';
+import { StorageFailure } from '@/data/types';
+import { Unreachable } from '@/services/backend';
+import * as format from './format';
+import { t } from './i18n';
+
+export const joined = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+export const breedName = (pet: Pet) => findBreed(pet.breedId)?.name ?? t('petForm.mixed');
+
+export function age({ birthDate }: Pet, today: Day) {
+  if (!birthDate) return null;
+  const months = Math.max(0, wholeMonthsBetween(birthDate, today));
+  return months < 24
+    ? t('units.months', { count: months })
+    : t('units.years', { count: Math.floor(months / 12) });
+}
+
+export const score = (value: number) =>
+  t('assessment.scoreAndBand', { score: value, band: t(`assessment.band.${bandOf(value)}`) });
+
+export const energy = ({ kcalPer100g, serving }: Pick<FoodDetails, 'kcalPer100g' | 'serving'>) =>
+  joined(
+    serving &&
+      t('food.energyPer', { kcal: format.kcal(serving.kcal), basis: t(`units.${serving.unit}`) }),
+    kcalPer100g !== null &&
+      t('food.energyPer', { kcal: format.kcal(Math.round(kcalPer100g)), basis: t('units.100g') }),
+  );
+
+export const eaten = ({ eatenKcal, budgetKcal }: DayTotals) =>
+  t('today.eaten', { eaten: format.number(eatenKcal), budget: format.kcal(budgetKcal) });
+
+export const entryTitle = (entry: EntryDetails) =>
+  (entry.kind !== 'weight' && entry.foodName) || t(`log.kind.${entry.kind}`);
+
+export const entryFigure = (entry: EntryDetails, unit: WeightUnit) =>
+  entry.kind === 'weight' ? format.weight(entry.kg, unit) : format.kcal(entry.kcal);
+
+export function write(made: Write, unit: WeightUnit) {
+  if (made.type === 'saveEntry')
+    return joined(entryTitle(made.entry), entryFigure(made.entry, unit));
+  const subject = made.type === 'savePet' ? made.pet : made.type === 'saveFood' ? made.food : null;
+  return joined(t(`sync.write.${made.type}`), subject?.name);
+}
+
+/** "Today" or "Yesterday", or null for any other day. */
+const nearDay = (value: Day, today: Day) =>
+  [t('days.today'), t('days.yesterday')][daysBetween(value, today)] ?? null;
+
+export const day = (value: Day, today: Day) =>
+  nearDay(value, today) ??
+  (value.slice(0, 4) === today.slice(0, 4) ? format.dayAndMonth(value) : format.date(value));
+
+export const problem = ({ code, retryAfterSeconds = 60 }: Problem) =>
+  code === 'throttled'
+    ? t('problems.throttled', { count: Math.ceil(retryAfterSeconds / 60) })
+    : t(`problems.${code}`);
+
+/** Rethrows what is a fault in the app rather than something that a person can act on. */
+export function failure(error: unknown) {
+  if (error instanceof Refusal) return problem(error.problem);
+  if (error instanceof Unreachable) return t('problems.unreachable');
+  if (error instanceof StorageFailure) return t('problems.storage');
+  throw error;
+}

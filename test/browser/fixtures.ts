@@ -1,0 +1,115 @@
+// Each test gets the real server on a database of its own, serving the production web build,
+// and fails if the app logs an error.
+import { randomUUID } from 'node:crypto';
+import { resolve } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { write } from '@core/api/writes';
+import { createHttpBackend } from '@/services/httpBackend';
+import { startRealServer } from '../support/realServer';
+import { phoneOn } from './phone';
+
+export { expect };
+
+/** Every test starts on a Tuesday morning. The app takes its time from the server. */
+const MORNING = Date.parse('2027-03-09T08:00:00Z');
+
+/** Chromium's own note of a refused or cut-off request. */
+const NETWORK_NOTE = /^Failed to load resource/;
+
+export const test = base.extend({
+  serverOptions: [{}, { option: true }],
+
+  async time({}, provide) {
+    let aheadMs = MORNING - Date.now();
+    await provide({
+      now: () => new Date(Date.now() + aheadMs),
+      passHours: (hours) => (aheadMs += hours * 3_600_000),
+    });
+  },
+
+  async server({ time, serverOptions }, provide) {
+    const webRoot = resolve(process.env.WEB_ROOT ?? 'dist/web');
+    const server = await startRealServer({ webRoot, clock: time.now, ...serverOptions });
+    await provide(server);
+    await server.close();
+  },
+
+  async newPhone({ browser, server }, provide) {
+    const contexts = [];
+    const errors = [];
+    await provide(async (options = {}) => {
+      const context = await browser.newContext({ baseURL: server.url, ...options });
+      contexts.push(context);
+      context.on('weberror', (thrown) => errors.push(thrown.error().message));
+      context.on('console', (line) => {
+        if (line.type() === 'error' && !NETWORK_NOTE.test(line.text())) errors.push(line.text());
+      });
+      const phone = phoneOn(await context.newPage());
+      return Object.assign(phone, {
+        async signIn(email) {
+          if (!phone.page.url().endsWith('/welcome')) await phone.page.goto('/');
+          await phone.askForMail(email);
+          await phone.type('Six-digit code', server.smtp.lastMailTo(email).code);
+          await phone.tap('Sign in');
+          await phone.page.waitForURL('/my-pets');
+          return phone;
+        },
+      });
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+
+  /** Someone who acts through the API, to set a scene or to be the other end of one. */
+  async person({ server, time }, provide) {
+    await provide(async (displayName, preferences = { timeZone: 'Europe/London' }) => {
+      const email = `${displayName.toLowerCase()}@example.com`;
+      const { token, user } = await server.signIn(email, preferences);
+      const api = createHttpBackend(server.url).as(token);
+      const now = () => time.now().toISOString();
+      const send = (intent) =>
+        api.write(write.parse({ writeId: randomUUID(), editedAt: now(), ...intent }));
+      const log = (entry) =>
+        send({ type: 'saveEntry', entry: { id: randomUUID(), at: now(), ...entry } });
+      const stored = async (name) =>
+        (await api.pull({ wait: 0 })).changes.flatMap(({ collection, record }) =>
+          collection === name ? record : [],
+        );
+      await send({ type: 'saveProfile', displayName });
+      return { email, user, api, send, log, stored };
+    });
+  },
+
+  /** Ann, whose dog Biscuit weighs 20 kg and is on 560 kcal: 144 g of kibble in two meals. */
+  async ann({ person }, provide) {
+    const ann = await person('Ann');
+    const petId = randomUUID();
+    const body = { species: 'dog', sex: 'male', neutered: true, activity: 'normal' };
+    await ann.send({
+      type: 'savePet',
+      pet: { id: petId, name: 'Biscuit', customMinKg: 16, customMaxKg: 18, ...body },
+    });
+    await ann.log({ petId, kind: 'weight', kg: 20 });
+    await ann.send({ type: 'assess', petId, steps: [3, 3, 2] });
+    await ann.send({
+      type: 'saveFood',
+      food: { id: randomUUID(), petId, name: 'Kibble', kind: 'main', kcalPer100g: 350 },
+    });
+    await provide({ ...ann, petId });
+  },
+
+  /** A member of Ann's household. */
+  async sam({ person, ann }, provide) {
+    const sam = await person('Sam');
+    await sam.api.acceptInvite((await ann.api.createInvite()).code);
+    await provide(sam);
+  },
+
+  async phoneOf({ newPhone }, provide) {
+    await provide(async ({ email }, tab = 'Today', options?) => {
+      const phone = await (await newPhone(options)).signIn(email);
+      await phone.openTab(tab);
+      return phone;
+    });
+  },
+});

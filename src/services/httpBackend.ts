@@ -24,10 +24,11 @@ async function exchange(apiUrl: string, token: string | undefined, call: Call) {
   // Older phone browsers have no `AbortSignal.any`.
   const controller = new AbortController();
   const abort = () => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
-  signal?.addEventListener('abort', abort);
-  if (signal?.aborted) abort();
-  try {
+  const givenUp = new Promise<never>((_, reject) => {
+    controller.signal.addEventListener('abort', () => reject(new Error('Timed out or cancelled')));
+  });
+
+  async function send() {
     const response = await fetch(apiUrl + path, {
       method,
       headers: {
@@ -35,10 +36,20 @@ async function exchange(apiUrl: string, token: string | undefined, call: Call) {
         ...(body && { 'Content-Type': 'application/json' }),
       },
       body: body && JSON.stringify(body),
+      // A browser's cache would hold one tab's pull back behind another's of the same address.
+      cache: 'no-store',
       signal: controller.signal,
     });
     const text = await response.text();
     return { status: response.status, json: text ? (JSON.parse(text) as unknown) : null };
+  }
+
+  const timer = setTimeout(abort, timeoutMs);
+  signal?.addEventListener('abort', abort);
+  if (signal?.aborted) abort();
+  try {
+    // On Android, the `text()` of Expo's fetch never settles for a body that was cut off.
+    return await Promise.race([send(), givenUp]);
   } catch (cause) {
     throw new Unreachable({ cause });
   } finally {

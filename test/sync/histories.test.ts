@@ -7,13 +7,14 @@ import type { Device } from '../support/device';
 import { history, play } from './histories/play';
 import { memoryWorld, realWorld } from './histories/worlds';
 
-const { SYNC_HISTORIES = '150', SYNC_BACKEND = 'memory', SYNC_SEED = '1' } = process.env;
-const numRuns = Number(SYNC_HISTORIES);
+const numRuns = Number(process.env.SYNC_HISTORIES ?? 150);
+const seed = Number(process.env.SYNC_SEED ?? 1);
+const backend = process.env.SYNC_BACKEND ?? 'memory';
 const timeout = 60_000 + numRuns * 5000;
 
-it(`${numRuns} histories converge on the ${SYNC_BACKEND} backend`, { timeout }, async () => {
-  expect(Object.keys(servers)).toContain(SYNC_BACKEND);
-  const server = SYNC_BACKEND === 'real' ? await servers.real() : null;
+it(`${numRuns} histories converge on the ${backend} backend`, { timeout }, async () => {
+  expect(Object.keys(servers)).toContain(backend);
+  const server = backend === 'real' ? await servers.real() : null;
   onTestFinished(() => server?.close());
 
   const converges = fc.asyncProperty(history, async (steps) => {
@@ -30,5 +31,5 @@ it(`${numRuns} histories converge on the ${SYNC_BACKEND} backend`, { timeout }, 
     }
   });
   // Real timing does not repeat, so a failure on the real server cannot be shrunk.
-  await fc.assert(converges, { numRuns, seed: Number(SYNC_SEED), endOnFailure: !!server });
+  await fc.assert(converges, { numRuns, seed, endOnFailure: !!server });
 });

@@ -8,6 +8,7 @@ import { Model } from './model';
 import type { World } from './worlds';
 
 const HOUR_MS = 3_600_000;
+const FIRST_CLOCK_ERROR_HOURS = [-3, 5, 0, 0];
 
 const action = (weight: number, type: string, fields = {}) => ({
   weight,
@@ -22,7 +23,8 @@ const action = (weight: number, type: string, fields = {}) => ({
 export const history = fc.array(
   fc.oneof(
     action(5, 'log', { isWeight: fc.boolean() }),
-    action(6, 'edit', { pick: fc.nat(3) }),
+    action(4, 'edit', { pick: fc.nat(3) }),
+    action(2, 'clash', { pick: fc.nat(20), ownerFirst: fc.boolean() }),
     action(2, 'delete', { pick: fc.nat(20) }),
     action(4, 'lose', {
       failure: fc.constantFrom('unreachable', 'replyLost'),
@@ -44,6 +46,7 @@ export const entriesIn = ({ ledger }: ClientState) =>
 
 async function addPerson(world: World, devices: Device[], email: string) {
   const device = createDevice(world.server, world);
+  device.setClockError(FIRST_CLOCK_ERROR_HOURS[devices.length] * HOUR_MS);
   devices.push(device);
   await device.startAs(await world.server.signIn(email));
   return device;
@@ -67,7 +70,14 @@ export async function play(world: World, steps, devices: Device[]) {
   const hasWrongClock = new Set<number>();
 
   function watch(index: number) {
-    const check = (state: ClientState) => faults.push(...model.faultsOn(index, entriesIn(state)));
+    const check = (state: ClientState) => {
+      faults.push(...model.faultsOn(index, entriesIn(state)));
+      const queued = state.pending.flatMap((write) =>
+        'entry' in write ? Number(write.entry.note) : [],
+      );
+      if (queued.some((version, place) => version < queued[place - 1]))
+        faults.push(`device ${index} has its queue out of order`);
+    };
     check(devices[index].state);
     devices[index].client.store.subscribe(check);
   }
@@ -85,7 +95,9 @@ export async function play(world: World, steps, devices: Device[]) {
     const editable = entriesIn(state).filter(
       ({ userId }) => device === owner || userId === state.ledger.user.id,
     );
-    const picked = editable[step.pick % editable.length];
+    const picked = step.id
+      ? editable.find(({ id }) => id === step.id)
+      : editable[step.pick % editable.length];
     const noteFor = (id: string, seen?: string) =>
       model.save(index, id, world.hasExactTime && !hasWrongClock.has(index), seen);
 
@@ -97,6 +109,15 @@ export async function play(world: World, steps, devices: Device[]) {
       }
       case 'edit':
         return picked && client.submit(edit(picked, { note: noteFor(picked.id, picked.note) }));
+      case 'clash':
+        // An entry's author and the owner both edit it, neither seeing the other's edit.
+        if (!picked) return;
+        device.goOffline();
+        for (const editor of step.ownerFirst ? [0, index] : [index, 0]) {
+          await perform({ type: 'edit', device: editor, id: picked.id });
+          await world.run(step.ticks);
+        }
+        return;
       case 'delete':
         if (!picked) return;
         model.delete(index, picked.id);

@@ -1,0 +1,2 @@
+// The real app's config.
+module.exports = require('../../app.json');

@@ -1,0 +1,2 @@
+// The real app's Babel config.
+module.exports = require('../../babel.config');

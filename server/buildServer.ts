@@ -2,6 +2,7 @@
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
+import type { Providers } from './auth/providers/provider';
 import { sweepExpired } from './auth/sweep';
 import { HOUR_MS, MINUTE_MS, type Clock } from './clock';
 import { databaseOn } from './db/database';
@@ -14,6 +15,7 @@ import { serveWebApp } from './http/webApp';
 import type { Mailer } from './mail/mailer';
 import { openRoutes } from './routes/open';
 import { peopleRoutes } from './routes/people';
+import { providerRoutes } from './routes/providers';
 import { readRoutes } from './routes/reads';
 import { writeRoutes } from './routes/writes';
 import type { Services } from './services';
@@ -26,6 +28,8 @@ export interface ServerParts {
   /** From `createPool`, and migrated. End it after closing the server. */
   pool: Pool;
   mailer: Mailer;
+  /** With none, people sign in by mail alone. */
+  providers?: Providers;
   clock: Clock;
   settings: ServerSettings;
   /** With none, nothing is logged. */
@@ -57,7 +61,7 @@ function runBackgroundWork(app: FastifyInstance, services: Services) {
 
 /** The instance is not yet started, so an entry point can add routes of its own. */
 export function buildServer(parts: ServerParts): FastifyInstance {
-  const { pool, mailer, clock, settings, logger } = parts;
+  const { pool, mailer, providers = {}, clock, settings, logger } = parts;
   const app = Fastify({
     logger: logger ? privateLogger(logger) : false,
     trustProxy: settings.trustedProxies ?? false,
@@ -72,6 +76,7 @@ export function buildServer(parts: ServerParts): FastifyInstance {
     pool,
     db: databaseOn(pool),
     mailer,
+    providers,
     now: () => clock().toISOString(),
     settings,
     log: app.log,
@@ -93,6 +98,7 @@ export function buildServer(parts: ServerParts): FastifyInstance {
   app.register(async (api) => {
     applyZodSchemas(api);
     await api.register(openRoutes, services);
+    await api.register(providerRoutes, services);
     await api.register(async (signedIn) => {
       requireSession(signedIn, services);
       await signedIn.register(readRoutes, services);

@@ -1,5 +1,7 @@
 // The production entry: real settings, PostgreSQL and SMTP, until a signal says to stop.
 import { existsSync } from 'node:fs';
+import { appleProvider } from './auth/providers/apple';
+import { googleProvider } from './auth/providers/google';
 import { buildServer } from './buildServer';
 import { systemClock } from './clock';
 import { createPool } from './db/database';
@@ -17,9 +19,14 @@ async function serve() {
   });
 
   const mailer = smtpMailer(settings.smtpUrl, settings.mailFrom);
+  const { appleClientId, googleClientId } = settings;
   const app = buildServer({
     pool,
     mailer,
+    providers: {
+      apple: appleClientId ? appleProvider(appleClientId) : undefined,
+      google: googleClientId ? googleProvider(googleClientId) : undefined,
+    },
     clock: systemClock,
     settings,
     logger: { level: 'info' },

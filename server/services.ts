@@ -2,6 +2,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import type { Instant } from '@core/model/fields';
+import type { Providers } from './auth/providers/provider';
 import type { Database } from './db/database';
 import type { Mailer } from './mail/mailer';
 import type { ServerSettings } from './settings';
@@ -13,6 +14,7 @@ export interface Services {
   /** For single statements, outside any transaction. */
   db: Database;
   mailer: Mailer;
+  providers: Providers;
   now: () => Instant;
   settings: ServerSettings;
   log: FastifyBaseLogger;

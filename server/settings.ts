@@ -7,7 +7,9 @@ import { z } from 'zod';
 export interface ServerSettings {
   /** Where the web app lives, with no slash at the end. Links in mails and invites lead there. */
   appUrl: string;
-  /** Origins that may call the API from a browser, besides that of `appUrl`. */
+  /** This server's public address, where Apple and Google answer. With none, it is `appUrl`. */
+  apiUrl?: string;
+  /** Other origins of the web app. They may call the API and be sent a provider's answer. */
   extraOrigins?: string[];
   /** The absolute path of a folder made by `expo export`, to serve beside the API. */
   webRoot?: string;
@@ -30,7 +32,10 @@ const proxy = z.union([
   z.cidrv6(),
 ]);
 
-const environment = z.object({
+const webAddress = (expected: string) =>
+  z.url({ protocol: /^https?$/, ...mustBe(expected) }).transform((url) => url.replace(/\/+$/, ''));
+
+const variables = z.object({
   DATABASE_URL: z
     .string(mustBe("PostgreSQL's address, such as postgres://user:password@localhost/tuckwell"))
     .regex(/^postgres(ql)?:\/\//),
@@ -41,12 +46,16 @@ const environment = z.object({
   MAIL_FROM: z
     .string(mustBe('the sender of sign-in mails, such as Tuckwell <hello@example.com>'))
     .includes('@'),
-  APP_URL: z
-    .url({
-      protocol: /^https?$/,
-      ...mustBe("the web app's address, such as https://tuckwell.example.com"),
-    })
-    .transform((url) => url.replace(/\/+$/, '')),
+  APP_URL: webAddress("the web app's address, such as https://tuckwell.example.com"),
+  API_URL: webAddress("this server's address, such as https://api.example.com").optional(),
+  APPLE_CLIENT_ID: z
+    .string(mustBe('a Services ID, such as com.example.tuckwell.web'))
+    .regex(/^[\w-]+(\.[\w-]+)+$/)
+    .optional(),
+  GOOGLE_CLIENT_ID: z
+    .string(mustBe("a web client's ID, which ends in .apps.googleusercontent.com"))
+    .endsWith('.apps.googleusercontent.com')
+    .optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(mustBe('a port number')).int().min(0).max(65_535).default(4000),
   WEB_ROOT: z
@@ -67,6 +76,14 @@ const environment = z.object({
     .optional(),
 });
 
+const httpsDomain = z.url({ protocol: /^https$/, hostname: z.regexes.domain });
+
+const environment = variables.refine(
+  ({ APPLE_CLIENT_ID, API_URL, APP_URL }) =>
+    !APPLE_CLIENT_ID || httpsDomain.safeParse(API_URL ?? APP_URL).success,
+  { path: ['API_URL'], error: 'must be an https address with a domain name, for Apple to answer' },
+);
+
 /** Throws one error that names every setting at fault. An empty value counts as none. */
 export function readSettings(env: Record<string, string | undefined>) {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
@@ -81,6 +98,9 @@ export function readSettings(env: Record<string, string | undefined>) {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     appUrl: data.APP_URL,
+    apiUrl: data.API_URL,
+    appleClientId: data.APPLE_CLIENT_ID,
+    googleClientId: data.GOOGLE_CLIENT_ID,
     host: data.HOST,
     port: data.PORT,
     webRoot: data.WEB_ROOT,

@@ -24,6 +24,31 @@ export const mailCode = z
 export const providerName = z.enum(['apple', 'google']);
 export type ProviderName = z.infer<typeof providerName>;
 
+export const providerList = z.object({ providers: z.array(providerName) });
+
+/** Where the app takes a provider's answer: a path of the web app, and the phone app's link. */
+export const RETURN_PATH = '/signed-in';
+export const PHONE_RETURN_URL = 'tuckwell://signed-in';
+
+/** The names are those of OAuth with PKCE, so that an OAuth library can send it. */
+export const providerStart = z.object({
+  redirect_uri: z.string().max(500),
+  state: z.string().regex(/^[\w-]{1,100}$/),
+  /** The SHA-256 of the device's secret, in base64url. */
+  code_challenge: z.string().regex(/^[\w-]{43}$/),
+});
+export type ProviderStart = z.infer<typeof providerStart>;
+
+/** What the fragment of the return address holds, beside the `state` that the app sent. */
+export const providerAnswer = z.union([
+  z.object({ id_token: z.string() }),
+  z.object({
+    error: z.enum(['cancelled', 'throttled', 'provider_unavailable']),
+    retryAfterSeconds: z.coerce.number().int().optional(),
+  }),
+]);
+export type ProviderAnswer = z.infer<typeof providerAnswer>;
+
 export const proof = z.discriminatedUnion('method', [
   z.object({ method: z.literal('link'), token: z.string().max(200) }),
   z.object({ method: z.literal('code'), email: emailAddress, code: mailCode }),
@@ -35,6 +60,7 @@ export const proof = z.discriminatedUnion('method', [
   }),
 ]);
 export type Proof = z.infer<typeof proof>;
+export type ProviderProof = Extract<Proof, { method: ProviderName }>;
 
 export const sessionRequest = z.object({
   proof,

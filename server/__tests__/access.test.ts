@@ -46,6 +46,16 @@ const ROUTES = [
     times(4, () => 'bad_proof'),
     ({ owner }) => ({ body: { proof: { method: 'link', token: owner.token } } }),
   ],
+  ['GET /auth/providers', OPEN],
+  [
+    'GET /auth/providers/:name',
+    times(4, () => 'invalid'),
+    () => ({
+      name: 'apple',
+      query: `?redirect_uri=/household&state=a&code_challenge=${'a'.repeat(43)}`,
+    }),
+  ],
+  ['POST /auth/callback', times(4, () => 'invalid'), () => ({ body: { state: '9.a' } })],
   ['DELETE /auth/session', signedIn('nothing', 'nothing', 'nothing')],
   ['GET /sync', READS, ({ cursor }) => ({ query: `?since=${cursor}` })],
   ['GET /entries', READS, () => ({ query: `?from=${day(-1)}&to=${day(1)}` })],

@@ -25,7 +25,14 @@ function emptyDatabase() {
 
 function runMain(settings) {
   // Empty values keep a developer's own .env out of the test.
-  const unset = { HOST: '', WEB_ROOT: '', TRUSTED_PROXIES: '' };
+  const unset = {
+    HOST: '',
+    WEB_ROOT: '',
+    TRUSTED_PROXIES: '',
+    API_URL: '',
+    APPLE_CLIENT_ID: '',
+    GOOGLE_CLIENT_ID: '',
+  };
   const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
     env: { ...process.env, ...SETTINGS, ...unset, PORT: '0', ...settings },
   });
@@ -47,6 +54,9 @@ it.each([
   ['SMTP_URL', 'mail.tuckwell.test:25'],
   ['MAIL_FROM', 'Tuckwell'],
   ['APP_URL', 'app.tuckwell.test'],
+  ['API_URL', 'api.tuckwell.test'],
+  ['APPLE_CLIENT_ID', 'Tuckwell'],
+  ['GOOGLE_CLIENT_ID', '1234'],
   ['PORT', 'eighty'],
   ['PORT', '70000'],
   ['WEB_ROOT', 'server'],
@@ -54,6 +64,15 @@ it.each([
 ])('names %s when it is %s', (name, value) => {
   expect(() => readSettings({ ...SETTINGS, [name]: value })).toThrow(`${name} must be`);
 });
+
+it.each(['http://api.tuckwell.test', 'https://localhost', 'https://127.0.0.1'])(
+  'will not offer Apple from %s, which Apple would refuse',
+  (API_URL) => {
+    const withApple = { ...SETTINGS, APPLE_CLIENT_ID: 'test.tuckwell.web' };
+    expect(readSettings(withApple).appleClientId).toBe('test.tuckwell.web');
+    expect(() => readSettings({ ...withApple, API_URL })).toThrow('API_URL must be an https');
+  },
+);
 
 it('exits naming every setting that is missing', async () => {
   const main = runMain({ DATABASE_URL: '', SMTP_URL: '' });
@@ -71,11 +90,16 @@ it('migrates once when several processes start together', async () => {
 
 it('serves from an empty database, says when SMTP is down, and stops on a signal', async () => {
   const smtp = await startSmtp();
-  const main = runMain({ DATABASE_URL: await emptyDatabase(), SMTP_URL: smtp.url });
+  const main = runMain({
+    DATABASE_URL: await emptyDatabase(),
+    SMTP_URL: smtp.url,
+    GOOGLE_CLIENT_ID: 'test.apps.googleusercontent.com',
+  });
   const url = await vi.waitUntil(() => /http:\/\/127[\d.:]+/.exec(main.output)?.[0], 25_000);
   const stranger = client(url);
   const email = newAddress();
 
+  expect(await stranger.ok('GET /auth/providers')).toEqual({ providers: ['google'] });
   await stranger.ok('POST /auth/email', { email });
   const { token } = smtp.lastMailTo(email);
   await stranger.ok('POST /auth/session', { proof: { method: 'link', token } });

@@ -1,25 +1,13 @@
 // Trades a proof of identity for a session, making the account if it is new.
 import type { Proof, Session, SessionRequest } from '@core/api/auth';
-import { refusal } from '@core/api/errors';
-import type { Instant } from '@core/model/fields';
-import { inTransaction, type Database } from '../db/database';
+import { inTransaction } from '../db/database';
 import type { Services } from '../services';
-import { accountOfAddress } from './accounts';
+import { accountOfAddress, accountOfIdentity } from './accounts';
 import { spendMailProof } from './mailProof';
+import { verifyIdToken } from './providers/idToken';
+import { spendNonce } from './providers/nonces';
 import { startSession } from './sessions';
 import { countAttempt, type Attempt } from './throttle';
-
-/** The id of the user whom the proof stands for. */
-async function provenUser(db: Database, { proof, ...preferences }: SessionRequest, now: Instant) {
-  switch (proof.method) {
-    case 'link':
-    case 'code':
-      return accountOfAddress(db, await spendMailProof(db, proof, now), preferences, now);
-    case 'apple':
-    case 'google':
-      throw refusal('bad_proof', 'This server does not take that kind of sign-in');
-  }
-}
 
 /** Only a code can be guessed. So whoever uses up an address's guesses cannot block its link. */
 const guessOf = (proof: Proof, ip: string): Attempt =>
@@ -29,13 +17,28 @@ const guessOf = (proof: Proof, ip: string): Attempt =>
 
 export async function signIn(
   services: Services,
-  request: SessionRequest,
+  { proof, ...preferences }: SessionRequest,
   ip: string,
 ): Promise<Session> {
   const now = services.now();
-  const guess = await countAttempt(services, guessOf(request.proof, ip));
+
+  if ('idToken' in proof) {
+    // This may wait on the provider's keys, so it comes before a connection is taken.
+    const { identity, nonce } = await verifyIdToken(services, proof);
+    return inTransaction(services.pool, async (db) => {
+      await spendNonce(db, nonce, proof, now);
+      return startSession(db, await accountOfIdentity(db, identity, preferences, now), now);
+    });
+  }
+
+  const guess = await countAttempt(services, guessOf(proof, ip));
   return inTransaction(services.pool, async (db) => {
-    const session = await startSession(db, await provenUser(db, request, now), now);
+    const email = await spendMailProof(db, proof, now);
+    const session = await startSession(
+      db,
+      await accountOfAddress(db, email, preferences, now),
+      now,
+    );
     await guess.takeBack(db);
     return session;
   });

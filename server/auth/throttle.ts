@@ -1,4 +1,4 @@
-// Limits on mails and guesses, counted in PostgreSQL so that they hold across processes.
+// Limits on mails, nonces and guesses, counted in PostgreSQL so that they hold across processes.
 import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { MAIL_MINUTES } from '@core/api/auth';
 import { Refusal } from '@core/api/errors';
@@ -18,6 +18,7 @@ export const LIMITS = {
   codesForAddress: { attempts: 5, windowMs: 15 * MINUTE_MS },
   codesForAddressDaily: { attempts: 20, windowMs: DAY_MS },
   codesFromIp: { attempts: 300, windowMs: HOUR_MS },
+  noncesFromIp: { attempts: 300, windowMs: HOUR_MS },
   invitesByUser: { attempts: 10, windowMs: HOUR_MS },
   invitesFromIp: { attempts: 300, windowMs: HOUR_MS },
 };

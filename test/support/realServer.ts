@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { session, type Session, type SessionRequest } from '@core/api/auth';
+import { startIssuer } from '../../dev/identity/issuer';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres';
 import { buildServer, type ServerParts } from '../../server/buildServer';
 import { systemClock, type Clock } from '../../server/clock';
@@ -17,6 +18,8 @@ import { startSmtp } from './smtp';
 export interface RealServerOptions extends Partial<ServerSettings> {
   clock?: Clock;
   logger?: ServerParts['logger'];
+  /** `local` is Apple and Google as played by an issuer that starts and stops with the server. */
+  providers?: ServerParts['providers'] | 'local';
   /** A free one unless given. */
   port?: number;
   /** Called with each instance before it starts. */
@@ -27,7 +30,7 @@ export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
 
 /** One server with a pool of its own, as a process has. It keeps its port when started again. */
 async function startInstance(databaseUrl: string, smtpUrl: string, options: RealServerOptions) {
-  const { clock = systemClock, logger, extend, port: givenPort, ...given } = options;
+  const { clock = systemClock, logger, providers, extend, port: givenPort, ...given } = options;
   const mailer = smtpMailer(smtpUrl, 'Tuckwell <hello@tuckwell.test>');
   let port = givenPort ?? 0;
   let stopRunning: (() => Promise<void>) | null = null;
@@ -37,8 +40,13 @@ async function startInstance(databaseUrl: string, smtpUrl: string, options: Real
     if (stopRunning) return;
     const pool = createPool(databaseUrl);
     const settings = { ...given, appUrl: given.appUrl ?? url() };
-    const app = buildServer({ pool, mailer, clock, settings, logger });
-    stopRunning = () => app.close().then(() => pool.end());
+    const issuer = providers === 'local' ? await startIssuer(clock) : { providers, close() {} };
+    const app = buildServer({ pool, mailer, providers: issuer.providers, clock, settings, logger });
+    stopRunning = () =>
+      app
+        .close()
+        .then(issuer.close)
+        .then(() => pool.end());
     extend?.(app);
     await migrate(pool);
     await app.listen({ host: '127.0.0.1', port });

@@ -1,5 +1,6 @@
-// What signing in keeps. Secrets are stored only as hashes, and every row expires.
+// What signing in keeps. Secrets are stored only as hashes, and all but identities expire.
 import { bigint, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { ProviderName } from '@core/api/auth';
 import { instant } from './columns';
 import { users } from './households';
 
@@ -25,6 +26,25 @@ export const signInMails = pgTable(
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.email)],
+);
+
+export const signInNonces = pgTable('sign_in_nonces', {
+  nonceHash: text().primaryKey(),
+  provider: text().$type<ProviderName>().notNull(),
+  deviceSecretHash: text().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const identities = pgTable(
+  'identities',
+  {
+    provider: text().$type<ProviderName>().notNull(),
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
 );
 
 export const throttles = pgTable(

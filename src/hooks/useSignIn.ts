@@ -2,25 +2,45 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import type { Proof } from '@core/api/auth';
+import { Refusal } from '@core/api/errors';
 import { deviceTimeZone, locale } from '@/services/locale';
+import { WindowNotOpened, type ProviderOffer } from '@/services/providerSignIn';
 import * as describe from '@/text/describe';
+import { t } from '@/text/i18n';
 import { useAttempt } from './useAttempt';
 import { useClient } from './useClient';
 
-export function useSignIn() {
+function describeProviderFailure(error: unknown) {
+  if (error instanceof WindowNotOpened) {
+    return t(Platform.OS === 'web' ? 'providers.popUpBlocked' : 'providers.noBrowser');
+  }
+  // The usual words for this are about a mailed code.
+  const isBadProof = error instanceof Refusal && error.problem.code === 'bad_proof';
+  return isBadProof ? t('providers.notAccepted') : describe.failure(error);
+}
+
+export function useSignIn(describeFailure = describe.failure) {
   const client = useClient();
   const [failure, setFailure] = useState<string | null>(null);
-  const [attempt, isBusy] = useAttempt((error) => setFailure(describe.failure(error)));
+  const [attempt, isBusy] = useAttempt((error) => setFailure(describeFailure(error)));
   const run = (step: () => Promise<unknown>) => {
     setFailure(null);
     return attempt(step);
   };
+  const startSession = (proof: Proof) =>
+    client.signIn({ proof, timeZone: deviceTimeZone(), units: locale.weightUnit });
   return {
     isBusy,
     failure,
     sendMail: (email: string) =>
       run(() => client.requestSignInMail({ email, opens: Platform.OS === 'web' ? 'web' : 'app' })),
-    signIn: (proof: Proof) =>
-      run(() => client.signIn({ proof, timeZone: deviceTimeZone(), units: locale.weightUnit })),
+    signIn: (proof: Proof) => run(() => startSession(proof)),
+    signInWith: (offer: ProviderOffer) =>
+      run(async () => {
+        const proof = await offer.prompt();
+        if (proof) await startSession(proof);
+      }),
   };
 }
+
+export const useProviderSignIn = () => useSignIn(describeProviderFailure);

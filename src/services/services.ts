@@ -1,9 +1,12 @@
 // What an entry point builds and hands to the app.
 import { createContext, use, type ComponentType } from 'react';
 import type { Client } from '@/data/types';
+import type { ProviderSignIn } from './providerSignIn';
 
 export interface Services {
   client: Client;
+  /** With none, there is no button for Apple or Google. */
+  providerSignIn?: ProviderSignIn;
   /** Shown under the sign-in form, for an entry that has more ways in. */
   SignInExtras?: ComponentType;
 }

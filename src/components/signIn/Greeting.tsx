@@ -1,8 +1,8 @@
 // The first screen: what Tuckwell is, and the ways in.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { emailAddress } from '@core/api/auth';
-import { clamp } from '@core/model/limits';
 import { matching } from '@/forms/readers';
 import { useTextForm } from '@/forms/useTextForm';
 import { useClientState } from '@/hooks/useClient';
@@ -10,6 +10,7 @@ import { useHeldInvite } from '@/hooks/useHeldInvite';
 import { useSignIn } from '@/hooks/useSignIn';
 import { useServices } from '@/services/services';
 import { space } from '@/theme/tokens';
+import { pair } from '../drawings/art/pair';
 import { Mark } from '../drawings/Mark';
 import { PetPair } from '../drawings/PetPair';
 import { TextField } from '../fields/TextField';
@@ -19,11 +20,29 @@ import { ActionButton } from '../ui/Buttons';
 import { Disclaimer } from '../ui/Disclaimer';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { ProviderButtons } from './ProviderButtons';
+
+const PICTURE_WIDTH = { min: 96, max: 300 };
+
+/** Takes only the room that the rest leaves, so that the disclaimer stays in sight. */
+function Picture() {
+  const [height, setHeight] = useState(0);
+  const width = Math.min((height * pair.width) / pair.height, PICTURE_WIDTH.max);
+  return (
+    <Column
+      style={styles.room}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <Column centred style={[StyleSheet.absoluteFill, styles.picture]}>
+        {width >= PICTURE_WIDTH.min && <PetPair width={width} />}
+      </Column>
+    </Column>
+  );
+}
 
 export function Greeting({ email, onSent }: { email: string; onSent: (email: string) => void }) {
   const { t } = useTranslation();
   const { SignInExtras } = useServices();
-  const { height } = useWindowDimensions();
   const hasExpired = useClientState(({ session }) => session === 'expired');
   const isInvited = useHeldInvite() !== undefined;
   const { sendMail, isBusy, failure } = useSignIn();
@@ -43,9 +62,7 @@ export function Greeting({ email, onSent }: { email: string; onSent: (email: str
         </Row>
         <AppText>{t('signIn.pitch')}</AppText>
       </Column>
-      <Column centred style={styles.picture}>
-        <PetPair width={clamp(height - 500, { min: 150, max: 300 })} />
-      </Column>
+      <Picture />
       {hasExpired && <Notice text={t('signIn.expired')} />}
       {isInvited && <Notice icon="invite" text={t('signIn.invited')} />}
       <Column gap="md">
@@ -62,6 +79,7 @@ export function Greeting({ email, onSent }: { email: string; onSent: (email: str
         />
         {failure ? <Notice isAlert text={failure} /> : null}
         <ActionButton label={t('signIn.sendMail')} isBusy={isBusy} onPress={send} />
+        <ProviderButtons />
       </Column>
       <Disclaimer />
       {SignInExtras && <SignInExtras />}
@@ -71,5 +89,6 @@ export function Greeting({ email, onSent }: { email: string; onSent: (email: str
 
 const styles = StyleSheet.create({
   masthead: { paddingTop: space.xl },
-  picture: { flexGrow: 1, justifyContent: 'center' },
+  room: { flexGrow: 1, marginVertical: -space.md },
+  picture: { justifyContent: 'center' },
 });

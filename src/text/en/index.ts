@@ -5,5 +5,14 @@ import { common } from './common';
 import { feeding } from './feeding';
 import { pets } from './pets';
 import { problems } from './problems';
+import { providers } from './providers';
 
-export const en = { ...common, ...problems, ...account, ...pets, ...coaching, ...feeding };
+export const en = {
+  ...common,
+  ...problems,
+  ...account,
+  ...providers,
+  ...pets,
+  ...coaching,
+  ...feeding,
+};

@@ -41,3 +41,9 @@ export function goBack(parent: string) {
   if (router.canGoBack()) router.back();
   else router.replace(parent);
 }
+
+/** Closes whatever lies over the tabs. */
+export function goToTab(tab: string) {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(tab);
+}

@@ -1,29 +1,20 @@
 // Everything behind sign-in. Its screens render only once the household is known.
-import { Redirect, router, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import { Redirect, Stack } from 'expo-router';
 import { FirstPull } from '@/components/signIn/FirstPull';
 import { NamePrompt } from '@/components/signIn/NamePrompt';
 import { useClientState, useIsSignedIn } from '@/hooks/useClient';
-import { holdInvite, useHeldInvite } from '@/hooks/useHeldInvite';
+import { useHoldInviteLink, useResumeInvite } from '@/hooks/useHeldInvite';
+import { useMovedOutMessage } from '@/hooks/useMovedOutMessage';
 import { links } from '@/links';
 
 function SignedOut() {
-  const isInviteLink = usePathname() === links.join();
-  const { code } = useGlobalSearchParams<{ code?: string }>();
-  useEffect(() => {
-    if (isInviteLink && code) holdInvite(code);
-  }, [isInviteLink, code]);
+  useHoldInviteLink();
   return <Redirect href={links.welcome} />;
 }
 
 function SignedIn() {
-  const heldCode = useHeldInvite();
-  useEffect(() => {
-    if (!heldCode) return;
-    holdInvite(null);
-    router.push(links.join(heldCode));
-  }, [heldCode]);
-
+  useResumeInvite();
+  useMovedOutMessage();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatInviteCode, inviteCode } from '@core/api/invites';
@@ -13,7 +13,7 @@ import { matching } from '@/forms/readers';
 import { useTextForm } from '@/forms/useTextForm';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useClient, useIsOwner, useLedger } from '@/hooks/useClient';
-import { links } from '@/links';
+import { goToTab, links } from '@/links';
 import * as describe from '@/text/describe';
 
 export default function Join() {
@@ -33,7 +33,7 @@ export default function Join() {
     setFailure(null);
     if (!(await attempt(() => client.acceptInvite(code)))) return;
     showToast(t('household.joined'));
-    router.dismissTo(links.pets);
+    goToTab(links.pets);
   });
 
   return (

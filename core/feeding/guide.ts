@@ -1,14 +1,13 @@
 // Turns a day's budget into amounts of the pet's own foods, meal by meal.
-import type { Food, FoodDetails, PortionUnit } from '../model/food';
+import type { Food, FoodDetails, Portion, PortionUnit } from '../model/food';
+import { clamp } from '../model/limits';
 import { roundTo, sum } from '../numbers';
-import { gramsIn, kcalPerUnit, SERVABLE_STEP, unitsOf } from './portions';
+import { gramsIn, kcalIn, kcalPerUnit, SERVABLE_STEP, unitsOf } from './portions';
 
 const TREAT_SHARE = 0.1;
 /** Rounding to a servable amount may move a day's food by no more than this share. */
 const ROUNDING_TOLERANCE = 0.05;
 const FINEST_STEP = 0.01;
-
-export const treatAllowanceKcal = (dailyKcal: number) => roundTo(dailyKcal * TREAT_SHARE, 1);
 
 export const isServed = ({ kind, onMenu }: FoodDetails) => kind === 'main' && onMenu;
 
@@ -37,8 +36,21 @@ function rationOf(food: Food, unit: PortionUnit, exact: number, meals: number): 
   return { food, unit, perDay: roundTo(exact, step), perMeal };
 }
 
+export interface Helping {
+  food: Food;
+  portion: Portion;
+  kcal: number;
+}
+
+export function helpingOf({ food, unit }: Ration, amount: number): Helping {
+  const portion = { amount, unit };
+  return { food, portion, kcal: roundTo(kcalIn(food, portion) ?? 0, 1) };
+}
+
 export interface FeedingGuide {
   rations: Ration[];
+  /** A tenth of the budget, less whatever rounding the meals took, so that the day adds up. */
+  treatKcal: number;
   /** By how much the fixed foods alone pass what the budget leaves for meals. */
   overKcal: number;
 }
@@ -60,7 +72,16 @@ export function feedingGuide(dailyKcal: number, foods: Food[], meals: number): F
     const perUnit = kcalPerUnit(filler, unit);
     if (perUnit) rations.unshift(rationOf(filler, unit, Math.max(0, leftKcal) / perUnit, meals));
   }
-  return rations.length > 0 ? { rations, overKcal: Math.max(0, roundTo(-leftKcal, 1)) } : null;
+  if (rations.length === 0) return null;
+
+  const mealsKcal = sum(
+    rations.flatMap((ration) => ration.perMeal.map((amount) => helpingOf(ration, amount).kcal)),
+  );
+  return {
+    rations,
+    treatKcal: clamp(dailyKcal - mealsKcal, { min: 0, max: roundTo(dailyKcal * TREAT_SHARE, 1) }),
+    overKcal: Math.max(0, roundTo(-leftKcal, 1)),
+  };
 }
 
 /** Null unless every food on the menu is known by weight. */

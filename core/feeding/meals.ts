@@ -1,12 +1,11 @@
 // The day's planned meals: their names, and which one comes next.
 import { clockTimeOf, daysBetween } from '../days';
 import type { Instant } from '../model/fields';
-import type { Food, Portion } from '../model/food';
 import type { PetFile } from '../model/ledger';
-import { floorTo, roundTo, sum } from '../numbers';
+import { floorTo, sum } from '../numbers';
 import type { DayTotals } from './dayTotals';
-import { feedingGuide, type Ration } from './guide';
-import { kcalIn, SERVABLE_STEP } from './portions';
+import { feedingGuide, helpingOf, type Helping, type Ration } from './guide';
+import { SERVABLE_STEP } from './portions';
 
 export type MealName = 'only' | 'breakfast' | 'lunch' | 'dinner' | 'supper';
 
@@ -24,17 +23,6 @@ export const mealNames = (mealsPerDay: number) =>
 function mealNumberAt(at: Instant, mealsPerDay: number, timeZone: string) {
   const time = clockTimeOf(at, timeZone);
   return Object.values(SCHEDULES[mealsPerDay - 1] ?? {}).filter((from) => from <= time).length;
-}
-
-export interface Helping {
-  food: Food;
-  portion: Portion;
-  kcal: number;
-}
-
-function helpingOf({ food, unit }: Ration, amount: number): Helping {
-  const portion = { amount, unit };
-  return { food, portion, kcal: roundTo(kcalIn(food, portion) ?? 0, 1) };
 }
 
 const kcalOf = (helpings: Helping[]) => sum(helpings.map(({ kcal }) => kcal));

@@ -70,6 +70,12 @@ export function setGoal(ledger: Ledger, write: WriteOf<'setGoal'>, { now }: Writ
   requireOwner(ledger);
   const file = requireFile(ledger, write.petId);
   if (madeBy(file, write)) return [];
+  const lastChosen = file.plans.findLast(
+    ({ reason }) => reason === 'goal' || reason === 'assessment',
+  );
+  if (lastChosen && lastChosen.startsAt > write.editedAt) {
+    throw refusal('plan_changed', 'A newer goal has been set since');
+  }
   if (file.weights.length === 0) throw refusal('needs_weight', 'A goal needs a weight');
   const basis = goalBasis(file, now, ledger.household.timeZone);
   if (!basis) throw refusal('needs_assessment', 'A goal needs an assessment of the grown pet');

@@ -26,6 +26,12 @@ export function firstInRange(
   return weights.findLastIndex(({ at }) => at < start) + 1;
 }
 
+/** Three months, or as much more as it takes to hold a trend. */
+export const openingRange = (weights: WeightEntry[], today: Day, timeZone: string): ChartRange =>
+  CHART_RANGES.slice(1).find(
+    (range) => weights.length - firstInRange(weights, range, today, timeZone) >= 2,
+  ) ?? '3M';
+
 export interface ChartInput {
   /** All of the pet's weights: those before `first` still feed the trend. */
   weights: WeightEntry[];

@@ -4,7 +4,6 @@ import type { Write } from '@core/api/writes';
 import { findBreed } from '@core/breeds/breeds';
 import { bandOf } from '@core/coaching/bodyCondition';
 import { daysBetween, wholeMonthsBetween } from '@core/days';
-import type { DayTotals } from '@core/feeding/dayTotals';
 import type { EntryDetails } from '@core/model/entry';
 import type { Day } from '@core/model/fields';
 import type { FoodDetails } from '@core/model/food';
@@ -39,8 +38,10 @@ export const energy = ({ kcalPer100g, serving }: Pick<FoodDetails, 'kcalPer100g'
       t('food.energyPer', { kcal: format.kcal(Math.round(kcalPer100g)), basis: t('units.100g') }),
   );
 
-export const eaten = ({ eatenKcal, budgetKcal }: DayTotals) =>
-  t('today.eaten', { eaten: format.number(eatenKcal), budget: format.kcal(budgetKcal) });
+export const eaten = (eatenKcal: number | null, budgetKcal: number | null) =>
+  budgetKcal === null
+    ? format.kcal(eatenKcal)
+    : t('today.eaten', { eaten: format.number(eatenKcal), budget: format.kcal(budgetKcal) });
 
 export const entryTitle = (entry: EntryDetails) =>
   (entry.kind !== 'weight' && entry.foodName) || t(`log.kind.${entry.kind}`);

@@ -22,6 +22,7 @@ export default function Today() {
   if (files.length === 0) {
     return (
       <Page kind="tab" title={t('tabs.today')} footer={isOwner && <AddPetButton isFirst />}>
+        <UnsentNotice />
         <NoPets />
       </Page>
     );

@@ -29,6 +29,11 @@ describe('the guide', () => {
     expect(gramsPerDay(560, [byCup(300)])).toBeNull();
   });
 
+  test('treats get a tenth, or less where the meals were rounded up', () => {
+    expect(feedingGuide(560, [main({ kcalPer100g: 350 })], 2).treatKcal).toBe(56);
+    expect(feedingGuide(560, [byCup(346)], 2).treatKcal).toBe(40);
+  });
+
   test('a quarter cup at 3,800 kcal a kg and 418 a cup is 27.5 g and 104.5 kcal', () => {
     const food = { ...byCup(418), kcalPer100g: 380 };
     expect(gramsIn(food, { amount: 0.25, unit: 'cup' })).toBeCloseTo(27.5);

@@ -72,6 +72,17 @@ test('an archived pet frees its place, and needs one to come back', () => {
 test.each([
   ['pet_limit', undefined, (home) => home.editPet({ id: randomUUID() })],
   ['assessment_limit', undefined, (home) => [home.score(7), home.score(6)]],
+  [
+    'plan_changed',
+    undefined,
+    (home) =>
+      home.send({
+        type: 'setGoal',
+        petId: home.petId,
+        goalWeightKg: 17,
+        editedAt: '2027-01-07T09:00:00Z',
+      }),
+  ],
   ['needs_weight', undefined, (home) => [home.pass(31), home.score(7)]],
   ['owner_only', undefined, (home) => home.as(MEMBER).setGoal(17)],
   ['owner_only', undefined, (home) => home.as(MEMBER).remove('pets', home.petId)],

@@ -38,7 +38,7 @@ export function UnderlinedInput({
           aria-invalid={!!error}
           error={!!error}
           keyboardAppearance="dark"
-          underlineColor={palette.outline}
+          underlineColor="transparent"
           selectionColor={palette.outline}
           style={[styles.frame, isLarge && styles.largeFrame]}
           contentStyle={[styles.text, isLarge && styles.largeText]}
@@ -64,8 +64,16 @@ export function TextField<Values extends object>({
   return <UnderlinedInput {...{ value, onBlur, ref, error }} onChangeText={onChange} {...rest} />;
 }
 
-const useStyles = themedStyles(() => ({
-  frame: { flex: 1, minWidth: 0, height: size.touch, paddingHorizontal: 0 },
+const useStyles = themedStyles((palette) => ({
+  // Paper's own resting line is half a point, too faint to find.
+  frame: {
+    flex: 1,
+    minWidth: 0,
+    height: size.touch,
+    paddingHorizontal: 0,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.outline,
+  },
   largeFrame: { height: 60 },
   text: { minWidth: 0, width: '100%', fontSize: textStyles.input.fontSize },
   largeText: { fontFamily: textStyles.brand.fontFamily, fontSize: textStyles.brand.fontSize },

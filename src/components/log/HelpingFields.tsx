@@ -1,5 +1,6 @@
 // What was given and how much, with its kcal worked out as it is typed.
 import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { unitsOf } from '@core/feeding/portions';
 import {
@@ -38,6 +39,20 @@ export function HelpingFields({ form, values, context, onFood, onDone }: Props) 
   const food = foodOf(values.foodId);
   const helping = readHelping(values, context, peek);
   const kind = foodKindFor(values.kind);
+
+  // Whoever leaves to save a food comes back to log it.
+  const isAddingFood = useRef(false);
+  const firstFoodId = foods[0]?.id;
+  useEffect(() => {
+    if (!isAddingFood.current || !firstFoodId) return;
+    isAddingFood.current = false;
+    onFood(firstFoodId);
+  }, [firstFoodId, onFood]);
+
+  function addFood() {
+    isAddingFood.current = true;
+    router.push(links.food(values.petId, { kind }));
+  }
 
   return (
     <>
@@ -89,7 +104,7 @@ export function HelpingFields({ form, values, context, onFood, onDone }: Props) 
           look="outline"
           icon="add"
           label={t(`log.addFood.${kind}`)}
-          onPress={() => router.push(links.food(values.petId, { kind }))}
+          onPress={addFood}
         />
       )}
     </>

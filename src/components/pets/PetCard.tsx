@@ -58,7 +58,7 @@ export const PetCard = memo(function PetCard({ file }: PetProps) {
         <Column gap="sm">
           <Row spread wraps>
             <AppText kind="tag">{t('days.today')}</AppText>
-            <AppText kind="figure">{describe.eaten(totals)}</AppText>
+            <AppText kind="figure">{describe.eaten(totals.eatenKcal, totals.budgetKcal)}</AppText>
           </Row>
           <BudgetBar totals={totals} />
           <PendingTag petId={pet.id} />

@@ -6,7 +6,7 @@ import { petRef } from '@core/model/ledger';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useTimeZone } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
-import { links } from '@/links';
+import { goToTab, links } from '@/links';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import type { PetProps } from '../shell/withPet';
@@ -53,7 +53,7 @@ export function ManagePetRows({ file: { pet } }: PetProps) {
   async function archive() {
     if (!(await submit({ type: 'savePet', pet: { ...pet, archived: true } }))) return;
     showToast(t('pets.wasArchived', pet), () => submit({ type: 'savePet', pet }));
-    router.dismissTo(links.pets);
+    goToTab(links.pets);
   }
 
   async function remove() {
@@ -63,7 +63,7 @@ export function ManagePetRows({ file: { pet } }: PetProps) {
       action: t('common.delete'),
     };
     if (!(await confirm({ ...question, isDestructive: true }))) return;
-    router.dismissTo(links.pets);
+    goToTab(links.pets);
     if (await submit({ type: 'remove', ref: petRef(pet.id) }))
       showToast(t('common.wasDeleted', pet));
   }

@@ -1,6 +1,6 @@
 // What to feed: the day's amount, and how it is split into meals.
 import { useTranslation } from 'react-i18next';
-import { treatAllowanceKcal, type FeedingGuide } from '@core/feeding/guide';
+import type { FeedingGuide } from '@core/feeding/guide';
 import { mealNames } from '@core/feeding/meals';
 import { servingsIn } from '@core/feeding/portions';
 import type { Pet } from '@core/model/pet';
@@ -69,7 +69,7 @@ export function DailyAmount({ pet, dailyKcal, guide }: Props) {
   );
 }
 
-export function MealSplit({ pet, dailyKcal, guide }: Props) {
+export function MealSplit({ pet, guide }: Omit<Props, 'dailyKcal'>) {
   const { t } = useTranslation();
   const submit = useSubmit();
   const isOwner = useIsOwner();
@@ -101,7 +101,7 @@ export function MealSplit({ pet, dailyKcal, guide }: Props) {
         <ListRow
           leading={<Dot tone={dataTones.treat} />}
           title={t('today.kind.treat')}
-          value={t('plan.upTo', { kcal: format.kcal(treatAllowanceKcal(dailyKcal)) })}
+          value={t('plan.upTo', { kcal: format.kcal(guide.treatKcal) })}
         />
       </RowGroup>
     </Section>

@@ -6,9 +6,10 @@ import { feedingGuide } from '@core/feeding/guide';
 import type { Plan } from '@core/model/plan';
 import { useIsOwner } from '@/hooks/useClient';
 import { useGoalDraft, type GoalDraft } from '@/hooks/useGoalDraft';
-import { links } from '@/links';
+import { goToTab, links } from '@/links';
 import { Page } from '../shell/Page';
 import type { PetProps } from '../shell/withPet';
+import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
 import { Disclaimer } from '../ui/Disclaimer';
 import { Column, Row } from '../ui/Layout';
@@ -44,7 +45,7 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
   const onward =
     !guide && isOwner
       ? { label: t('food.add'), onPress: () => router.push(links.food(pet.id)) }
-      : { label: t('plan.toToday'), onPress: () => router.dismissTo(links.today) };
+      : { label: t('plan.toToday'), onPress: () => goToTab(links.today) };
 
   return (
     <Page
@@ -53,6 +54,9 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
       footer={draft?.terms ? <SaveGoal draft={draft} /> : <ActionButton {...onward} />}
     >
       <DailyAmount pet={pet} dailyKcal={terms.dailyKcal} guide={guide} />
+      {isLargeChange(plan) && (
+        <Notice icon="vet" title={t('plan.vetFirstTitle')} text={t('plan.vetFirst', pet)} />
+      )}
       <NextStep file={file} />
       {draft && predatesDetails(terms, pet) && (
         <Notice
@@ -60,7 +64,7 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
           action={{ label: t('plan.recalculate'), onPress: () => draft.change({}) }}
         />
       )}
-      <MealSplit pet={pet} dailyKcal={terms.dailyKcal} guide={guide} />
+      <MealSplit pet={pet} guide={guide} />
       {terms.goalWeightKg !== null && (
         <GoalPanel pet={pet} terms={terms} goalKg={terms.goalWeightKg} draft={draft} />
       )}
@@ -68,14 +72,11 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
         <Notice title={t('plan.growingTitle')} text={t('plan.growing', pet)} />
       )}
       <Working pet={pet} terms={terms} />
-      {isLargeChange(terms) ? (
-        <Notice icon="vet" title={t('plan.vetFirstTitle')} text={t('plan.vetFirst', pet)} />
-      ) : (
-        <Notice icon="vet" text={t('plan.vet', pet)} />
-      )}
-      {pet.species === 'cat' && terms.direction === 'lose' && (
-        <Notice text={t('plan.catsMustEat', pet)} />
-      )}
+      <Notice icon="vet" text={t('plan.vet', pet)}>
+        {pet.species === 'cat' && terms.direction === 'lose' && (
+          <AppText>{t('plan.catsMustEat', pet)}</AppText>
+        )}
+      </Notice>
       <Disclaimer />
     </Page>
   );

@@ -97,13 +97,15 @@ export const usePageStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   header: {
     minHeight: 60,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
     paddingLeft: space.sm,
     paddingRight: space.xl,
     paddingVertical: space.sm,
   },
-  topHeader: { minHeight: 68, paddingLeft: space.xl, paddingTop: space.lg },
+  topHeader: { paddingLeft: space.xl },
   headerEnd: { gap: 0, marginRight: -space.md },
-  content: { flexGrow: 1, padding: space.xl, paddingTop: space.sm },
+  content: { flexGrow: 1, padding: space.xl, paddingTop: space.lg },
   sections: { gap: space.xl },
   footer: {
     paddingHorizontal: space.xl,

@@ -43,9 +43,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  bar: { gap: 0, paddingHorizontal: space.sm, borderTopWidth: 1, borderTopColor: palette.hairline },
+  bar: { gap: 0, borderTopWidth: 1, borderTopColor: palette.hairline },
   tab: {
     flexGrow: 1,
+    minWidth: '22%',
     alignItems: 'center',
     gap: space.xs,
     marginTop: -1,

@@ -18,7 +18,7 @@ export function HistoryDay({ file, day }: PetProps & { day: Day }) {
         <AppText kind="label" role="heading" aria-level={2}>
           {describe.day(day, useToday())}
         </AppText>
-        <AppText kind="figure">{describe.eaten(totals)}</AppText>
+        <AppText kind="figure">{describe.eaten(totals.eatenKcal, totals.budgetKcal)}</AppText>
       </Row>
       <BudgetBar totals={totals} />
       <Column>

@@ -50,6 +50,8 @@ export const PetDay = memo(function PetDay({ file, day }: PetProps & { day: Day 
   const entries = [...totals.feeds, ...during(file.weights, bounds)].sort((a, b) =>
     a.at < b.at ? 1 : -1,
   );
+  // A past day with no logs is unknown, not a fast.
+  const isKnown = isToday || totals.feeds.length > 0;
   const refused = useClientState(({ failed }) =>
     failed.filter(
       ({ write }) =>
@@ -64,17 +66,19 @@ export const PetDay = memo(function PetDay({ file, day }: PetProps & { day: Day 
       <Panel>
         <Tappable onPress={() => router.push(links.pet(pet.id))}>
           <Row gap="lg">
-            <BudgetRing totals={totals} />
+            <BudgetRing totals={isKnown ? totals : { ...totals, leftKcal: null }} />
             <Column fills gap="xs">
               <AppText kind="heading">{pet.name}</AppText>
-              <AppText kind="figure">{describe.eaten(totals)}</AppText>
+              <AppText kind="figure">
+                {describe.eaten(isKnown ? totals.eatenKcal : null, totals.budgetKcal)}
+              </AppText>
               {isToday && <LastFed file={file} />}
               <PendingTag petId={pet.id} />
             </Column>
           </Row>
         </Tappable>
-        <BudgetBar totals={totals} />
-        <BudgetKey totals={totals} />
+        {isKnown && <BudgetBar totals={totals} />}
+        {isKnown && <BudgetKey totals={totals} />}
         {isToday && <NextMealButton file={file} totals={totals} />}
       </Panel>
       <OverBudget totals={totals} />

@@ -1,9 +1,10 @@
 // Three ways to pick one of a few: chips, a segmented switch, and cards with a picture.
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { corner, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Row, usePanelStyles } from './Layout';
 import { Tappable } from './Tappable';
 
@@ -46,7 +47,11 @@ export function SegmentedSwitch<Value extends Option>(props: ChoiceProps<Value>)
       isChosen={isChosen}
       onPress={() => props.onChange(option)}
     >
-      <AppText kind="tag" tone={isChosen ? 'ink' : 'inkQuiet'} centred>
+      <AppText
+        kind={typeof option === 'number' ? 'figure' : 'tag'}
+        tone={isChosen ? 'ink' : 'inkQuiet'}
+        centred
+      >
         {props.labelOf(option)}
       </AppText>
     </Radio>
@@ -69,9 +74,19 @@ function Radio({ isChosen, ...rest }: RadioProps) {
   return <Tappable role="radio" aria-checked={isChosen} {...rest} />;
 }
 
-export function ChoiceCard({ style, ...rest }: RadioProps) {
-  const { panel, chosen } = usePanelStyles();
-  return <Radio style={[panel, rest.isChosen && chosen, style]} {...rest} />;
+export function ChoiceCard({ style, children, ...rest }: RadioProps) {
+  const { panel } = usePanelStyles();
+  const styles = useStyles();
+  return (
+    <Radio style={[panel, rest.isChosen && styles.chosenCard, style]} {...rest}>
+      {children}
+      {rest.isChosen && (
+        <View style={styles.tick}>
+          <Icon name="check" tone="page" points={space.lg} />
+        </View>
+      )}
+    </Radio>
+  );
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -94,6 +109,15 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.medium,
     borderWidth: 1,
     borderColor: 'transparent',
+  },
+  chosenCard: { borderColor: palette.ink },
+  tick: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    padding: space.xs,
+    borderBottomLeftRadius: corner.medium,
+    backgroundColor: palette.ink,
   },
   chosenSegment: { borderColor: palette.outline, backgroundColor: palette.raised },
 }));

@@ -10,7 +10,7 @@ export function Hero({ figure, unit }: { figure: string; unit: string }) {
   return (
     <AppText kind="hero" testID="hero">
       {figure}
-      <AppText kind="heading" tone="inkQuiet">{` ${unit}`}</AppText>
+      <AppText kind="heading" tone="inkQuiet">{`  ${unit}`}</AppText>
     </AppText>
   );
 }

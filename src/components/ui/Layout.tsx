@@ -54,7 +54,6 @@ export const usePanelStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  chosen: { borderColor: palette.ink },
 }));
 
 const styles = StyleSheet.create({

@@ -131,8 +131,7 @@ export const coaching = {
     driftAction: { above: 'Feed 10% less', below: 'Feed 10% more' },
     vet: 'Check with your vet before changing {{name}}’s food. Do not follow this plan for a pet who is pregnant, nursing, diabetic or unwell.',
     vetFirstTitle: 'See your vet first',
-    vetFirst:
-      'This goal changes {{name}}’s weight by more than 20%, which calls for a check-up. Do not follow this plan for a pet who is pregnant, nursing, diabetic or unwell.',
+    vetFirst: 'This goal changes {{name}}’s weight by more than 20%.',
     catsMustEat:
       'A cat must never go without food. If {{name}} eats nothing for a day, call your vet.',
   },

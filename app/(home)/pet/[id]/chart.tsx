@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { firstInRange, type ChartRange } from '@core/weights/chart';
+import { firstInRange, openingRange } from '@core/weights/chart';
 import { ChartExplorer } from '@/components/chart/ChartExplorer';
 import { LogWeightButton } from '@/components/chart/LogWeightButton';
 import { EntryRow } from '@/components/log/EntryRow';
@@ -14,8 +14,9 @@ import { links } from '@/links';
 export default withPet(function Chart({ file }) {
   const { t } = useTranslation();
   const { pet, weights } = file;
-  const [range, setRange] = useState<ChartRange>('3M');
-  const first = firstInRange(weights, range, useToday(), useTimeZone());
+  const [today, timeZone] = [useToday(), useTimeZone()];
+  const [range, setRange] = useState(() => openingRange(weights, today, timeZone));
+  const first = firstInRange(weights, range, today, timeZone);
   const newestFirst = useMemo(() => weights.slice(first).reverse(), [weights, first]);
   return (
     <Page

@@ -2,7 +2,12 @@
 import '@expo/metro-runtime';
 import { startApp } from '@/startApp';
 import { apiUrl } from '@/services/apiUrl';
+import { createBrowserSignIn } from '@/services/browserSignIn';
 import { createDeviceClient } from '@/services/deviceClient';
 import { DevPanel } from './DevPanel';
 
-startApp({ client: createDeviceClient(apiUrl()), SignInExtras: DevPanel });
+startApp({
+  client: createDeviceClient(apiUrl()),
+  providerSignIn: createBrowserSignIn(apiUrl()),
+  SignInExtras: DevPanel,
+});

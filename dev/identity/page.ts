@@ -18,6 +18,7 @@ function form(action: string, { label, fields }: Answer) {
 export const answersPage = (title: string, action: string, answers: Answer[]) => `<!doctype html>
 <html lang="en">
 <meta name="viewport" content="width=device-width">
+<link rel="icon" href="data:,">
 <title>Stand-in for ${title}</title>
 <style>
   body { max-width: 26rem; margin: 2rem auto; padding: 0 1rem; font: 1rem/1.5 system-ui }

@@ -1,10 +1,11 @@
-// The dev entry: the real server with a mailbox in place of SMTP, and with test logins.
+// The dev entry: the real server with a mailbox in place of SMTP, a local issuer and test logins.
 import { z } from 'zod';
 import { buildServer } from '../../server/buildServer';
 import { systemClock } from '../../server/clock';
 import { createPool } from '../../server/db/database';
 import { migrate } from '../../server/db/migrate';
 import { topUpDemoHousehold } from '../demo/seed';
+import { startIssuer } from '../identity/issuer';
 import { createMailbox, mailboxRoute } from './mailbox';
 import { testLoginRoute } from './testLogins';
 
@@ -22,13 +23,16 @@ async function serve() {
   await migrate(pool);
 
   const mailbox = createMailbox();
+  const issuer = await startIssuer();
   const appPort = new URL(appUrl).port;
   const extraOrigins = [`http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`];
   const app = buildServer({
     pool,
     mailer: mailbox,
+    // The issuer is on loopback, where a phone on the network cannot reach it.
+    providers: HOST === '127.0.0.1' ? issuer.providers : {},
     clock: systemClock,
-    settings: { appUrl, extraOrigins },
+    settings: { appUrl, apiUrl: `http://localhost:${PORT}`, extraOrigins },
     logger: { level: 'warn' },
   });
   // The server's own log withholds an error's message, which is what a developer needs most.
@@ -48,6 +52,7 @@ async function serve() {
 
   await toldToStop;
   await app.close();
+  await issuer.close();
   await pool.end();
 }
 

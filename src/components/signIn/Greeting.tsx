@@ -23,14 +23,16 @@ import { Notice } from '../ui/Notice';
 import { ProviderButtons } from './ProviderButtons';
 
 const PICTURE_WIDTH = { min: 96, max: 300 };
+/** With extras beneath, the page scrolls anyway and would leave the picture no room. */
+const HEIGHT_WITH_EXTRAS = 120;
 
 /** Takes only the room that the rest leaves, so that the disclaimer stays in sight. */
-function Picture() {
+function Picture({ minHeight }: { minHeight: number }) {
   const [height, setHeight] = useState(0);
   const width = Math.min((height * pair.width) / pair.height, PICTURE_WIDTH.max);
   return (
     <Column
-      style={styles.room}
+      style={[styles.room, { minHeight }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <Column centred style={[StyleSheet.absoluteFill, styles.picture]}>
@@ -62,7 +64,7 @@ export function Greeting({ email, onSent }: { email: string; onSent: (email: str
         </Row>
         <AppText>{t('signIn.pitch')}</AppText>
       </Column>
-      <Picture />
+      <Picture minHeight={SignInExtras ? HEIGHT_WITH_EXTRAS : 0} />
       {hasExpired && <Notice text={t('signIn.expired')} />}
       {isInvited && <Notice icon="invite" text={t('signIn.invited')} />}
       <Column gap="md">

@@ -1,22 +1,25 @@
 // `npm run dev`: runs the dev server and the dev app until either ends or a signal says to stop.
+import { renderUnicodeCompact } from 'uqr';
 import { MAILBOX_PATH } from './api';
 import { chooseAddresses, type Addresses } from './launch/addresses';
 import { answers, runTogether } from './launch/processes';
 import { appProgram, copyStaticFiles, serverProgram } from './launch/programs';
 import { ensureDevDatabase } from './postgres';
 
+const phoneDirections = (expoUrl: string) =>
+  `Scan for Expo Go (${expoUrl}), or open the app's address in its browser.
+             Anyone on this network can read the mailbox and sign in.
+
+${renderUnicodeCompact(expoUrl, { border: 2 }).replace(/^/gm, '    ')}`;
+
 function directions({ isLan, appUrl, apiUrl }: Addresses) {
-  const phone = isLan
-    ? `${appUrl.replace('http', 'exp')} in Expo Go, or the app's address in a browser
-             Anyone on this network can read the mailbox and sign in.`
-    : 'npm run dev -- --lan';
   return `
   Tuckwell is running. The first load builds the app, which takes a while. Ctrl-C stops it.
 
     App      ${appUrl}
     Mailbox  ${apiUrl}${MAILBOX_PATH}
     API      ${apiUrl}
-    Phone    ${phone}
+    Phone    ${isLan ? phoneDirections(appUrl.replace('http', 'exp')) : 'npm run dev -- --lan'}
 `;
 }
 

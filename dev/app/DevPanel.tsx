@@ -15,7 +15,7 @@ const LOGINS = [
     login: 'owner',
     icon: 'pets',
     title: 'Demo owner',
-    detail: `${DEMO_PEOPLE.owner.name}, with three pets and months of history`,
+    detail: `${DEMO_PEOPLE.owner.name}, three pets, months of history`,
   },
   {
     login: 'member',

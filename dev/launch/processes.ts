@@ -7,8 +7,6 @@ export interface Program {
   script: string;
   args: string[];
   env: Record<string, string>;
-  /** Only one program can have the keyboard. */
-  readsKeys?: boolean;
 }
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
@@ -36,10 +34,10 @@ export async function runTogether(programs: Program[]): Promise<number> {
     for (const signal of STOP_SIGNALS) process.on(signal, () => resolve(0));
     onceShellIsGone(() => resolve(0));
   });
-  const children = programs.map(({ script, args, env, readsKeys }) =>
+  const children = programs.map(({ script, args, env }) =>
     spawn(process.execPath, [script, ...args], {
       env: { ...process.env, ...env },
-      stdio: [readsKeys ? 'inherit' : 'ignore', 'inherit', 'inherit'],
+      stdio: ['ignore', 'inherit', 'inherit'],
     }),
   );
   const exits = children.map((child) => once(child, 'exit').then(() => child.exitCode ?? 1));

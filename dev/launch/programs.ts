@@ -27,13 +27,12 @@ export const serverProgram = (addresses: Addresses, databaseUrl: string): Progra
 export const appProgram = ({ isLan, host, appPort, apiUrl }: Addresses): Program => ({
   script: require.resolve('expo/bin/cli'),
   args: ['start', APP_PROJECT, isLan ? '--lan' : '--localhost', '--port', String(appPort)],
-  readsKeys: true,
   env: {
     EXPO_PUBLIC_API_URL: apiUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: isLan ? host : '',
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
-    // Or Expo announces itself on the network, and downloads a debugger.
+    // Or Expo takes over the terminal, announces itself on the network and downloads a debugger.
     EXPO_UNSTABLE_HEADLESS: '1',
     // A lazy bundle's address cannot name a file outside the project.
     EXPO_NO_METRO_LAZY: '1',

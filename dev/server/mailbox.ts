@@ -11,14 +11,14 @@ export interface Mailbox extends Mailer {
   mails: ReceivedMail[];
 }
 
-export function createMailbox(print: (text: string) => void = console.log): Mailbox {
+export function createMailbox(): Mailbox {
   const mails: ReceivedMail[] = [];
   return {
     mails,
     send(mail) {
       mails.unshift({ ...mail, receivedAt: new Date() });
       mails.splice(MAILS_KEPT);
-      print(`\nMail to ${mail.to}\n${mail.text.trim().replace(/^/gm, '  | ')}\n`);
+      console.log(`\nMail to ${mail.to}\n${mail.text.trim().replace(/^/gm, '  | ')}\n`);
       return Promise.resolve();
     },
   };

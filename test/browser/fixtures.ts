@@ -5,6 +5,7 @@ import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { write } from '@core/api/writes';
 import { createHttpBackend } from '@/services/httpBackend';
+import { biscuitOnADiet } from '../support/biscuit';
 import { startRealServer } from '../support/realServer';
 import { phoneOn } from './phone';
 
@@ -80,21 +81,11 @@ export const test = base.extend({
     });
   },
 
-  /** Ann, whose dog Biscuit weighs 20 kg and is on 560 kcal: 144 g of kibble in two meals. */
-  async ann({ person }, provide) {
+  /** Biscuit's owner. */
+  async ann({ person, time }, provide) {
     const ann = await person('Ann');
     const petId = randomUUID();
-    const body = { species: 'dog', sex: 'male', neutered: true, activity: 'normal' };
-    await ann.send({
-      type: 'savePet',
-      pet: { id: petId, name: 'Biscuit', customMinKg: 16, customMaxKg: 18, ...body },
-    });
-    await ann.log({ petId, kind: 'weight', kg: 20 });
-    await ann.send({ type: 'assess', petId, steps: [3, 3, 2] });
-    await ann.send({
-      type: 'saveFood',
-      food: { id: randomUUID(), petId, name: 'Kibble', kind: 'main', kcalPer100g: 350 },
-    });
+    for (const intent of biscuitOnADiet(petId, time.now().toISOString())) await ann.send(intent);
     await provide({ ...ann, petId });
   },
 

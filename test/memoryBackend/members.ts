@@ -35,7 +35,7 @@ export function createInvite(db: Database, userId: string) {
   requireCanInvite(db.ledgerOf(userId), createdAt);
   const code = randomCode(INVITE_ALPHABET, INVITE_CODE_LENGTH);
   const expiresAt = new Date(Date.parse(createdAt) + INVITE_DAYS * DAY_MS).toISOString();
-  const link = `https://tuckwell.test/join/${code}`;
+  const link = `https://tuckwell.test/join?code=${code}`;
   const invite: NewInvite = { id: db.newId(), status: 'pending', createdAt, expiresAt, code, link };
   db.householdOf(userId).invites.push(invite);
   db.touch(db.householdOf(userId));

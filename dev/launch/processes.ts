@@ -10,6 +10,7 @@ export interface Program {
 }
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const HEAD_START_MS = 1500;
 const GRACE_MS = 10_000;
 const POLL_MS = 250;
 
@@ -44,6 +45,8 @@ export async function runTogether(programs: Program[]): Promise<number> {
   const signalAll = (signal: NodeJS.Signals) => children.forEach((child) => child.kill(signal));
 
   const exitCode = await Promise.race([toldToStop, ...exits]);
+  // Ctrl-C has reached them already, and tsx takes a second signal as an order to kill.
+  await Promise.race([Promise.all(exits), sleep(HEAD_START_MS)]);
   signalAll('SIGTERM');
   setTimeout(() => signalAll('SIGKILL'), GRACE_MS).unref();
   await Promise.all(exits);

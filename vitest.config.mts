@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
-const folder = (name: string) => fileURLToPath(new URL(name, import.meta.url));
+const folder = (name) => fileURLToPath(new URL(name, import.meta.url));
 
 export default defineConfig({
   resolve: { alias: { '@core': folder('core'), '@': folder('src') } },

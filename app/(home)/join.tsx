@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatInviteCode, inviteCode } from '@core/api/invites';
 import { obstacleToJoining } from '@core/rules/membership';
+import { PetPair } from '@/components/drawings/PetPair';
 import { TextField } from '@/components/fields/TextField';
 import { Page } from '@/components/shell/Page';
 import { AppText } from '@/components/ui/AppText';
 import { ActionButton } from '@/components/ui/Buttons';
 import { Notice } from '@/components/ui/Notice';
+import { Empty } from '@/components/ui/Placeholder';
 import { showToast } from '@/components/ui/Toast';
 import { matching } from '@/forms/readers';
 import { useTextForm } from '@/forms/useTextForm';
@@ -41,12 +43,17 @@ export default function Join() {
       title={t('household.joinTitle')}
       back={links.household}
       footer={
-        !obstacle && <ActionButton label={t('household.join')} isBusy={isBusy} onPress={join} />
+        obstacle ? (
+          <ActionButton label={t('plan.toToday')} onPress={() => goToTab(links.today)} />
+        ) : (
+          <ActionButton label={t('household.join')} isBusy={isBusy} onPress={join} />
+        )
       }
     >
       {obstacle ? (
-        <Notice
-          title={t('household.cannotJoin')}
+        <Empty
+          picture={<PetPair width={200} />}
+          title={isOwner ? t('household.cannotJoin') : t('household.alreadyIn')}
           text={isOwner ? t(`problems.${obstacle}`) : t('household.leaveFirst')}
         />
       ) : (

@@ -1,5 +1,6 @@
 // What a device reads: the news since its cursor, and feeding older than it keeps.
 import { z } from 'zod';
+import { daysBetween } from '../days';
 import { feedEntry } from '../model/entry';
 import { day, instant } from '../model/fields';
 import { household, user } from '../model/household';
@@ -37,7 +38,12 @@ export const syncPage = z.object({
 export type SyncPage = z.infer<typeof syncPage>;
 
 /** Both days are included, in the household's time zone. */
-export const feedSpan = z.object({ from: day, to: day });
+export const feedSpan = z
+  .object({ from: day, to: day })
+  .refine(({ from, to }) => from <= to && daysBetween(from, to) < MAX_FEED_SPAN_DAYS, {
+    path: ['to'],
+    error: `Must end a span of 1 to ${MAX_FEED_SPAN_DAYS} days`,
+  });
 export type FeedSpan = z.infer<typeof feedSpan>;
 
 export const feedHistory = z.object({ revision: z.int(), feeds: z.array(feedEntry) });

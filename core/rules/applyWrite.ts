@@ -2,6 +2,7 @@
 // server runs it again, on its own records, to decide what is stored.
 import type { Write } from '../api/writes';
 import { applyChanges } from '../model/applyChanges';
+import type { Instant } from '../model/fields';
 import type { Change, Ledger } from '../model/ledger';
 import type { WriteContext } from './context';
 import { saveEntry } from './entries';
@@ -40,11 +41,19 @@ function changesOf(ledger: Ledger, write: RecordWrite, context: WriteContext): C
   }
 }
 
+/** A stamp from the future would beat every honest edit until that time came. */
+function withoutFastClock(sent: Write, now: Instant): Write {
+  if (sent.editedAt <= now) return sent;
+  if (sent.type === 'saveEntry' && now < sent.entry.at && sent.entry.at <= sent.editedAt) {
+    return { ...sent, editedAt: now, entry: { ...sent.entry, at: now } };
+  }
+  return { ...sent, editedAt: now };
+}
+
 /** Throws a `Refusal` if the ledger's user may not make this write. */
 export function applyWrite(before: Ledger, sent: Write, context: WriteContext): Outcome {
   const { now } = context;
-  // A stamp from the future would beat every honest edit until that time came.
-  const write = sent.editedAt > now ? { ...sent, editedAt: now } : sent;
+  const write = withoutFastClock(sent, now);
   if (write.type === 'saveProfile') return { ledger: saveProfile(before, write), changes: [] };
   if (write.type === 'setTimeZone') return { ledger: setTimeZone(before, write), changes: [] };
 

@@ -28,7 +28,7 @@ export function saveEntry(
 
   const record = {
     ...entry,
-    // Less than a day ahead is a fast clock, not a mistake worth losing the entry over.
+    // Less than a day ahead is a slip of time zone, not worth losing the entry over.
     at: entry.at > now ? now : entry.at,
     userId: existing ? existing.userId : ledger.user.id,
     editedAt,

@@ -1,10 +1,8 @@
 // What can be read outside sync: the pets with their plans, and the feeds of some past days.
 import { and, eq, gte, lt } from 'drizzle-orm';
-import { invalid } from '@core/api/errors';
-import { MAX_FEED_SPAN_DAYS, type FeedHistory, type FeedSpan } from '@core/api/sync';
+import type { FeedHistory, FeedSpan } from '@core/api/sync';
 import { planOn } from '@core/coaching/planHistory';
-import { dayBounds, dayOf, daysBetween } from '@core/days';
-import { within } from '@core/model/limits';
+import { dayBounds, dayOf } from '@core/days';
 import { readAs, type Caller } from '../auth/caller';
 import { feeds, pets } from '../db/schema/records';
 import type { Services } from '../services';
@@ -24,9 +22,6 @@ export const readPets = (services: Services, seen: Caller) =>
   });
 
 export function readFeedHistory(services: Services, seen: Caller, { from, to }: FeedSpan) {
-  if (!within(daysBetween(from, to) + 1, { min: 1, max: MAX_FEED_SPAN_DAYS })) {
-    throw invalid('to', `Must end a span of 1 to ${MAX_FEED_SPAN_DAYS} days`);
-  }
   return readAs(services, seen, async (db, { household, revision }): Promise<FeedHistory> => {
     const { start } = dayBounds(from, household.timeZone);
     const { end } = dayBounds(to, household.timeZone);

@@ -11,17 +11,17 @@ import { phoneOn } from './phone';
 
 export { expect };
 
-/** Every test starts on a Tuesday morning. The app takes its time from the server. */
-const MORNING = Date.parse('2027-03-09T08:00:00Z');
-
 /** Chromium's own note of a refused or cut-off request. */
 const NETWORK_NOTE = /^Failed to load resource/;
 
 export const test = base.extend({
   serverOptions: [{}, { option: true }],
 
-  async time({}, provide) {
-    let aheadMs = MORNING - Date.now();
+  /** A Tuesday morning. The app takes its time from the server. */
+  startsAt: ['2027-03-09T08:00:00Z', { option: true }],
+
+  async time({ startsAt }, provide) {
+    let aheadMs = Date.parse(startsAt) - Date.now();
     await provide({
       now: () => new Date(Date.now() + aheadMs),
       passHours: (hours) => (aheadMs += hours * 3_600_000),

@@ -1,7 +1,7 @@
 // Answers pulls, in pages, and requests for old feeding.
-import { invalid } from '@core/api/errors';
-import { MAX_FEED_SPAN_DAYS, RECENT_FEED_DAYS, type FeedSpan, type SyncPage } from '@core/api/sync';
-import { addDays, dayBounds, dayOf, daysBetween } from '@core/days';
+import { parseOrRefuse } from '@core/api/errors';
+import { feedSpan, RECENT_FEED_DAYS, type FeedSpan, type SyncPage } from '@core/api/sync';
+import { addDays, dayBounds, dayOf } from '@core/days';
 import type { Change } from '@core/model/ledger';
 import type { Clock } from '@/data/ports';
 import type { Database, HouseholdRow } from './database';
@@ -72,11 +72,9 @@ export function nextChange(db: Database, clock: Clock, ms: number, signal?: Abor
   });
 }
 
-export function readFeeds(db: Database, userId: string, { from, to }: FeedSpan) {
+export function readFeeds(db: Database, userId: string, span: FeedSpan) {
   const { revision, files, timeZone } = db.householdOf(userId);
-  if (to < from || daysBetween(from, to) >= MAX_FEED_SPAN_DAYS) {
-    throw invalid('to', `Must span 1 to ${MAX_FEED_SPAN_DAYS} days`);
-  }
+  const { from, to } = parseOrRefuse(feedSpan, span);
   const { start } = dayBounds(from, timeZone);
   const { end } = dayBounds(to, timeZone);
   const feeds = Object.values(files).flatMap((file) => file.feeds);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 const body = { species: 'dog', sex: 'male', neutered: true, activity: 'normal' };
 
-export const biscuitOnADiet = (petId, at) => [
+export const biscuitOnADiet = (petId: string, at: string) => [
   {
     type: 'savePet',
     pet: { id: petId, name: 'Biscuit', customMinKg: 16, customMaxKg: 18, ...body },

@@ -20,6 +20,14 @@ describe('entries', () => {
     expect(home.file.feeds).toMatchObject([{ kcal: 30 }]);
   });
 
+  test('an entry logged on a clock that is years fast is kept, at the present', () => {
+    const home = dogOnADiet();
+    const at = '2030-01-01T00:00:00Z';
+    const entry = { id: randomUUID(), petId: home.petId, kind: 'treat', kcal: 10, at };
+    home.send({ type: 'saveEntry', editedAt: at, entry });
+    expect(home.file.feeds).toMatchObject([{ at: home.now }]);
+  });
+
   test('a deleted entry stays deleted', () => {
     const home = dogOnADiet();
     const entry = home.log({ kind: 'treat', kcal: 10 });

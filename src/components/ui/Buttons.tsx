@@ -1,4 +1,5 @@
 // Buttons are ink, never a hue. Each must have a label, shown or spoken.
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { corner, size, space, type Tone } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/usePalette';
@@ -21,7 +22,7 @@ const TONES = {
 
 interface Props extends Action {
   look?: keyof typeof TONES;
-  icon?: IconName;
+  icon?: IconName | ReactElement;
   /** An amount after the label, kept out of capitals so that its unit reads right. */
   figure?: string;
   isBusy?: boolean;
@@ -40,8 +41,10 @@ export function ActionButton({ label, look = 'solid', icon, figure, isBusy, ...r
     >
       {isBusy ? (
         <ActivityIndicator size={size.icon} color={color} />
+      ) : typeof icon === 'string' ? (
+        <Icon name={icon} tone={tone} />
       ) : (
-        icon && <Icon name={icon} tone={tone} />
+        icon
       )}
       <AppText kind="button" tone={tone} centred>
         {label}

@@ -1,7 +1,7 @@
 // After the server is restored from a backup: the writes that give it back what it has lost.
 import { write as writeSchema, type Intent, type Write } from '@core/api/writes';
 import type { Instant } from '@core/model/fields';
-import { refKey, type Ledger, type PetFile } from '@core/model/ledger';
+import { petRef, refKey, type Ledger, type PetFile } from '@core/model/ledger';
 import { isOwner } from '@core/rules/access';
 import type { Confirmed } from './confirmed';
 
@@ -24,7 +24,7 @@ export function lostInRestore(held: Ledger, restored: Confirmed, newId: () => st
 
   return Object.values(held.files).flatMap((file) => {
     const { id } = file.pet;
-    if (restored.tombstones.includes(refKey({ collection: 'pets', petId: id, id }))) return [];
+    if (restored.tombstones.includes(refKey(petRef(id)))) return [];
     const kept = restored.ledger.files[id];
     const entries = missingOrNewer(entriesOf(file), kept && entriesOf(kept))
       .filter(({ userId }) => userId === held.user.id)

@@ -2,7 +2,7 @@
 import type { Problem } from '@core/api/errors';
 import type { Receipt, Write } from '@core/api/writes';
 import { refKey, type PetFiles } from '@core/model/ledger';
-import { scopeOf } from '@core/rules/scope';
+import { petIdOf, scopeOf } from '@core/rules/scope';
 
 export type Progress =
   /** Shown, but not yet on disk, so not yet to be sent. */
@@ -17,11 +17,6 @@ export type Progress =
 export type Item = { write: Write; order: number } & Progress;
 
 export const idOf = ({ write }: Item) => write.writeId;
-
-function petIdOf(write: Write) {
-  const { target, plannedPetId } = scopeOf(write);
-  return target?.petId ?? plannedPetId;
-}
 
 /** The item, and if it adds a pet that is not in `files`, every other write about that pet. */
 export function withDependents(item: Item, items: Item[], files: PetFiles): Item[] {

@@ -65,9 +65,9 @@ export const account = {
     badCode: 'Enter the 8 letters and digits from the invite.',
     join: 'Join',
     joined: 'Welcome to the household.',
+    alreadyIn: 'You are already in a household',
     cannotJoin: 'You cannot join yet',
-    leaveFirst:
-      'You already belong to a household with pets. To join another, leave it first from the Household tab.',
+    leaveFirst: 'To join a different one, first leave this one from the Household tab.',
   },
   pro: {
     title: 'Tuckwell Pro',

@@ -27,7 +27,7 @@ test('a new owner goes from Welcome to grams a day, and feeds in one tap', async
 
   await tap('Add pet');
   await choose('Cat');
-  await type('Name', 'Miso');
+  await type('Name', 'Zoë 🐈');
   await tap(/^Breed/);
   await tap(/^Domestic Shorthair/);
   await choose('kg');
@@ -49,6 +49,7 @@ test('a new owner goes from Welcome to grams a day, and feeds in one tap', async
   await type('Food name', 'Indoor');
   await type(/^Energy/, '370');
   await tap('Save');
+  sees('Zoë 🐈’s plan');
   sees('45 g a day');
   await choose('1');
   await tap('Go to Today');

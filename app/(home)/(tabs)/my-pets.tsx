@@ -7,12 +7,13 @@ import { UnsentNotice } from '@/components/sync/UnsentNotice';
 import { Column, Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/Rows';
 import { useIsOwner, usePetFiles } from '@/hooks/useClient';
+import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
 
 export default function Pets() {
   const { t } = useTranslation();
-  const files = usePetFiles();
+  const files = useFirstScreenful(usePetFiles(), 3);
   const archived = usePetFiles({ archived: true });
   return (
     <Page

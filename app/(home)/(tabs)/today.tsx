@@ -8,13 +8,14 @@ import { FeedsGate } from '@/components/today/FeedsGate';
 import { PetDay } from '@/components/today/PetDay';
 import { ActionButton } from '@/components/ui/Buttons';
 import { useIsOwner, usePetFiles } from '@/hooks/useClient';
+import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { useShownDay } from '@/hooks/useShownDay';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
 
 export default function Today() {
   const { t } = useTranslation();
-  const files = usePetFiles();
+  const files = useFirstScreenful(usePetFiles(), 3);
   const isOwner = useIsOwner();
   const shown = useShownDay();
   const { day, today } = shown;

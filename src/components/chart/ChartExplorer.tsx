@@ -89,7 +89,7 @@ export function ChartExplorer({ file, first, range, onRange }: Props) {
             {describe.joined(
               format.date(dayOf(shown.at, timeZone)),
               hasTrend &&
-                t('chart.trend', { weight: format.weight(trendKgAt(weights, index), units) }),
+                t('chart.trend', { weight: format.roughWeight(trendKgAt(weights, index), units) }),
             )}
           </AppText>
         )}

@@ -103,8 +103,8 @@ export const usePageStyles = themedStyles((palette) => ({
     paddingRight: space.xl,
     paddingVertical: space.sm,
   },
-  topHeader: { paddingLeft: space.xl },
-  headerEnd: { gap: 0, marginRight: -space.md },
+  topHeader: { paddingLeft: space.xl, paddingVertical: space.md },
+  headerEnd: { gap: 0, marginVertical: -space.xs, marginRight: -space.md },
   content: { flexGrow: 1, padding: space.xl, paddingTop: space.lg },
   sections: { gap: space.xl },
   footer: {

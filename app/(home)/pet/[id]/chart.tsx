@@ -9,6 +9,7 @@ import { Page, usePageStyles } from '@/components/shell/Page';
 import { withPet } from '@/components/shell/withPet';
 import { useTimeZone } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
+import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { links } from '@/links';
 
 export default withPet(function Chart({ file }) {
@@ -26,7 +27,7 @@ export default withPet(function Chart({ file }) {
       footer={!pet.archived && <LogWeightButton petId={pet.id} />}
     >
       <FlatList
-        data={newestFirst}
+        data={useFirstScreenful(newestFirst, 0)}
         renderItem={({ item }) => <EntryRow entry={item} showsDay />}
         ListHeaderComponent={
           <ChartExplorer file={file} first={first} range={range} onRange={setRange} />

@@ -12,3 +12,8 @@ export const ceilTo = toStep(Math.ceil);
 
 export const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 export const mean = (values: readonly number[]) => sum(values) / values.length;
+
+export function median(values: readonly number[]) {
+  const sorted = [...values].sort((a, b) => a - b);
+  return mean(sorted.slice(Math.ceil(values.length / 2) - 1, Math.floor(values.length / 2) + 1));
+}

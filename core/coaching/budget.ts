@@ -14,7 +14,7 @@ const ACTIVITY = { low: 0.9, normal: 1, high: 1.2 };
 const FLOOR = 0.8;
 
 /** Resting energy requirement (RER). */
-export const restingKcal = (kg: number) => 70 * kg ** 0.75;
+const restingKcal = (kg: number) => 70 * kg ** 0.75;
 
 export const floorKcal = (goalKg: number) => FLOOR * restingKcal(goalKg);
 

@@ -1,6 +1,7 @@
 // The weight to aim for, how far the owner may move it, and the band drawn on the chart.
 import { clamp, within, WEIGHT_KG, type Bounds } from '../model/limits';
 import { ceilTo, floorTo, roundTo } from '../numbers';
+import { differsBy } from '../weights/checks';
 import { bandOf, ownIdealKg } from './bodyCondition';
 
 export const GOAL_STEP_KG = 0.1;
@@ -61,16 +62,19 @@ export function goalLimitsKg(scored: Scored, currentKg: number): Bounds {
   const holdKg = roundTo(currentKg, GOAL_STEP_KG);
   switch (bandOf(scored.score)) {
     case 'over':
-      return { min: Math.min(min, holdKg), max: Math.min(max, holdKg) };
+      return { min, max: clamp(holdKg, { min: suggested, max }) };
     case 'under': {
       // Likewise a thin pet, for a first stop that is still below it.
       const firstStop = Math.min(min, ceilTo(around.min * (1 - OWNER_LEEWAY), GOAL_STEP_KG));
-      return { min: Math.max(firstStop, holdKg), max: Math.max(max, holdKg) };
+      return { min: clamp(holdKg, { min: firstStop, max: suggested }), max };
     }
     case 'ideal':
       return { min, max };
   }
 }
+
+/** So close that the difference may be the scale's. */
+export const isNear = (goalKg: number, currentKg: number) => differsBy(goalKg, currentKg) < 0.04;
 
 export function directionTo(goalKg: number, currentKg: number) {
   const holdKg = roundTo(currentKg, GOAL_STEP_KG);

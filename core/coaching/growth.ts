@@ -10,6 +10,9 @@ type Young = Pick<PetDetails, 'species' | 'birthDate' | 'breedId' | 'customMinKg
 
 const GIANT_KG = 45;
 
+/** An adult's budget for a weight taken in kittenhood would starve it. */
+export const GROWN_WEIGHT_WITHIN_DAYS = 60;
+
 /** The first day of adulthood. Null for an adult of unknown age. */
 export function grownUpOn(pet: Young): Day | null {
   const isGiant = pet.species === 'dog' && (adultRangeKg(pet)?.max ?? 0) > GIANT_KG;

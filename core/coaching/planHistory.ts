@@ -4,7 +4,7 @@ import { gramsPerDay } from '../feeding/guide';
 import type { Day, Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
-import { grownUpOn } from './growth';
+import { GROWN_WEIGHT_WITHIN_DAYS, grownUpOn } from './growth';
 import { estimateTerms, type PlanTerms } from './planTerms';
 
 export type Occasion = Pick<Plan, 'reason' | 'writeId' | 'startsAt'>;
@@ -22,9 +22,6 @@ export function nextVersion(file: PetFile, terms: PlanTerms, occasion: Occasion)
     gramsPerDay: gramsPerDay(terms.dailyKcal, file.foods),
   };
 }
-
-/** An adult's budget for a weight taken in kittenhood would starve it. */
-const GROWN_WEIGHT_WITHIN_DAYS = 60;
 
 /**
  * The adult plan that takes over from a growth plan by the calendar alone. Every device works it

@@ -2,12 +2,21 @@
 import { addDays } from '../days';
 import type { WeightEntry } from '../model/entry';
 import type { Day } from '../model/fields';
+import type { PetFile } from '../model/ledger';
 import { clamp } from '../model/limits';
 import type { PetDetails } from '../model/pet';
 import type { Plan } from '../model/plan';
 import { roundTo } from '../numbers';
+import { bandOf } from './bodyCondition';
 import { gainBudget, lossBudget, maintenanceBudget, steppedBudget } from './budget';
-import { defaultGoalKg, directionTo, GOAL_STEP_KG, goalLimitsKg, type Scored } from './goal';
+import {
+  defaultGoalKg,
+  directionTo,
+  GOAL_STEP_KG,
+  goalLimitsKg,
+  isNear,
+  type Scored,
+} from './goal';
 import { growthBudget } from './growth';
 import { safeRatePct, weeksToGoal } from './pace';
 
@@ -49,31 +58,38 @@ export const growthTerms = (
   ...growthBudget(pet, weight.kg, score, today),
 });
 
-export interface GoalRequest {
-  pet: PetDetails;
+export interface GoalRequest extends Pick<PetFile, 'pet' | 'plans' | 'weights'> {
   scored: Scored;
   weight: Weight;
   today: Day;
-  /** The versions so far. */
-  plans: Plan[];
   goalKg?: number | null;
   ratePct?: number | null;
 }
 
-/** Where the newest plan's loss or gain began, whatever has moved its goal since. */
-export const courseStartKg = (plans: Plan[]) =>
-  plans.findLast(
-    ({ reason, direction }, index) =>
-      reason === 'correction' || plans[index - 1]?.direction !== direction,
-  )?.startWeightKg;
+/** Whether the pet has lost 5% since it was first put on a diet. */
+function hasDieted({ plans, weights, weight }: GoalRequest) {
+  const diet = plans.find(({ direction }) => direction === 'lose');
+  return weights.some(
+    ({ id, at, kg }) =>
+      diet && (id === diet.weightId || at >= diet.startsAt) && weight.kg <= kg * 0.95,
+  );
+}
 
-function holdingBudget({ pet, weight, plans }: GoalRequest, goalKg: number) {
-  const last = plans.at(-1);
+function holdingBudget(request: GoalRequest, goalKg: number) {
+  const last = request.plans.at(-1);
   if (last?.working.method === 'lastBudget') return steppedBudget(last.dailyKcal, 1, goalKg);
-  const hasDieted = last?.direction === 'lose' && weight.kg <= (courseStartKg(plans) ?? 0) * 0.95;
-  return hasDieted
+  return last?.direction === 'lose' && hasDieted(request)
     ? steppedBudget(last.dailyKcal, AFTER_DIET, goalKg)
-    : maintenanceBudget(pet, goalKg);
+    : maintenanceBudget(request.pet, goalKg);
+}
+
+const NEVER = { over: 'gain', ideal: null, under: 'lose' } as const;
+
+/** A diet cuts a third of the food, so a wobble of the scale must not start one. */
+function courseTo(goalKg: number, { scored, weight, plans }: GoalRequest) {
+  const direction = directionTo(goalKg, weight.kg);
+  const isWobble = isNear(goalKg, weight.kg) && plans.at(-1)?.direction !== direction;
+  return isWobble || direction === NEVER[bandOf(scored.score)] ? 'maintain' : direction;
 }
 
 /** A plan towards a goal. A goal or rate outside what is safe is brought to the nearest that is. */
@@ -81,7 +97,7 @@ export function goalTerms(request: GoalRequest): PlanTerms {
   const { pet, scored, weight, today } = request;
   const wantedKg = roundTo(request.goalKg ?? defaultGoalKg(scored), GOAL_STEP_KG);
   const goalKg = clamp(wantedKg, goalLimitsKg(scored, weight.kg));
-  const direction = directionTo(goalKg, weight.kg);
+  const direction = courseTo(goalKg, request);
   const aim = { ...steadyAt(weight), goalWeightKg: goalKg };
   if (direction === 'maintain') return { ...aim, ...holdingBudget(request, goalKg) };
 
@@ -95,21 +111,20 @@ export function goalTerms(request: GoalRequest): PlanTerms {
   };
 }
 
-/** The maintenance plan that follows `plan`, if this weight has reached its goal. */
-export function reachedTerms(pet: PetDetails, plan: Plan, weight: Weight): PlanTerms | null {
-  const { direction, goalWeightKg: goalKg } = plan;
-  if (goalKg === null || direction === 'maintain') return null;
-  if (directionTo(goalKg, weight.kg) === direction) return null;
+export const reaches = ({ direction, goalWeightKg }: Plan, { kg }: Weight) =>
+  goalWeightKg !== null && direction !== 'maintain' && directionTo(goalWeightKg, kg) !== direction;
 
-  const reached = { ...steadyAt(weight), status: 'reached' } as const;
-  // So far past the goal, the old plan describes another animal: one of the weights was mistyped.
-  if (Math.abs(weight.kg / goalKg - 1) > 0.25) {
-    const holdKg = roundTo(weight.kg, GOAL_STEP_KG);
-    return { ...reached, goalWeightKg: holdKg, ...maintenanceBudget(pet, holdKg) };
-  }
-  const budget =
-    direction === 'lose'
-      ? steppedBudget(plan.dailyKcal, AFTER_DIET, goalKg)
-      : maintenanceBudget(pet, goalKg);
-  return { ...reached, goalWeightKg: goalKg, ...budget };
-}
+/** The maintenance plan that follows a loss or gain. */
+export const reachedTerms = (
+  pet: PetDetails,
+  course: Plan,
+  goalKg: number,
+  weight: Weight,
+): PlanTerms => ({
+  ...steadyAt(weight),
+  status: 'reached',
+  goalWeightKg: goalKg,
+  ...(course.direction === 'lose'
+    ? steppedBudget(course.dailyKcal, AFTER_DIET, goalKg)
+    : maintenanceBudget(pet, goalKg)),
+});

@@ -1,15 +1,23 @@
 // What a plan does by itself when a weigh-in or the pet's details change.
 import { daysBetween } from '../days';
 import type { WeightEntry } from '../model/entry';
-import type { Day, Instant } from '../model/fields';
+import type { Day } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import { within } from '../model/limits';
 import type { Assessment } from '../model/pet';
 import type { Plan } from '../model/plan';
-import { goalLimitsKg, type Scored } from './goal';
-import { isGrowing } from './growth';
+import { differsBy, weightBehind, withoutSpikes } from '../weights/checks';
+import { goalLimitsKg, isNear, type Scored } from './goal';
+import { GROWN_WEIGHT_WITHIN_DAYS, isGrowing } from './growth';
 import { grownUpVersion } from './planHistory';
-import { estimateTerms, goalTerms, growthTerms, reachedTerms, type PlanTerms } from './planTerms';
+import {
+  estimateTerms,
+  goalTerms,
+  growthTerms,
+  reachedTerms,
+  reaches,
+  type PlanTerms,
+} from './planTerms';
 import { adultScore } from './standing';
 
 export interface Revision {
@@ -17,28 +25,22 @@ export interface Revision {
   terms: PlanTerms;
 }
 
-/** The weigh-in with this id or, once that is deleted, the one nearest to `at`. */
-function weightBehind(weights: WeightEntry[], weightId: string, at: Instant) {
-  const distance = (weight: WeightEntry) => Math.abs(daysBetween(weight.at, at));
-  return (
-    weights.find(({ id }) => id === weightId) ??
-    [...weights].sort((a, b) => distance(a) - distance(b))[0]
-  );
-}
+/** A smaller correction to an old weigh-in leaves a running plan alone. */
+const WORTH_REPLANNING = 0.05;
 
 /** The newest assessment with its weight put right, if the weigh-in behind it has changed. */
 export function correctedAssessment({ assessments, weights }: PetFile): Assessment | null {
   const latest = assessments.at(-1);
   const weight = latest && weightBehind(weights, latest.weightId, latest.createdAt);
-  if (!weight || weight.kg === latest.weightKg) return null;
-  return { ...latest, weightId: weight.id, weightKg: weight.kg };
+  return weight && weight.kg !== latest.weightKg ? { ...latest, weightKg: weight.kg } : null;
 }
 
 interface Review {
   file: PetFile;
   today: Day;
   timeZone: string;
-  assessmentWasCorrected: boolean;
+  /** The newest assessment's weight before this write. */
+  scoredKgBefore: number | undefined;
 }
 
 /** A plan with no goal follows the newest weight. */
@@ -47,9 +49,8 @@ function reviewOpenPlan({ file, today, timeZone }: Review, weight: WeightEntry):
   const current = plans.at(-1);
   const growing = isGrowing(pet, today);
   if (!growing && current?.direction === 'grow') {
-    const terms = pet.birthDate
-      ? grownUpVersion(file, today, timeZone)
-      : estimateTerms(pet, weight);
+    const isRecent = daysBetween(weight.at, today) <= GROWN_WEIGHT_WITHIN_DAYS;
+    const terms = isRecent ? estimateTerms(pet, weight) : grownUpVersion(file, today, timeZone);
     return terms && { reason: 'grownUp', terms };
   }
   const terms = growing
@@ -62,47 +63,50 @@ function reviewOpenPlan({ file, today, timeZone }: Review, weight: WeightEntry):
   return isSame ? null : { reason: growing ? 'growth' : 'estimate', terms };
 }
 
+function restsOnWrongWeight({ file, scoredKgBefore }: Review, course: Plan, scored: Scored) {
+  if (scoredKgBefore && differsBy(scored.weightKg, scoredKgBefore) > WORTH_REPLANNING) return true;
+  const start = weightBehind(file.weights, course.weightId, course.startsAt);
+  const tolerance = start === file.weights.at(-1) ? 0 : WORTH_REPLANNING;
+  return start !== undefined && differsBy(start.kg, course.startWeightKg) > tolerance;
+}
+
 /** A plan with a goal is fixed until the goal is reached or a weight behind it proves wrong. */
-function reviewGoalPlan(
-  { file, today, assessmentWasCorrected }: Review,
-  weight: WeightEntry,
-  scored: Scored,
-): Revision | null {
-  const { pet, plans, weights } = file;
-  const current = plans.at(-1);
-  const request = { pet, scored, weight, today };
-  if (!current?.goalWeightKg) {
-    return { reason: 'assessment', terms: goalTerms({ ...request, plans }) };
+function reviewGoalPlan(review: Review, weight: WeightEntry, scored: Scored): Revision | null {
+  const { file, today } = review;
+  const scoredAt = file.assessments.at(-1)?.createdAt ?? '';
+  const sinceScore = file.plans.filter((plan) => plan.goalWeightKg && plan.startsAt >= scoredAt);
+  const latest = sinceScore.at(-1);
+  const course = sinceScore.findLast(({ status }) => status === 'active');
+  const request = { ...file, scored, weight, today };
+  if (!latest || !course?.goalWeightKg) return { reason: 'assessment', terms: goalTerms(request) };
+
+  if (restsOnWrongWeight(review, course, scored)) {
+    const chosenKg = sinceScore.findLast(({ reason }) => reason === 'goal')?.goalWeightKg;
+    const terms = goalTerms({
+      ...request,
+      // Versions made from the mistyped weight are no budget to build on.
+      plans: file.plans.filter(({ version }) => version < course.version),
+      goalKg: chosenKg && within(chosenKg, goalLimitsKg(scored, weight.kg)) ? chosenKg : null,
+      ratePct: course.weeklyRatePct,
+    });
+    return { reason: 'correction', terms };
   }
 
-  const reached = (plan: Plan): Revision | null => {
-    const terms = weight.at >= plan.startsAt ? reachedTerms(pet, plan, weight) : null;
-    return terms && { reason: 'goalReached', terms };
-  };
-  const startKg = weightBehind(weights, current.weightId, current.startsAt)?.kg;
-  if (startKg === current.startWeightKg && !assessmentWasCorrected) return reached(current);
-
-  const unfinished = plans.findLast(({ status }) => status === 'active');
-  if (current.status === 'reached' && unfinished && !assessmentWasCorrected) {
-    const stillReached = weights.some(
-      (other) => other.at >= unfinished.startsAt && reachedTerms(pet, unfinished, other),
+  // Judged afresh each time, so that correcting, moving or deleting a weigh-in undoes its effect.
+  const wasReached = latest.status === 'reached';
+  const isReached =
+    (wasReached || reaches(course, weight) || isNear(course.goalWeightKg, weight.kg)) &&
+    withoutSpikes(file.weights).some(
+      (other) => other.at >= course.startsAt && reaches(course, other),
     );
-    if (!stillReached) return { reason: 'correction', terms: unfinished };
-    const again = reached(unfinished);
-    return again?.terms.goalWeightKg === current.goalWeightKg ? null : again;
+  if (isReached && !wasReached) {
+    return {
+      reason: 'goalReached',
+      terms: reachedTerms(file.pet, course, course.goalWeightKg, weight),
+    };
   }
-
-  const keepsGoal =
-    (!assessmentWasCorrected || current.reason === 'goal') &&
-    within(current.goalWeightKg, goalLimitsKg(scored, weight.kg));
-  const terms = goalTerms({
-    ...request,
-    // A diet that began from a mistyped weight is no budget to build on.
-    plans: current.direction === 'maintain' ? plans : [],
-    goalKg: keepsGoal ? current.goalWeightKg : null,
-    ratePct: current.weeklyRatePct,
-  });
-  return { reason: 'correction', terms };
+  const inForce = isReached ? latest : course;
+  return inForce === file.plans.at(-1) ? null : { reason: 'correction', terms: inForce };
 }
 
 export function reviewPlan(review: Review): Revision | null {

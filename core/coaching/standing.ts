@@ -1,22 +1,36 @@
 // Where a pet stands: its score as an adult, its ideal band, and how far along its plan it is.
 import { adultRangeKg } from '../breeds/breeds';
 import { dayOf, daysBetween } from '../days';
+import type { WeightEntry } from '../model/entry';
 import type { Day, Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
-import { clamp, type Bounds } from '../model/limits';
-import type { PetDetails } from '../model/pet';
+import { clamp, within, type Bounds } from '../model/limits';
+import type { Assessment, PetDetails } from '../model/pet';
 import type { Plan } from '../model/plan';
-import { mean, roundTo } from '../numbers';
+import { median } from '../numbers';
+import { differsBy } from '../weights/checks';
 import { TREND_WINDOW } from '../weights/trend';
+import { ownIdealKg } from './bodyCondition';
 import { gainBudget, lossBudget, maintenanceBudget, steppedBudget, type Budget } from './budget';
-import { idealBandKg, type Scored } from './goal';
+import { defaultGoalKg, goalLimitsKg, idealBandKg, type Scored } from './goal';
 import { isGrowing } from './growth';
-import { courseStartKg, type PlanTerms } from './planTerms';
+import type { PlanTerms } from './planTerms';
 
-/** The newest score, unless it was a youngster's: that says nothing of an adult's ideal weight. */
-export function adultScore({ pet, assessments }: PetFile, timeZone: string): Scored | null {
-  const latest = assessments.at(-1);
+/** No diet takes a pet this far from its score, so one of the two weights is mistyped. */
+function contradicts({ kg, at }: WeightEntry, { weightKg, score, createdAt }: Assessment) {
+  const ends = [weightKg, ownIdealKg(weightKg, score)];
+  const isSoonAfter = daysBetween(createdAt, at) <= 30;
+  return kg < 0.7 * Math.min(...ends) || (isSoonAfter && kg > 1.3 * Math.max(...ends));
+}
+
+/** The newest score, if it describes the pet now. A youngster's says nothing of an adult's ideal. */
+export function adultScore(
+  { pet, assessments, weights }: PetFile,
+  timeZone: string,
+): Scored | null {
+  const [latest, weight] = [assessments.at(-1), weights.at(-1)];
   if (!latest || isGrowing(pet, dayOf(latest.createdAt, timeZone))) return null;
+  if (weight && contradicts(weight, latest)) return null;
   return { weightKg: latest.weightKg, score: latest.score, rangeKg: adultRangeKg(pet) };
 }
 
@@ -39,7 +53,10 @@ export interface Progress {
 export function progressOf({ plans, weights }: PetFile): Progress | null {
   const plan = plans.at(-1);
   const currentKg = weights.at(-1)?.kg;
-  const startKg = courseStartKg(plans);
+  const startKg = plans.findLast(
+    ({ reason, direction }, index) =>
+      reason === 'correction' || plans[index - 1]?.direction !== direction,
+  )?.startWeightKg;
   if (!plan?.goalWeightKg || plan.direction === 'maintain' || !currentKg || !startKg) return null;
   const goalKg = plan.goalWeightKg;
   const share = clamp((currentKg - startKg) / (goalKg - startKg) || 0, { min: 0, max: 1 });
@@ -48,14 +65,17 @@ export function progressOf({ plans, weights }: PetFile): Progress | null {
 
 /** A goal more than a fifth away calls for a vet's check first. */
 export const isLargeChange = ({ startWeightKg, goalWeightKg }: PlanTerms) =>
-  goalWeightKg !== null && roundTo(Math.abs(goalWeightKg / startWeightKg - 1), 1e-6) > 0.2;
+  goalWeightKg !== null && differsBy(goalWeightKg, startWeightKg) > 0.2;
 
-/** Whether the pet's activity, breed or neutering has been edited since the plan was made. */
-export function predatesDetails({ working, goalWeightKg, dailyKcal }: PlanTerms, pet: PetDetails) {
-  const { method, basisKg } = working;
-  if (goalWeightKg === null || method === 'growth' || method === 'lastBudget') return false;
+/** The goal to plan for afresh, if the pet's details have been edited in a way that bears on the plan. */
+export function goalToReplan(terms: PlanTerms, pet: PetDetails, scored: Scored): number | null {
+  const { goalWeightKg: goalKg, startWeightKg, dailyKcal } = terms;
+  const { method, basisKg } = terms.working;
+  if (goalKg === null || method === 'growth' || method === 'lastBudget') return null;
+  const isAllowed = method === 'maintenance' || within(goalKg, goalLimitsKg(scored, startWeightKg));
+  if (!isAllowed) return defaultGoalKg(scored);
   const budgetBy = { loss: lossBudget, gain: gainBudget, maintenance: maintenanceBudget }[method];
-  return budgetBy(pet, basisKg, goalWeightKg).dailyKcal !== dailyKcal;
+  return budgetBy(pet, basisKg, goalKg).dailyKcal === dailyKcal ? null : goalKg;
 }
 
 const GROWTH_WEIGH_IN_DAYS = 14;
@@ -77,10 +97,10 @@ export interface DriftOffer {
 export function driftOffer({ plans, weights }: PetFile): DriftOffer | null {
   const plan = plans.at(-1);
   if (!plan?.goalWeightKg || plan.direction !== 'maintain') return null;
-  // Readings from the diet before would drag the average and look like regain.
+  // Readings from the diet before would look like regain.
   const recent = weights.slice(-TREND_WINDOW).filter(({ at }) => at > plan.startsAt);
   if (recent.length < DRIFT_READINGS) return null;
-  const offBy = mean(recent.map(({ kg }) => kg)) / plan.goalWeightKg - 1;
+  const offBy = median(recent.map(({ kg }) => kg)) / plan.goalWeightKg - 1;
   if (Math.abs(offBy) < DRIFT) return null;
   const budget = steppedBudget(plan.dailyKcal, offBy > 0 ? 0.9 : 1.1, plan.goalWeightKg);
   if (budget.dailyKcal === plan.dailyKcal) return null;

@@ -9,7 +9,7 @@ import { sum } from '../numbers';
 export const during = <Item extends Pick<Entry, 'at'>>(items: Item[], { start, end }: DayBounds) =>
   items.filter(({ at }) => at >= start && at < end);
 
-export const totalKcal = (feeds: FeedEntry[]) => sum(feeds.map(({ kcal }) => kcal));
+const totalKcal = (feeds: FeedEntry[]) => sum(feeds.map(({ kcal }) => kcal));
 
 export interface DayTotals {
   feeds: FeedEntry[];

@@ -49,6 +49,7 @@ export function helpingOf({ food, unit }: Ration, amount: number): Helping {
 
 export interface FeedingGuide {
   rations: Ration[];
+  mealsKcal: number;
   /** A tenth of the budget, less whatever rounding the meals took, so that the day adds up. */
   treatKcal: number;
   /** By how much the fixed foods alone pass what the budget leaves for meals. */
@@ -79,6 +80,7 @@ export function feedingGuide(dailyKcal: number, foods: Food[], meals: number): F
   );
   return {
     rations,
+    mealsKcal,
     treatKcal: clamp(dailyKcal - mealsKcal, { min: 0, max: roundTo(dailyKcal * TREAT_SHARE, 1) }),
     overKcal: Math.max(0, roundTo(-leftKcal, 1)),
   };

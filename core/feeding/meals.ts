@@ -2,7 +2,7 @@
 import { clockTimeOf, daysBetween } from '../days';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
-import { floorTo, sum } from '../numbers';
+import { roundTo, sum } from '../numbers';
 import type { DayTotals } from './dayTotals';
 import { feedingGuide, helpingOf, type Helping, type Ration } from './guide';
 import { SERVABLE_STEP } from './portions';
@@ -25,7 +25,7 @@ function mealNumberAt(at: Instant, mealsPerDay: number, timeZone: string) {
   return Object.values(SCHEDULES[mealsPerDay - 1] ?? {}).filter((from) => from <= time).length;
 }
 
-const kcalOf = (helpings: Helping[]) => sum(helpings.map(({ kcal }) => kcal));
+const LEAST_SHARE_OF_MEAL = 0.2;
 
 export interface NextMeal {
   number: number;
@@ -47,20 +47,23 @@ export function nextMeal(
   const given = today.feeds
     .filter(({ kind }) => kind === 'meal')
     .map((meal) => meal.mealNumber ?? mealNumberAt(meal.at, pet.mealsPerDay, timeZone));
-  const number = Math.max(due, ...given.map((mealNumber) => mealNumber + 1));
+  const following = Math.max(due, ...given.map((mealNumber) => mealNumber + 1));
+  // With every meal logged, food that is left was not given. Otherwise it may just not be logged.
+  const number = new Set(given).size >= pet.mealsPerDay ? pet.mealsPerDay : following;
   const name = mealNames(pet.mealsPerDay)[number - 1];
   if (!guide || !name) return null;
 
-  const { rations } = guide;
   const plannedAmount = (ration: Ration) => ration.perMeal[number - 1] ?? 0;
-  const planned = rations.map((ration) => helpingOf(ration, plannedAmount(ration)));
-  const wholeDay = rations.map((ration) => helpingOf(ration, ration.perDay));
-  // After a larger meal than planned, the next is what remains of the day's food.
-  const share = (kcalOf(wholeDay) - today.kcalByKind.meal) / kcalOf(planned);
-  const cut = (ration: Ration) =>
-    helpingOf(ration, floorTo(plannedAmount(ration) * share, SERVABLE_STEP[ration.unit]));
-  const helpings = (share > 0.9 ? planned : rations.map(cut)).filter(({ kcal }) => kcal > 0);
-  return helpings.length > 0 ? { number, name, helpings, isDue: number === due } : null;
+  const planned = guide.rations.map((ration) => helpingOf(ration, plannedAmount(ration)));
+  // After a larger meal than planned, the next is no more than remains of the day's food.
+  const share = (guide.mealsKcal - today.kcalByKind.meal) / sum(planned.map(({ kcal }) => kcal));
+  if (share < LEAST_SHARE_OF_MEAL) return null;
+  const cut = (ration: Ration) => {
+    const amount = roundTo(plannedAmount(ration) * share, SERVABLE_STEP[ration.unit]);
+    return helpingOf(ration, Math.min(amount, plannedAmount(ration)));
+  };
+  const helpings = (share >= 1 ? planned : guide.rations.map(cut)).filter(({ kcal }) => kcal > 0);
+  return helpings.length > 0 ? { number, name, helpings, isDue: following === due } : null;
 }
 
 const JUST_GIVEN_HOURS = 2;

@@ -25,23 +25,20 @@ const KJ_PER_KCAL = 4.184;
 
 function energyOf(kcal: number, line: EnergyLine): Reading<Energy, EnergyFault> {
   const { kind, basis, servingGrams } = line;
-  if (basis === '100g' || basis === 'kg') {
-    const kcalPer100g = roundTo(basis === 'kg' ? kcal / 10 : kcal, 0.001);
-    const reason = energyDoubt(kcalPer100g, '100g', kind);
-    if (reason === 'tooRich' && !energyDoubt(kcalPer100g / KJ_PER_KCAL, '100g', kind)) {
-      const likelyKcal = roundTo(kcal / KJ_PER_KCAL, 1);
-      return { fault: { reason: 'looksLikeKilojoules', likelyKcal } };
-    }
-    return reason ? { fault: { reason } } : { value: { kcalPer100g, serving: null } };
+  const per = basis === 'kg' ? '100g' : basis;
+  const kcalPer = basis === 'kg' ? roundTo(kcal / 10, 0.001) : kcal;
+  const reason = energyDoubt(kcalPer, per, kind);
+  if (reason === 'tooRich' && !energyDoubt(kcalPer / KJ_PER_KCAL, per, kind)) {
+    return { fault: { reason: 'looksLikeKilojoules', likelyKcal: roundTo(kcal / KJ_PER_KCAL, 1) } };
   }
-
-  const reason = energyDoubt(kcal, basis, kind);
   if (reason) return { fault: { reason } };
+  if (per === '100g') return { value: { kcalPer100g: kcalPer, serving: null } };
+
   const kcalPer100g = servingGrams === null ? null : roundTo((kcal / servingGrams) * 100, 0.001);
   if (kcalPer100g !== null && energyDoubt(kcalPer100g, '100g', kind)) {
     return { fault: { reason: 'weightDisagrees' } };
   }
-  return { value: { kcalPer100g, serving: { unit: basis, kcal } } };
+  return { value: { kcalPer100g, serving: { unit: per, kcal } } };
 }
 
 export function readEnergy(

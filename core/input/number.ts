@@ -22,15 +22,17 @@ export const tidyText = (text: string) =>
     .trim()
     .toLowerCase();
 
-const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?([1-9]\d*)$/;
+const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(2|3|4|8|16)$/;
 const GROUPED = /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 
 /** Null for anything else, signs and exponents included. */
 export function readNumber(typed: string, tiebreak: Tiebreak): number | null {
   const text = tidyText(typed);
-  const fraction = FRACTION.exec(text);
-  if (fraction) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
+  const [, units = '0', above, below] = FRACTION.exec(text) ?? [];
+  const fraction = Number(above) / Number(below);
+  // 11/2 is likelier 1 1/2 with its space missing than five and a half.
+  if (above) return fraction < 1 ? Number(units) + fraction : null;
 
   const asDecimal = DECIMAL.test(text) ? Number(text.replace(',', '.')) : null;
   const [, whole, separator, decimals = '0'] = GROUPED.exec(text) ?? [];

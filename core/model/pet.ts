@@ -31,7 +31,7 @@ export const pet = petDetails.extend({ createdAt: instant, editedAt: instant });
 export type Pet = z.infer<typeof pet>;
 
 /** 1 thin, 2 ideal, 3 heavy. */
-export const stepAnswer = z.literal([1, 2, 3]);
+const stepAnswer = z.literal([1, 2, 3]);
 export type StepAnswer = z.infer<typeof stepAnswer>;
 
 /** Ribs, waist from above, tuck from the side. */

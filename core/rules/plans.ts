@@ -33,7 +33,7 @@ export function goalBasis(file: PetFile, now: Instant, timeZone: string) {
   const scored = adultScore(file, timeZone);
   const weight = file.weights.at(-1);
   if (!scored || !weight || isGrowing(file.pet, today)) return null;
-  return { pet: file.pet, scored, weight, today, plans: file.plans };
+  return { ...file, scored, weight, today };
 }
 
 export function assess(ledger: Ledger, write: WriteOf<'assess'>, { now }: WriteContext): Change[] {
@@ -118,7 +118,8 @@ export function keepPlanInStep(ledger: Ledger, petId: string, write: Stamp, now:
   const changes: Change[] = corrected ? [{ collection: 'assessments', record: corrected }] : [];
   const file = corrected ? { ...stored, assessments: [corrected] } : stored;
   const today = dayOf(now, timeZone);
-  const revision = reviewPlan({ file, today, timeZone, assessmentWasCorrected: !!corrected });
+  const scoredKgBefore = stored.assessments.at(-1)?.weightKg;
+  const revision = reviewPlan({ file, today, timeZone, scoredKgBefore });
   if (revision) return [...changes, newVersion(file, revision, write)];
 
   const current = file.plans.at(-1);

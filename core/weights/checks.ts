@@ -14,6 +14,28 @@ export function weightToScore(weights: WeightEntry[], at: Instant) {
   return newest && daysBetween(newest.at, at) <= SCORE_WITHIN_DAYS ? newest : null;
 }
 
+/** The weigh-in with this id or, once it is deleted, the nearest within 30 days of `at`. */
+export function weightBehind(weights: WeightEntry[], weightId: string, at: Instant) {
+  const distance = (weight: WeightEntry) => Math.abs(daysBetween(weight.at, at));
+  return (
+    weights.find(({ id }) => id === weightId) ??
+    weights
+      .filter((weight) => distance(weight) <= SCORE_WITHIN_DAYS)
+      .sort((a, b) => distance(a) - distance(b))[0]
+  );
+}
+
+/** As a share of `fromKg`, in either direction. */
+export const differsBy = (kg: number, fromKg: number) => roundTo(Math.abs(kg / fromKg - 1), 1e-6);
+
+/** Leaves out each reading that is far from both its neighbours while they agree. */
+export const withoutSpikes = (weights: WeightEntry[]) =>
+  weights.filter(({ kg }, index) => {
+    const [before, after] = [weights[index - 1]?.kg, weights[index + 1]?.kg];
+    const isFar = (a: number, b: number) => differsBy(a, b) > SURPRISING_CHANGE;
+    return !(before && after && isFar(kg, before) && isFar(kg, after) && !isFar(after, before));
+  });
+
 export interface Jump {
   fromKg: number;
   /** Negative for a loss. */

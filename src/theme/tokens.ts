@@ -92,6 +92,5 @@ export type TextKind = keyof typeof textStyles;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { small: 4, medium: 8, large: 12, round: 999 } as const;
-export const durationMs = { quick: 120, usual: 200, slow: 350 } as const;
 export const size = { touch: 44, icon: 20, iconStroke: 1.5, column: 480, chart: 200 } as const;
 export const opacity = { disabled: 0.4, band: 0.15 } as const;

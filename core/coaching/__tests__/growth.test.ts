@@ -69,7 +69,7 @@ test('it becomes adult maintenance by itself, and earlier days keep their budget
 test("an adult's budget waits for an adult's weight", () => {
   const home = kitten(3, 1.3);
   home.pass(300);
-  home.editPet({ name: 'Miso' });
+  home.editPet({ birthDate: null });
   expect(home.plan).toMatchObject({ direction: 'grow', dailyKcal: 215 });
   home.weigh(4);
   expect(home.plan).toMatchObject({ reason: 'grownUp', dailyKcal: 240 });

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { dogOnADiet, homeWith, refusedWith, thrownBy } from '../../__tests__/home';
-import { driftOffer, progressOf } from '../standing';
+import { adultScore, driftOffer, goalToReplan, progressOf } from '../standing';
 
 function weighWeekly(home, ...kgs) {
   return kgs.map((kg) => {
@@ -120,4 +120,99 @@ describe('a first weight typed as 65 for 6.5', () => {
     home.weigh(6.5);
     expect(home.plan.dailyKcal).toBe(340);
   });
+});
+
+describe('a wobble of the scale', () => {
+  test.each([29.9, 30.1])('to %s kg starts no diet or gain when the goal is saved again', (kg) => {
+    const home = homeWith({ range: [25, 36], neutered: false }, 30);
+    home.score(5);
+    weighWeekly(home, kg);
+    home.editPet({ neutered: true });
+    home.setGoal(goalToReplan(home.plan, home.file.pet, adultScore(home.file, 'UTC')));
+    expect(home.plan).toMatchObject({ direction: 'maintain', dailyKcal: 1435 });
+  });
+
+  test('does not end a diet that is nearly there', () => {
+    const home = dogOnADiet();
+    weighWeekly(home, 16.3);
+    home.setGoal(16, 1.5);
+    expect(home.plan).toMatchObject({ direction: 'lose', dailyKcal: 560 });
+  });
+});
+
+describe('the weigh-in behind a score', () => {
+  test('can be deleted and undone without an old puppy weight taking its place', () => {
+    const home = homeWith({ range: [25, 36] }, 39);
+    const [scoredAt] = home.file.weights;
+    home.log({ kind: 'weight', kg: 12, at: '2025-02-01T09:00:00Z' });
+    home.score(7);
+    home.remove('weights', scoredAt.id);
+    expect(home.plan.direction).not.toBe('lose');
+    home.log({ kind: 'weight', kg: 39, at: scoredAt.at });
+    expect(home.plan).toMatchObject({ goalWeightKg: 32.5, dailyKcal: 955 });
+  });
+
+  test('can be touched up months later without disturbing the plan', () => {
+    const home = dogOnADiet();
+    home.setGoal(18);
+    weighWeekly(home, 19, 18, 18.1);
+    const { plan } = home;
+    home.log({ ...home.file.weights[0], kg: 20.1 });
+    expect(home.plan).toBe(plan);
+  });
+
+  test('typed as 23 for 32 stops the diet as soon as the true weight is logged', () => {
+    const home = homeWith({ range: [25, 36] }, 23);
+    home.score(7);
+    home.weigh(32);
+    expect(home.plan).toMatchObject({ goalWeightKg: null, dailyKcal: 1505 });
+  });
+});
+
+describe('one wrong reading', () => {
+  test('is forgotten once it has its right date', () => {
+    const home = dogOnADiet();
+    home.setGoal(17);
+    home.log({ ...weighWeekly(home, 8)[0], at: '2024-06-01T09:00:00Z' });
+    expect(home.plan).toMatchObject({ direction: 'lose', goalWeightKg: 17, dailyKcal: 585 });
+  });
+
+  test('is forgotten once the next shows it up', () => {
+    const home = dogOnADiet();
+    weighWeekly(home, 15.8, 19.7);
+    expect(home.plan).toMatchObject({ direction: 'lose', dailyKcal: 560 });
+  });
+
+  test('is no drift', () => {
+    const home = dogOnADiet();
+    weighWeekly(home, 16, 16, 16, 17.6);
+    expect(driftOffer(home.file)).toBeNull();
+  });
+});
+
+test('a pet that overshoots keeps its goal, and is offered more food', () => {
+  const home = dogOnADiet();
+  weighWeekly(home, 13.5, 13.2, 13, 13);
+  expect(driftOffer(home.file).drift).toBe('below');
+  home.setGoal(16);
+  expect(home.plan).toMatchObject({ direction: 'maintain', goalWeightKg: 16 });
+});
+
+test('a short second diet ends without a jump to the formula', () => {
+  const home = dogOnADiet();
+  weighWeekly(home, 16, 16.8);
+  home.setGoal(16);
+  expect(home.plan.dailyKcal).toBe(560);
+  weighWeekly(home, 16.2);
+  home.score(5);
+  expect(home.plan.dailyKcal).toBe(615);
+});
+
+test('a corrected breed offers the goal that it gives', () => {
+  const home = homeWith({ range: [18, 27] }, 38);
+  home.score(7);
+  const offered = () => goalToReplan(home.plan, home.file.pet, adultScore(home.file, 'UTC'));
+  expect(offered()).toBeNull();
+  home.editPet({ customMinKg: 34, customMaxKg: 50 });
+  expect(offered()).toBe(34);
 });

@@ -78,6 +78,11 @@ test('no history tells a heavy pet to gain or a thin one to lose, or goes under 
       }
       expectSafe(home);
     }
+    // Once settled, a plan must not make a new version of itself at every write.
+    home.editPet({});
+    const { version } = home.plan;
+    home.editPet({});
+    expect(home.plan.version).toBe(version);
   });
   fc.assert(property, { seed: 20270108, numRuns: 1000 });
 });

@@ -98,6 +98,14 @@ describe('the next meal', () => {
     const { home, next } = fedDog();
     home.pass(0.4);
     expect(next()).toMatchObject({ name: 'dinner', helpings: [{ kcal: 252 }] });
+    home.log({ kind: 'meal', kcal: 252, mealNumber: 2 });
+    expect(next()).toBeNull();
+  });
+
+  test('is still offered when four meals become two at midday', () => {
+    const { home, next } = fedDog();
+    for (const mealNumber of [1, 2]) home.log({ kind: 'meal', kcal: 126, mealNumber });
+    expect(next()).toMatchObject({ name: 'dinner', helpings: [{ kcal: 252 }] });
   });
 
   test("is what remains of the day's food after a large meal", () => {

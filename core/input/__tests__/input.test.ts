@@ -54,6 +54,7 @@ describe('a weight', () => {
     ['1e9', 'unreadable'],
     ['4.5.1', 'unreadable'],
     ['4 5', 'unreadable'],
+    ['4/5', 'unreadable'],
     ['2 stone', 'unreadable'],
     ['10 lb 20 oz', 'unreadable'],
     ['0.29', 'outOfRange'],
@@ -85,6 +86,7 @@ describe('an amount', () => {
     ['2 cups', 'otherUnit'],
     ['1e3', 'unreadable'],
     ['1/0', 'unreadable'],
+    ['11/2', 'unreadable'],
   ])('%j in grams is refused as %s', (typed, reason) => {
     expect(readAmount(typed, 'g', '.').fault.reason).toBe(reason);
   });
@@ -107,6 +109,7 @@ describe("a label's energy", () => {
 
   test.each([
     ['1550', '100g', { reason: 'looksLikeKilojoules', likelyKcal: 370 }],
+    ['1550', 'cup', { reason: 'looksLikeKilojoules', likelyKcal: 370 }],
     ['3800', '100g', { reason: 'tooRich' }],
     ['380', 'kg', { reason: 'tooThin' }],
     ['0', '100g', { reason: 'tooThin' }],

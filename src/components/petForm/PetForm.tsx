@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Intent } from '@core/api/writes';
 import { isGrowing } from '@core/coaching/growth';
+import { daysBetween } from '@core/days';
 import { petDetails } from '@core/model/pet';
 import { MIXED, petValues, readPet, type PetAnswers } from '@/forms/petValues';
 import { useTextForm } from '@/forms/useTextForm';
@@ -40,15 +41,15 @@ export function PetForm({ file }: Partial<PetProps>) {
   async function save({ details, kg }: PetAnswers) {
     const pet = petDetails.parse({ id: ids.pet, ...file?.pet, ...details });
     const intents: Intent[] = [{ type: 'savePet', pet }];
-    if (kg !== file?.weights.at(-1)?.kg) {
-      const entry = {
-        kind: 'weight',
-        id: ids.weight,
-        petId: pet.id,
-        kg,
-        at: client.now(),
-        note: null,
-      } as const;
+    const last = file?.weights.at(-1);
+    if (kg !== last?.kg) {
+      const at = client.now();
+      // Changing a weight from the last day puts it right, and with it the plan that it led to.
+      const weighIn =
+        last && daysBetween(last.at, at) < 1
+          ? last
+          : ({ kind: 'weight', id: ids.weight, petId: pet.id, at, note: null } as const);
+      const entry = { ...weighIn, kg };
       if (
         !(await (file
           ? acceptsJump(file, entry, units)

@@ -1,7 +1,7 @@
 // A pet's plan: what to feed, towards what goal, and how that was worked out.
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { isLargeChange, predatesDetails } from '@core/coaching/standing';
+import { goalToReplan, isLargeChange } from '@core/coaching/standing';
 import { feedingGuide } from '@core/feeding/guide';
 import type { Plan } from '@core/model/plan';
 import { useIsOwner } from '@/hooks/useClient';
@@ -42,6 +42,7 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
   const draft = useGoalDraft(file, plan);
   const terms = draft?.terms ?? plan;
   const guide = feedingGuide(terms.dailyKcal, foods, pet.mealsPerDay);
+  const replanKg = draft && goalToReplan(terms, pet, draft.scored);
   const onward =
     !guide && isOwner
       ? { label: t('food.add'), onPress: () => router.push(links.food(pet.id)) }
@@ -58,10 +59,13 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
         <Notice icon="vet" title={t('plan.vetFirstTitle')} text={t('plan.vetFirst', pet)} />
       )}
       <NextStep file={file} />
-      {draft && predatesDetails(terms, pet) && (
+      {draft && replanKg !== null && (
         <Notice
           text={t('plan.detailsChanged', pet)}
-          action={{ label: t('plan.recalculate'), onPress: () => draft.change({}) }}
+          action={{
+            label: t('plan.recalculate'),
+            onPress: () => draft.change({ goalKg: replanKg }),
+          }}
         />
       )}
       <MealSplit pet={pet} guide={guide} />

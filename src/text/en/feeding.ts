@@ -61,7 +61,8 @@ export const feeding = {
     isItRight: 'Is {{weight}} right?',
     muchLess:
       'That is {{percent}} less than {{name}}’s last weight of {{weight}}. If it is right and came quickly, ask your vet.',
-    muchMore: 'That is {{percent}} more than {{name}}’s last weight of {{weight}}.',
+    muchMore:
+      'That is {{percent}} more than {{name}}’s last weight of {{weight}}. If that one is the mistake, correct it in the chart instead.',
     saveAnyway: 'Yes, save it',
     delete: 'Delete entry',
     deleted: 'Entry deleted.',

@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ENTRY_KINDS } from '@core/model/entry';
 import { day } from '@core/model/fields';
+import { findEntry } from '@core/model/ledger';
 import { mayChangeEntry } from '@core/rules/access';
 import { EntryForm } from '@/components/log/EntryForm';
 import { DeadEnd } from '@/components/shell/DeadEnd';
@@ -17,15 +18,12 @@ export default function Log() {
   }>();
   const ledger = useLedger((whole) => whole);
   const active = usePetFiles();
-  const file = params.petId
-    ? Object.values(ledger.files).find(({ pet }) => pet.id === params.petId)
-    : active[0];
-  // As it was when the form opened, so that deleting it does not pull the form away.
-  const [entry] = useState(
-    () => file && [...file.feeds, ...file.weights].find(({ id }) => id === params.entryId),
-  );
+  // Both as they were when the form opened, so that another phone cannot pull it away.
+  const [petId] = useState(params.petId ?? active[0]?.pet.id);
+  const file = Object.values(ledger.files).find(({ pet }) => pet.id === petId);
+  const [entry] = useState(() => file && findEntry(file, params.entryId));
 
-  if (!file) return params.petId ? <DeadEnd why="pet" /> : <Redirect href={links.pets} />;
+  if (!file) return petId ? <DeadEnd why="pet" /> : <Redirect href={links.pets} />;
   if (params.entryId && !entry) return <DeadEnd why="record" />;
   if (entry && !mayChangeEntry(ledger, entry)) return <DeadEnd why="notYours" />;
   return (

@@ -14,7 +14,7 @@ import { ownIdealKg } from './bodyCondition';
 import { gainBudget, lossBudget, maintenanceBudget, steppedBudget, type Budget } from './budget';
 import { defaultGoalKg, goalLimitsKg, idealBandKg, type Scored } from './goal';
 import { isGrowing } from './growth';
-import type { PlanTerms } from './planTerms';
+import { goalTerms, type GoalRequest, type PlanTerms } from './planTerms';
 
 /** No diet takes a pet this far from its score, so one of the two weights is mistyped. */
 function contradicts({ kg, at }: WeightEntry, { weightKg, score, createdAt }: Assessment) {
@@ -83,6 +83,15 @@ const GROWTH_WEIGH_IN_DAYS = 14;
 export const hasOutgrownWeight = ({ weights }: PetFile, plan: Plan | null, now: Instant) =>
   plan?.direction === 'grow' &&
   daysBetween(weights.at(-1)?.at ?? plan.startsAt, now) > GROWTH_WEIGH_IN_DAYS;
+
+/** A new diet, for a pet that has put on too much for 10% less to take off. */
+export function courseBackToGoal(request: GoalRequest): PlanTerms | null {
+  const plan = request.plans.at(-1);
+  if (plan?.direction !== 'maintain' || !plan.goalWeightKg) return null;
+  const terms = goalTerms({ ...request, goalKg: plan.goalWeightKg });
+  const hasStrayed = differsBy(request.weight.kg, plan.goalWeightKg) > 0.08;
+  return hasStrayed && terms.direction === 'lose' ? terms : null;
+}
 
 const DRIFT = 0.03;
 /** Fewer readings than this mostly measure the scale. */

@@ -7,7 +7,7 @@ import { gramsIn, kcalIn, kcalPerUnit, SERVABLE_STEP, unitsOf } from './portions
 const TREAT_SHARE = 0.1;
 /** Rounding to a servable amount may move a day's food by no more than this share. */
 const ROUNDING_TOLERANCE = 0.05;
-const FINEST_STEP = 0.01;
+const FINEST_STEP = 1 / 128;
 
 export const isServed = ({ kind, onMenu }: FoodDetails) => kind === 'main' && onMenu;
 
@@ -23,12 +23,11 @@ export interface Ration {
 
 function rationOf(food: Food, unit: PortionUnit, exact: number, meals: number): Ration {
   // An eighth of a cup is a quarter of a small cat's day, so small amounts take finer steps.
-  const step =
-    [SERVABLE_STEP[unit], SERVABLE_STEP[unit] / 2].find(
-      (candidate) =>
-        exact >= candidate * meals &&
-        Math.abs(roundTo(exact, candidate) - exact) <= exact * ROUNDING_TOLERANCE,
-    ) ?? FINEST_STEP;
+  const isFineEnough = (candidate: number) =>
+    exact >= candidate * meals &&
+    Math.abs(roundTo(exact, candidate) - exact) <= exact * ROUNDING_TOLERANCE;
+  let step = SERVABLE_STEP[unit];
+  while (exact > 0 && step > FINEST_STEP && !isFineEnough(step)) step /= 2;
   const steps = roundTo(exact / step, 1);
   const perMeal = Array.from({ length: meals }, (_, index) =>
     roundTo(Math.ceil((steps - index) / meals) * step, step),

@@ -1,5 +1,6 @@
 // The day's planned meals: their names, and which one comes next.
 import { clockTimeOf, daysBetween } from '../days';
+import type { FeedEntry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import { roundTo, sum } from '../numbers';
@@ -68,8 +69,19 @@ export function nextMeal(
 
 const JUST_GIVEN_HOURS = 2;
 
-/** The last meal, if it was so recent that another is probably the same one twice. */
-export function mealJustGiven({ feeds }: PetFile, now: Instant) {
-  const last = feeds.findLast(({ kind }) => kind === 'meal');
-  return last && daysBetween(last.at, now) * 24 < JUST_GIVEN_HOURS ? last : null;
+const isMealAround = (at: Instant) => (feed: FeedEntry) =>
+  feed.kind === 'meal' && Math.abs(daysBetween(feed.at, at)) * 24 < JUST_GIVEN_HOURS;
+
+/** A meal so close to `at` that another then is probably the same one twice. */
+export const mealJustGiven = ({ feeds }: PetFile, at: Instant) => feeds.findLast(isMealAround(at));
+
+/** Two meals close together that different people logged. */
+export function doubledMeal(feeds: FeedEntry[]) {
+  for (const first of feeds.filter(({ kind }) => kind === 'meal')) {
+    const second = feeds
+      .filter(isMealAround(first.at))
+      .find(({ userId }) => userId !== first.userId);
+    if (second) return [first, second];
+  }
+  return null;
 }

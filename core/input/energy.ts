@@ -22,13 +22,15 @@ export interface EnergyLine {
 }
 
 const KJ_PER_KCAL = 4.184;
+/** Above this, a figure is likelier to be kcal per kg. */
+const MOST_LIKELY_KJ = 2500;
 
 function energyOf(kcal: number, line: EnergyLine): Reading<Energy, EnergyFault> {
   const { kind, basis, servingGrams } = line;
   const per = basis === 'kg' ? '100g' : basis;
   const kcalPer = basis === 'kg' ? roundTo(kcal / 10, 0.001) : kcal;
   const reason = energyDoubt(kcalPer, per, kind);
-  if (reason === 'tooRich' && !energyDoubt(kcalPer / KJ_PER_KCAL, per, kind)) {
+  if (reason === 'tooRich' && kcalPer <= MOST_LIKELY_KJ) {
     return { fault: { reason: 'looksLikeKilojoules', likelyKcal: roundTo(kcal / KJ_PER_KCAL, 1) } };
   }
   if (reason) return { fault: { reason } };

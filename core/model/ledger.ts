@@ -57,3 +57,6 @@ export const emptyFile = (filePet: Pet): PetFile => ({
   weights: [],
   feeds: [],
 });
+
+export const findEntry = ({ feeds, weights }: PetFile, entryId: string | undefined) =>
+  [...feeds, ...weights].find((entry) => entry.id === entryId);

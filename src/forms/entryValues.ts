@@ -108,7 +108,7 @@ export function entryValues(context: EntryContext, kind: EntryKind, onDay?: Day)
 
 export function readHelping(values: EntryValues, context: EntryContext, take: Take<EntryValues>) {
   const food = foodChoices(context, values.kind).find(({ id }) => id === values.foodId);
-  const portionOf = (amount: number) => ({ amount: roundTo(amount, 0.0001), unit: values.unit });
+  const portionOf = (amount: number) => ({ amount: roundTo(amount, 1e-6), unit: values.unit });
   // Another phone may delete or change the food while this form is open.
   const perUnit = food ? kcalIn(food, portionOf(1)) : values.foodId === NO_FOOD ? 1 : null;
   take('foodId', required(perUnit, t('log.foodGone')));
@@ -169,6 +169,6 @@ export function readEntry(
     return common && kg ? { ...common, kind, kg } : undefined;
   }
   const helping = readHelping(values, context, take);
-  const mealNumber = entry?.kind === kind ? entry.mealNumber : null;
+  const mealNumber = entry?.kind === kind && entry.at === at ? entry.mealNumber : null;
   return common && helping ? { ...common, ...helping, kind, mealNumber } : undefined;
 }

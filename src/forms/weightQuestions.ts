@@ -13,7 +13,7 @@ import { t } from '@/text/i18n';
 
 const askIfRight = (kg: number, units: WeightUnit, body: string) =>
   confirm({
-    title: t('log.isItRight', { weight: format.weight(kg, units) }),
+    title: t('log.isItRight', { figure: format.weight(kg, units) }),
     body,
     action: t('log.saveAnyway'),
   });

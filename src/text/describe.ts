@@ -40,7 +40,9 @@ export const energy = ({ kcalPer100g, serving }: Pick<FoodDetails, 'kcalPer100g'
 
 export const eaten = (eatenKcal: number | null, budgetKcal: number | null) =>
   budgetKcal === null
-    ? format.kcal(eatenKcal)
+    ? eatenKcal === null
+      ? t('today.noPlan')
+      : format.kcal(eatenKcal)
     : t('today.eaten', { eaten: format.number(eatenKcal), budget: format.kcal(budgetKcal) });
 
 export const entryTitle = (entry: EntryDetails) =>

@@ -43,15 +43,25 @@ export function weightChange(beforeKg: number, afterKg: number, unit: WeightUnit
 
 const EIGHTHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 
+/** A planned amount that falls between a cup's marks is counted in tablespoons. */
+function measured({ amount, unit }: Portion) {
+  const isSpooned =
+    unit === 'cup' && !Number.isInteger(amount * 8) && Number.isInteger(amount * 128);
+  return isSpooned ? ({ amount: amount * 16, unit: 'tbsp' } as const) : { amount, unit };
+}
+
 /** Servings come as the fractions on a measuring cup, where they are one. */
-export function portionFigure({ amount, unit }: Portion) {
+export function portionFigure(given: Portion) {
+  const { amount, unit } = measured(given);
   const fraction = unit !== 'g' && EIGHTHS[(amount % 1) * 8];
   if (!fraction) return number(amount);
   return `${amount >= 1 ? number(Math.floor(amount)) : ''}${fraction}`;
 }
 
-export const portionUnit = ({ amount, unit }: Portion) =>
-  amount > 1 ? t(`units.many.${unit}`) : t(`units.${unit}`);
+export function portionUnit(given: Portion) {
+  const { amount, unit } = measured(given);
+  return amount > 1 ? t(`units.many.${unit}`) : t(`units.${unit}`);
+}
 
 export const portion = (given: Portion) => withUnit(portionFigure(given), portionUnit(given));
 

@@ -128,3 +128,24 @@ test("a deleted member's entries stay, and a deleted owner takes the household",
     [],
   );
 });
+
+test('a meal logged while someone else fed the pet asks first, and is then flagged', async ({
+  ann,
+  sam,
+  phoneOf,
+}) => {
+  const [anns, sams] = [await phoneOf(ann), await phoneOf(sam)];
+  await anns.tap(/^Feed breakfast/);
+  await sams.sees('252 of 560 kcal');
+  await sams.tap('Log');
+  await sams.tap('Save');
+  await sams.sees(/Ann logged a meal at 8:0\d/);
+  await sams.answer('Log another meal');
+  await anns.sees('Fed twice?');
+
+  await anns.tap(/Kibble.*Sam/);
+  await anns.tap('Delete entry');
+  await anns.answer('Delete');
+  await sams.sees('252 of 560 kcal');
+  await sams.seesNo('Fed twice?');
+});

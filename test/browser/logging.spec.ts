@@ -145,3 +145,60 @@ test('a pet can be archived, brought back, and deleted after a question', async 
   await phone.sees('Add your first pet');
   await expect.poll(() => ann.stored('weights')).toEqual([]);
 });
+
+test('a slip of 720 for 72 asks first, and a look at another kind keeps what was typed', async ({
+  ann,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(ann);
+  await phone.tap('Log');
+  await phone.type('Amount', '720');
+  await phone.choose('Treat');
+  await phone.choose('Meal');
+  await phone.tap('Save');
+  await phone.sees('Is 2,520 kcal right?');
+});
+
+test("the browser's Back asks before it drops a half-filled form", async ({ ann, phoneOf }) => {
+  const phone = await phoneOf(ann);
+  const back = () => phone.page.evaluate(() => history.back());
+  await phone.tap('Log');
+  await phone.type('Note', 'Half typed');
+  await back();
+  await phone.answer('Keep editing');
+  await expect(phone.field('Note')).toHaveValue('Half typed');
+  await back();
+  await phone.answer('Discard');
+  await phone.sees(/^0 of 560/);
+  await expect(phone.page).toHaveURL('/today');
+});
+
+test('editing a pet logs no weight unless it is changed, and then corrects one just entered', async ({
+  ann,
+  sam,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(ann);
+  await phone.tap(/Biscuit/);
+  await phone.tap('Edit details');
+  await sam.log({ petId: ann.petId, kind: 'weight', kg: 19.2 });
+  await phone.type('Name', 'Bix');
+  await phone.tap('Save');
+  await expect(phone.hero).toHaveText('19.2 kg');
+  await phone.tap('Edit details');
+  await phone.type('Current weight', '19.8');
+  await phone.tap('Save');
+  await expect.poll(() => ann.stored('weights')).toMatchObject([{ kg: 20 }, { kg: 19.8 }]);
+});
+
+test("deleting the plan's food goes back to the one before", async ({ ann, phoneOf }) => {
+  const phone = await phoneOf(ann);
+  await phone.page.goto(`/pet/${ann.petId}/food`);
+  await phone.type('Food name', 'Wet');
+  await phone.type(/^Energy/, '90');
+  await phone.tap('Save');
+  await phone.tap(/^Wet.*In the plan/);
+  await phone.tap('Delete food');
+  await phone.answer('Delete');
+  await expect(phone.button(/^Kibble.*In the plan/)).toBeVisible();
+});

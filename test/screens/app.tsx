@@ -8,7 +8,7 @@ import { createMemoryBackend } from '../memoryBackend';
 import { biscuitOnADiet } from '../support/biscuit';
 import { createDevice } from '../support/device';
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
+const settle = () => act(() => jest.advanceTimersByTimeAsync(400));
 
 export async function fire(element, event, ...details) {
   await act(async () => void fireEvent(element, event, ...details));

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { dogOnADiet, homeWith, refusedWith, thrownBy } from '../../__tests__/home';
-import { adultScore, driftOffer, goalToReplan, progressOf } from '../standing';
+import { goalBasis } from '../../rules/plans';
+import { adultScore, courseBackToGoal, driftOffer, goalToReplan, progressOf } from '../standing';
 
 function weighWeekly(home, ...kgs) {
   return kgs.map((kg) => {
@@ -215,4 +216,13 @@ test('a corrected breed offers the goal that it gives', () => {
   expect(offered()).toBeNull();
   home.editPet({ customMinKg: 34, customMaxKg: 50 });
   expect(offered()).toBe(34);
+});
+
+test('a pet that regains is offered the diet again', () => {
+  const home = dogOnADiet();
+  const offered = () => courseBackToGoal(goalBasis(home.file, home.now, 'UTC'));
+  weighWeekly(home, 16, 16.9);
+  expect(offered()).toBeNull();
+  weighWeekly(home, 17.5);
+  expect(offered()).toMatchObject({ goalWeightKg: 16, dailyKcal: 560 });
 });

@@ -7,6 +7,7 @@ import { isGrowing } from '@core/coaching/growth';
 import { steps as stepsSchema, type Pet, type StepAnswer } from '@core/model/pet';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useToday } from '@/hooks/useClock';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { links } from '@/links';
 import { Page } from '../shell/Page';
 import { AppText } from '../ui/AppText';
@@ -25,6 +26,7 @@ export function BodyCheck({ pet }: { pet: Pet }) {
   const [answers, setAnswers] = useState<StepAnswer[]>([]);
   const [vet, setVet] = useState<{ score?: number } | null>(null);
   const [isSaved, setSaved] = useState(false);
+  const leave = useLeaveGuard(step > 0);
 
   const view = vet ? undefined : VIEWS[step];
   const steps = vet ? undefined : stepsSchema.safeParse(answers).data;
@@ -39,7 +41,7 @@ export function BodyCheck({ pet }: { pet: Pet }) {
     // The screen takes taps while it slides away, and a second one would use up a free check.
     setSaved(true);
     if (await submit({ type: 'assess', petId: pet.id, steps, vetScore: vet?.score })) {
-      router.dismissTo(links.plan(pet.id));
+      leave(() => router.dismissTo(links.plan(pet.id)));
     } else {
       setSaved(false);
     }

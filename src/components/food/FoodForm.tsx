@@ -24,7 +24,9 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
   const { t } = useTranslation();
   const client = useClient();
   const submit = useSubmit();
-  const [ids] = useState(() => ({ id: food?.id ?? client.newId(), petId: file.pet.id }));
+  const [newId] = useState(() => client.newId());
+  // A delete is final, so a food that was deleted meanwhile is saved anew.
+  const ids = { id: file.foods.find(({ id }) => id === food?.id)?.id ?? newId, petId: file.pet.id };
   const { form, values, isDirty, errorCount, submitWith } = useTextForm(
     foodValues(food, kind),
     readFood,
@@ -35,8 +37,8 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
   const inPlan = file.foods.find((other) => other.id !== ids.id && fillsTheRest(other));
   const basis = t(`units.${values.basis}`);
 
-  async function finish(intent: Intent) {
-    if (await submit(intent)) leave(() => goBack(parent));
+  async function finish(...intents: Intent[]) {
+    if (await submit(...intents)) leave(() => goBack(parent));
   }
 
   const save = submitWith((answers) =>
@@ -51,15 +53,16 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
     }),
   );
 
-  async function remove({ name }: Food) {
-    const question = {
-      title: t('food.deleteTitle', { name }),
-      body: t('food.deleteBody'),
-      action: t('common.delete'),
-    };
-    if (await confirm({ ...question, isDestructive: true })) {
-      await finish({ type: 'remove', ref: { collection: 'foods', ...ids } });
-    }
+  async function remove(doomed: Food) {
+    const spare = file.foods.find(
+      (other) => other.kind === 'main' && !other.onMenu && fillsTheRest(doomed),
+    );
+    const body = [t('food.deleteBody'), ...(spare ? [t('food.fallsBack', spare)] : [])].join(' ');
+    const question = { title: t('food.deleteTitle', doomed), body, action: t('common.delete') };
+    if (!(await confirm({ ...question, isDestructive: true }))) return;
+    const intents: Intent[] = [{ type: 'remove', ref: { collection: 'foods', ...ids } }];
+    if (spare) intents.push({ type: 'saveFood', food: { ...spare, onMenu: true } });
+    await finish(...intents);
   }
 
   function changeKind(chosen: FoodKind) {

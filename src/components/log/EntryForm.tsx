@@ -1,18 +1,10 @@
 // Logs a meal, treat, supplement or weight, or edits one. It comes filled in with the usual.
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ENTRY_KINDS, feedKind, type Entry, type EntryKind } from '@core/model/entry';
-import type { Day } from '@core/model/fields';
-import type { PetFile } from '@core/model/ledger';
-import { entryValues, readEntry, usualHelping, type EntryContext } from '@/forms/entryValues';
-import { useTextForm } from '@/forms/useTextForm';
-import { acceptsJump } from '@/forms/weightQuestions';
-import { useSubmit } from '@/hooks/useAttempt';
-import { useClient, useTimeZone, useUnits } from '@/hooks/useClient';
+import { ENTRY_KINDS, feedKind, type EntryKind } from '@core/model/entry';
+import { useEntryForm, type EntryStart } from '@/forms/useEntryForm';
 import { useToday } from '@/hooks/useClock';
 import { useEntryActions } from '@/hooks/useEntryActions';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { goBack, links } from '@/links';
+import { links } from '@/links';
 import { ChoiceField } from '../fields/ChoiceField';
 import { MomentField } from '../fields/MomentField';
 import { TextField } from '../fields/TextField';
@@ -23,62 +15,13 @@ import { SegmentedSwitch } from '../ui/Choices';
 import { Column, Row } from '../ui/Layout';
 import { HelpingFields } from './HelpingFields';
 
-interface Props {
-  file: PetFile;
-  /** The pets that the entry could be for. */
-  choices: PetFile[];
-  entry: Entry | undefined;
-  kind: EntryKind;
-  day: Day | undefined;
-}
-
-export function EntryForm({ file, choices, entry, kind, day }: Props) {
+export function EntryForm(start: EntryStart) {
   const { t } = useTranslation();
-  const client = useClient();
-  const submit = useSubmit();
+  const { choices, entry } = start;
+  const today = useToday();
   const { remove } = useEntryActions();
-  const [units, timeZone, today] = [useUnits(), useTimeZone(), useToday()];
-  // One id for the life of the form, so that however often Save is tapped there is one entry.
-  const [{ id, openedAt }] = useState(() => ({
-    id: entry?.id ?? client.newId(),
-    openedAt: client.now(),
-  }));
-  const fileOf = (petId: string) => choices.find(({ pet }) => pet.id === petId) ?? file;
-  const contextFor = (petId: string): EntryContext => ({
-    file: fileOf(petId),
-    entry,
-    units,
-    timeZone,
-    openedAt,
-  });
-  const [initial] = useState(() => entryValues(contextFor(file.pet.id), kind, day));
-  const { form, values, isDirty, errorCount, submitWith } = useTextForm(initial, (typed, take) =>
-    readEntry(typed, contextFor(typed.petId), client.now(), take),
-  );
-  const leave = useLeaveGuard(isDirty);
-  const close = () => leave(() => goBack(links.today));
-  const context = contextFor(values.petId);
-
-  function fillUsual(foodId?: string) {
-    const usual = usualHelping(contextFor(form.getValues('petId')), form.getValues('kind'), foodId);
-    form.setValue('foodId', usual.foodId);
-    form.setValue('unit', usual.unit);
-    form.setValue('amount', usual.amount);
-  }
-
-  function changeKind(chosen: EntryKind) {
-    if (chosen === values.kind) return;
-    form.setValue('kind', chosen);
-    if (!entry) fillUsual();
-  }
-
-  const save = submitWith(async (answers) => {
-    const details = { ...answers, id };
-    const isNewWeight =
-      details.kind === 'weight' && (entry?.kind !== 'weight' || entry.kg !== details.kg);
-    if (isNewWeight && !(await acceptsJump(context.file, details, units))) return;
-    if (await submit({ type: 'saveEntry', entry: details })) close();
-  });
+  const { form, values, errorCount, context, fileOf, changeKind, fillUsual, save, close } =
+    useEntryForm(start);
 
   return (
     <FormPage
@@ -113,7 +56,7 @@ export function EntryForm({ file, choices, entry, kind, day }: Props) {
           name="weight"
           label={t('log.kind.weight')}
           hint={t('log.weighingTip')}
-          unit={units}
+          unit={context.units}
           isLarge
           autoFocus={!entry}
           onSubmitEditing={save}

@@ -41,10 +41,10 @@ export const EntryRow = memo(function EntryRow({
         <Dot tone={dataTones[entry.kind]} />
       </View>
       <Column fills style={styles.words}>
-        <AppText kind="rowTitle">
+        <AppText kind="rowTitle" numberOfLines={2}>
           {showsDay ? format.date(dayOf(entry.at, timeZone)) : describe.entryTitle(entry)}
         </AppText>
-        <AppText kind="caption">
+        <AppText kind="caption" numberOfLines={3}>
           {describe.joined(portion, nameOf(entry.userId), entry.note)}
         </AppText>
       </Column>

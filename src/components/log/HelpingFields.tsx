@@ -80,11 +80,7 @@ export function HelpingFields({ form, values, context, onFood, onDone }: Props) 
         form={form}
         name="amount"
         label={t('log.amount')}
-        unit={
-          food
-            ? format.portionUnit(helping?.portion ?? { amount: 1, unit: values.unit })
-            : t('units.kcal')
-        }
+        unit={t(`units.many.${food ? values.unit : 'kcal'}`)}
         trailing={
           food && (
             <Column>

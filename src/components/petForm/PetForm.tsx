@@ -27,7 +27,9 @@ export function PetForm({ file }: Partial<PetProps>) {
   const { t } = useTranslation();
   const client = useClient();
   const submit = useSubmit();
-  const context = { file, units: useUnits(), today: useToday() };
+  // As it was on opening, so that a weight left untouched is never taken for a new one.
+  const [opened] = useState(file);
+  const context = { file: opened, units: useUnits(), today: useToday() };
   const { units, today } = context;
   // Made once, so that tapping Save twice saves the same records twice.
   const [ids] = useState(() => ({ pet: client.newId(), weight: client.newId() }));
@@ -41,7 +43,7 @@ export function PetForm({ file }: Partial<PetProps>) {
   async function save({ details, kg }: PetAnswers) {
     const pet = petDetails.parse({ id: ids.pet, ...file?.pet, ...details });
     const intents: Intent[] = [{ type: 'savePet', pet }];
-    const last = file?.weights.at(-1);
+    const last = opened?.weights.at(-1);
     if (kg !== last?.kg) {
       const at = client.now();
       // Changing a weight from the last day puts it right, and with it the plan that it led to.
@@ -83,7 +85,7 @@ export function PetForm({ file }: Partial<PetProps>) {
       {values.species && values.breed === MIXED && (
         <RangeFields form={form} values={values} species={values.species} />
       )}
-      <CurrentWeightField form={form} storedKg={file?.weights.at(-1)?.kg} />
+      <CurrentWeightField form={form} storedKg={opened?.weights.at(-1)?.kg} />
       <ChoiceField
         form={form}
         name="sex"

@@ -13,7 +13,7 @@ import { dataTones } from '@/theme/tokens';
 import { PetPortrait } from '../drawings/PetPortrait';
 import type { PetProps } from '../shell/withPet';
 import { PendingTag } from '../sync/PendingTag';
-import { BudgetBar } from '../today/BudgetBar';
+import { BudgetBar, EatenFigure } from '../today/BudgetBar';
 import { AppText } from '../ui/AppText';
 import { Stat } from '../ui/Figures';
 import { Icon } from '../ui/Icon';
@@ -58,7 +58,7 @@ export const PetCard = memo(function PetCard({ file }: PetProps) {
         <Column gap="sm">
           <Row spread wraps>
             <AppText kind="tag">{t('days.today')}</AppText>
-            <AppText kind="figure">{describe.eaten(totals.eatenKcal, totals.budgetKcal)}</AppText>
+            <EatenFigure totals={totals} />
           </Row>
           <BudgetBar totals={totals} />
           <PendingTag petId={pet.id} />

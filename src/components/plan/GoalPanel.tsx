@@ -2,9 +2,10 @@
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { GOAL_STEP_KG, isBreedSize } from '@core/coaching/goal';
+import { directionTo, GOAL_STEP_KG, isBreedSize } from '@core/coaching/goal';
 import { safeRates } from '@core/coaching/pace';
 import type { PlanTerms } from '@core/coaching/planTerms';
+import { isLargeChange } from '@core/coaching/standing';
 import type { Pet } from '@core/model/pet';
 import { useUnits } from '@/hooks/useClient';
 import type { GoalDraft } from '@/hooks/useGoalDraft';
@@ -108,15 +109,23 @@ function Pace({ pet, terms, draft }: Omit<Props, 'goalKg'>) {
 export function GoalPanel({ pet, terms, goalKg, draft }: Props) {
   const { t } = useTranslation();
   const units = useUnits();
+  const start = format.weight(terms.startWeightKg, units);
   return (
     <>
       <Section label={t(`plan.direction.${terms.direction}`)}>
         <Panel>
-          <Row gap="lg">
-            <Stat label={t('plan.from')} figure={format.weight(terms.startWeightKg, units)} />
-            <Icon name="to" tone="inkQuiet" />
-            <Stat label={t('plan.goal')} figure={format.roughWeight(goalKg, units)} />
-          </Row>
+          {directionTo(goalKg, terms.startWeightKg) === 'maintain' ? (
+            // The goal is this weight to 0.1 kg, which in pounds would look like another.
+            <Row>
+              <Stat label={t('plan.goal')} figure={start} />
+            </Row>
+          ) : (
+            <Row gap="lg">
+              <Stat label={t('plan.from')} figure={start} />
+              <Icon name="to" tone="inkQuiet" />
+              <Stat label={t('plan.goal')} figure={format.roughWeight(goalKg, units)} />
+            </Row>
+          )}
           {draft && <GoalSlider goalKg={goalKg} draft={draft} />}
           {draft && (
             <AppText kind="caption">
@@ -125,6 +134,9 @@ export function GoalPanel({ pet, terms, goalKg, draft }: Props) {
                 kcal: format.kcal(terms.dailyKcal),
               })}
             </AppText>
+          )}
+          {draft?.terms && isLargeChange(terms) && (
+            <AppText kind="proseStrong">{t('plan.largeChange')}</AppText>
           )}
           {draft && !isBreedSize(draft.scored) && (
             <AppText kind="caption">{t('plan.ownSize', pet)}</AppText>

@@ -1,7 +1,9 @@
 // The one thing, if any, that a pet's plan needs from its household now.
 import { useTranslation } from 'react-i18next';
+import { isNear } from '@core/coaching/goal';
 import { planOn } from '@core/coaching/planHistory';
-import { driftOffer, hasOutgrownWeight } from '@core/coaching/standing';
+import { courseBackToGoal, driftOffer, hasOutgrownWeight } from '@core/coaching/standing';
+import { goalBasis } from '@core/rules/plans';
 import { useAllowance } from '@/hooks/useAllowance';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useIsOwner, useTimeZone } from '@/hooks/useClient';
@@ -19,7 +21,8 @@ export function NextStep({ file }: PetProps) {
   const isOwner = useIsOwner();
   const now = useNow();
   const assessments = useAllowance('assessments');
-  const plan = planOn(file, useToday(), useTimeZone());
+  const timeZone = useTimeZone();
+  const plan = planOn(file, useToday(), timeZone);
   const offer = driftOffer(file);
   const forOwner = (label: string, onPress: () => unknown) => isOwner && { label, onPress };
 
@@ -35,6 +38,15 @@ export function NextStep({ file }: PetProps) {
   }
   if (!plan) return null;
   if (hasOutgrownWeight(file, plan, now)) return <WeighInDue pet={pet} />;
+  const basis = goalBasis(file, now, timeZone);
+  const diet = basis && courseBackToGoal(basis);
+  if (diet?.goalWeightKg) {
+    const goal = { type: 'setGoal', petId: pet.id, goalWeightKg: diet.goalWeightKg } as const;
+    const text = t('plan.regained', { name: pet.name, kcal: format.kcal(diet.dailyKcal) });
+    return (
+      <Notice icon="chart" text={text} action={forOwner(t('plan.dietAgain'), () => submit(goal))} />
+    );
+  }
   if (offer) {
     const accept = () => submit({ type: 'correctDrift', petId: pet.id, planVersion: plan.version });
     const text = t(`plan.drift.${offer.drift}`, {
@@ -49,7 +61,12 @@ export function NextStep({ file }: PetProps) {
       />
     );
   }
-  if (plan.status === 'reached')
+  if (
+    plan.status === 'reached' &&
+    plan.goalWeightKg &&
+    basis &&
+    isNear(plan.goalWeightKg, basis.weight.kg)
+  )
     return <Notice icon="goal" title={t('plan.reachedTitle')} text={t('plan.reached', pet)} />;
   if (plan.goalWeightKg !== null || plan.direction === 'grow') return null;
   const check = () => assessments.open(links.assess(pet.id));

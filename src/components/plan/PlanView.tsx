@@ -6,6 +6,7 @@ import { feedingGuide } from '@core/feeding/guide';
 import type { Plan } from '@core/model/plan';
 import { useIsOwner } from '@/hooks/useClient';
 import { useGoalDraft, type GoalDraft } from '@/hooks/useGoalDraft';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { goToTab, links } from '@/links';
 import { Page } from '../shell/Page';
 import type { PetProps } from '../shell/withPet';
@@ -40,6 +41,7 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
   const { pet, foods } = file;
   const isOwner = useIsOwner();
   const draft = useGoalDraft(file, plan);
+  useLeaveGuard(!!draft?.terms);
   const terms = draft?.terms ?? plan;
   const guide = feedingGuide(terms.dailyKcal, foods, pet.mealsPerDay);
   const replanKg = draft && goalToReplan(terms, pet, draft.scored);

@@ -13,6 +13,7 @@ import { IconButton } from '../ui/Buttons';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ToastOutlet } from '../ui/Toast';
+import { TapShield } from './TapShield';
 
 interface Props {
   /** A tab has the tab bar beneath it; a modal closes with a cross. */
@@ -84,9 +85,11 @@ export function Page({ kind = 'pushed', title, back, headerEnd, footer, isList, 
           <FocusedToast />
         </Column>
         {footer && (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
+          <TapShield>
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          </TapShield>
         )}
       </KeyboardAvoidingView>
     </View>

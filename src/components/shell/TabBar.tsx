@@ -7,6 +7,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Tappable } from '../ui/Tappable';
+import { TapShield } from './TapShield';
 
 const TABS = [
   { route: 'my-pets', label: 'tabs.pets', icon: 'pets' },
@@ -19,26 +20,28 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ route, label, icon }) => {
-        const isActive = state.routes[state.index]?.name === route;
-        const tone = isActive ? 'ink' : 'inkQuiet';
-        return (
-          <Tappable
-            key={route}
-            role="tab"
-            aria-selected={isActive}
-            onPress={() => navigation.navigate(route)}
-            style={[styles.tab, isActive && styles.active]}
-          >
-            <Icon name={icon} tone={tone} />
-            <AppText kind="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-              {t(label)}
-            </AppText>
-          </Tappable>
-        );
-      })}
-    </Row>
+    <TapShield>
+      <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {TABS.map(({ route, label, icon }) => {
+          const isActive = state.routes[state.index]?.name === route;
+          const tone = isActive ? 'ink' : 'inkQuiet';
+          return (
+            <Tappable
+              key={route}
+              role="tab"
+              aria-selected={isActive}
+              onPress={() => navigation.navigate(route)}
+              style={[styles.tab, isActive && styles.active]}
+            >
+              <Icon name={icon} tone={tone} />
+              <AppText kind="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+                {t(label)}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </Row>
+    </TapShield>
   );
 }
 

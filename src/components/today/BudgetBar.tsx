@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import type { DayTotals } from '@core/feeding/dayTotals';
 import { feedKind } from '@core/model/entry';
+import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { dataTones } from '@/theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -14,6 +15,21 @@ export function BudgetBar({ totals }: { totals: DayTotals }) {
     amount: totals.kcalByKind[kind],
   }));
   return <Bar parts={parts} whole={totals.budgetKcal ?? 0} />;
+}
+
+export function EatenFigure({
+  totals: { eatenKcal, budgetKcal, leftKcal },
+}: {
+  totals: DayTotals;
+}) {
+  const { t } = useTranslation();
+  const over =
+    leftKcal !== null && leftKcal < 0 && t('today.over', { kcal: format.number(-leftKcal) });
+  return (
+    <AppText kind="figure" tone={over ? 'alert' : 'ink'}>
+      {describe.joined(describe.eaten(eatenKcal, budgetKcal), over)}
+    </AppText>
+  );
 }
 
 export function BudgetKey({ totals }: { totals: DayTotals }) {

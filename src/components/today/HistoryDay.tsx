@@ -8,7 +8,7 @@ import { EntryRow } from '../log/EntryRow';
 import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Layout';
-import { BudgetBar } from './BudgetBar';
+import { BudgetBar, EatenFigure } from './BudgetBar';
 
 export function HistoryDay({ file, day }: PetProps & { day: Day }) {
   const totals = dayTotals(file, day, useTimeZone());
@@ -18,7 +18,7 @@ export function HistoryDay({ file, day }: PetProps & { day: Day }) {
         <AppText kind="label" role="heading" aria-level={2}>
           {describe.day(day, useToday())}
         </AppText>
-        <AppText kind="figure">{describe.eaten(totals.eatenKcal, totals.budgetKcal)}</AppText>
+        <EatenFigure totals={totals} />
       </Row>
       <BudgetBar totals={totals} />
       <Column>

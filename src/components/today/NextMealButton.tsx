@@ -9,13 +9,12 @@ import { entryRef } from '@core/rules/entries';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useClient, useIsOwner, useTimeZone } from '@/hooks/useClient';
 import { useNow } from '@/hooks/useClock';
-import { useNames } from '@/hooks/useNames';
+import { useFeedQuestions } from '@/hooks/useFeedQuestions';
 import { links } from '@/links';
 import * as format from '@/text/format';
 import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
-import { confirm } from '../ui/Confirm';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { showToast } from '../ui/Toast';
@@ -25,20 +24,13 @@ export function NextMealButton({ file, totals }: PetProps & { totals: DayTotals 
   const { pet } = file;
   const client = useClient();
   const submit = useSubmit();
-  const [timeZone, isOwner, nameOf] = [useTimeZone(), useIsOwner(), useNames()];
+  const [timeZone, isOwner] = [useTimeZone(), useIsOwner()];
+  const { acceptsMealAfter } = useFeedQuestions(file);
   const meal = nextMeal(file, totals, useNow(), timeZone);
 
   async function feed({ number, name, helpings }: NextMeal) {
     const recent = mealJustGiven(file, client.now());
-    const question = recent && {
-      title: t('today.justFedTitle', pet),
-      body: t('today.justFed', {
-        who: nameOf(recent.userId),
-        time: format.time(recent.at, timeZone),
-      }),
-      action: t('today.feedAnyway'),
-    };
-    if (question && !(await confirm(question))) return;
+    if (recent && !(await acceptsMealAfter(recent))) return;
 
     const served = {
       petId: pet.id,

@@ -23,6 +23,7 @@ import { Column, Panel, Row } from '../ui/Layout';
 import { Tappable } from '../ui/Tappable';
 import { BudgetBar, BudgetKey } from './BudgetBar';
 import { BudgetRing } from './BudgetRing';
+import { FedTwice } from './FedTwice';
 import { NextMealButton } from './NextMealButton';
 import { OverBudget } from './OverBudget';
 
@@ -81,6 +82,7 @@ export const PetDay = memo(function PetDay({ file, day }: PetProps & { day: Day 
         {isKnown && <BudgetKey totals={totals} />}
         {isToday && <NextMealButton file={file} totals={totals} />}
       </Panel>
+      {isToday && <FedTwice feeds={totals.feeds} />}
       <OverBudget totals={totals} />
       {isToday && hasOutgrownWeight(file, planOn(file, day, timeZone), now) && (
         <WeighInDue pet={pet} />

@@ -29,7 +29,7 @@ export function ChoiceChips<Value extends Option>(props: ChoiceProps<Value>) {
           onPress={() => props.onChange(option)}
           style={[styles.chip, option === props.value && styles.chosenChip]}
         >
-          <AppText kind="proseStrong" tone={option === props.value ? 'page' : 'inkSoft'}>
+          <AppText kind="proseStrong" tone={option === props.value ? 'page' : 'inkSoft'} centred>
             {props.labelOf(option)}
           </AppText>
         </Radio>
@@ -92,7 +92,7 @@ export function ChoiceCard({ style, children, ...rest }: RadioProps) {
 const useStyles = themedStyles((palette) => ({
   chip: {
     maxWidth: '100%',
-    alignItems: 'center',
+    paddingVertical: space.sm,
     justifyContent: 'center',
     paddingHorizontal: space.lg,
     borderRadius: space.xl,

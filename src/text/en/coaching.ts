@@ -122,6 +122,9 @@ export const coaching = {
     reachedTitle: 'Goal reached',
     reached:
       'Well done, {{name}}. The plan now holds this weight. Keep weighing, as it creeps back easily.',
+    regained:
+      '{{name}} is now well above the goal. A diet of {{kcal}} a day would lead back to it.',
+    dietAgain: 'Start that diet',
     drift: {
       above:
         '{{name}}’s weight has crept above the goal. Feeding {{kcal}} a day should bring it back.',
@@ -132,6 +135,7 @@ export const coaching = {
     vet: 'Check with your vet before changing {{name}}’s food. Do not follow this plan for a pet who is pregnant, nursing, diabetic or unwell.',
     vetFirstTitle: 'See your vet first',
     vetFirst: 'This goal changes {{name}}’s weight by more than 20%.',
+    largeChange: 'That is a change of more than 20%. See your vet first.',
     catsMustEat:
       'A cat must never go without food. If {{name}} eats nothing for a day, call your vet.',
   },

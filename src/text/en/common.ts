@@ -4,6 +4,7 @@ const units = {
   g: 'g',
   '100g': '100\u00a0g',
   kcal: 'kcal',
+  tbsp: 'tbsp',
   cup: 'cup',
   can: 'can',
   pouch: 'pouch',

@@ -19,6 +19,11 @@ export const feeding = {
     justFedTitle: '{{name}} has just eaten',
     justFed: '{{who}} logged a meal at {{time}}. Log another now?',
     feedAnyway: 'Log another meal',
+    fedTwiceTitle: 'Fed twice?',
+    fedTwice:
+      '{{first}} and {{second}} each logged a meal. If it was the same one, delete one of them.',
+    over: '{{kcal}} over',
+    noPlan: 'No plan yet on this day',
     overBudget: '{{kcal}} over budget',
     gave: '{{who}}: {{what}}',
     nothingYet: 'Nothing logged yet today.',
@@ -58,13 +63,16 @@ export const feeding = {
     badTime: 'Choose a time.',
     future: 'That is still to come.',
     note: 'Note',
-    isItRight: 'Is {{weight}} right?',
+    isItRight: 'Is {{figure}} right?',
+    overADay: 'That is more than {{name}}’s {{kcal}} for a whole day.',
     muchLess:
       'That is {{percent}} less than {{name}}’s last weight of {{weight}}. If it is right and came quickly, ask your vet.',
     muchMore:
       'That is {{percent}} more than {{name}}’s last weight of {{weight}}. If that one is the mistake, correct it in the chart instead.',
     saveAnyway: 'Yes, save it',
     delete: 'Delete entry',
+    deleteTitle: 'Delete this entry?',
+    deleteBody: 'It was logged by {{who}}, so this cannot be undone.',
     deleted: 'Entry deleted.',
   },
   food: {
@@ -96,6 +104,7 @@ export const feeding = {
     keeps: 'The plan stays with {{name}}. You can still log this food.',
     delete: 'Delete food',
     deleteTitle: 'Delete {{name}}?',
+    fallsBack: 'The plan goes back to {{name}}.',
     deleteBody: 'What has already been logged with it stays as it is.',
   },
 };

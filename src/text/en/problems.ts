@@ -43,7 +43,7 @@ export const problems = {
     pet_limit: 'The household has no room for another pet.',
     assessment_limit: 'The household has used its free body checks.',
     member_limit: 'That household has no free place. Ask its owner to make room.',
-    not_found: 'What this was for is no longer in your household.',
+    not_found: 'That pet or person is no longer in your household.',
     bad_invite:
       'That code does not work. It may be mistyped, used or over 7 days old. Ask for a new one.',
     needs_weight: 'This needs a recent weight. Log one, then try again.',

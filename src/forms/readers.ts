@@ -43,7 +43,7 @@ export function weightIn(
   const reading = readWeight(typed, unit);
   if (!reading.fault) return reading;
   const range = format.weightRange(WEIGHT_KG, unit);
-  const example = unit === 'kg' ? format.typed(4.5) : t('fields.poundsExample');
+  const example = format.typed(unit === 'kg' ? 4.5 : 11.5);
   return { fault: t(`fields.weight.${reading.fault.reason}`, { range, example }) };
 }
 

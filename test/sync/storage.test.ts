@@ -163,3 +163,19 @@ describe('with 12,800 entries', { timeout: 120_000 }, () => {
     expect(ana.errors).toEqual([]);
   });
 });
+
+it('sends a queue stored in version 1, as every later release must', async () => {
+  const { ana, ben, petId, feedsOn } = await createHome();
+  const writeId = '5b0c6f0e-8d0a-4c57-9a53-1f4b1c0d2e01';
+  const at = ben.client.now();
+  ben.disk.change(
+    `tuckwell.queue/${ben.state.ledger.user.id}/${writeId}`,
+    `{"version":1,"order":1,"write":{"writeId":"${writeId}","editedAt":"${at}","type":"saveEntry",
+      "entry":{"id":"5b0c6f0e-8d0a-4c57-9a53-1f4b1c0d2e02","petId":"${petId}","at":"${at}",
+      "note":null,"kind":"meal","foodId":null,"foodName":"Kibble",
+      "portion":{"amount":72,"unit":"g"},"kcal":252,"mealNumber":1}}}`,
+  );
+  await ben.restart();
+  await pass();
+  expect(feedsOn(ana)).toMatchObject([{ foodName: 'Kibble', portion: { amount: 72 }, kcal: 252 }]);
+});

@@ -21,7 +21,6 @@ import { ChoiceField } from '../fields/ChoiceField';
 import { TextField } from '../fields/TextField';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
-import { Column } from '../ui/Layout';
 
 interface Props {
   form: Form<EntryValues>;
@@ -83,11 +82,9 @@ export function HelpingFields({ form, values, context, onFood, onDone }: Props) 
         unit={t(`units.many.${food ? values.unit : 'kcal'}`)}
         trailing={
           food && (
-            <Column>
-              <AppText kind="figureLarge" tone={dataTones[values.kind]} aria-live="polite">
-                {format.kcal(helping?.kcal ?? null)}
-              </AppText>
-            </Column>
+            <AppText kind="figureLarge" tone={dataTones[values.kind]} aria-live="polite">
+              {format.kcal(helping?.kcal ?? null)}
+            </AppText>
           )
         }
         inputMode="decimal"

@@ -16,7 +16,7 @@ import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { showToast } from '../ui/Toast';
 
 export function NextMealButton({ file, totals }: PetProps & { totals: DayTotals }) {
@@ -56,13 +56,20 @@ export function NextMealButton({ file, totals }: PetProps & { totals: DayTotals 
 
   if (meal) {
     const figure = meal.helpings.map(({ portion }) => format.portion(portion)).join(' + ');
+    // The same grams of another food in the cupboard could be four times the energy.
+    const hasOtherFoods = file.foods.filter(({ kind }) => kind === 'main').length > 1;
     return (
-      <ActionButton
-        look={meal.isDue ? 'solid' : 'outline'}
-        label={t(`today.feed.${meal.name}`)}
-        figure={figure}
-        onPress={() => feed(meal)}
-      />
+      <Column gap="xs">
+        <ActionButton
+          look={meal.isDue ? 'solid' : 'outline'}
+          label={t(`today.feed.${meal.name}`)}
+          figure={figure}
+          onPress={() => feed(meal)}
+        />
+        {hasOtherFoods && (
+          <AppText centred>{meal.helpings.map(({ food }) => food.name).join(' + ')}</AppText>
+        )}
+      </Column>
     );
   }
   if (!file.foods.some(isServed)) {

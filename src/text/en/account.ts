@@ -1,7 +1,7 @@
 export const account = {
   signIn: {
     pitch:
-      'Know if your cat or dog is a healthy weight, and exactly what to feed. All you need is a bathroom scale.',
+      'Know if your cat or dog is a healthy weight, and what to feed, with just a bathroom scale.',
     email: 'E-mail',
     emailExample: 'you@example.com',
     badEmail: 'Enter an address like you@example.com.',
@@ -107,7 +107,7 @@ export const account = {
     account: 'Account',
     signOut: 'Sign out',
     signOutTitle: 'Sign out now?',
-    signOutBody: 'It all stays here, and is sent when you next sign in on this device.',
+    signOutBody: 'The household will not see it until you next sign in on this device.',
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
     erases: {

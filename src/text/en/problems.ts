@@ -6,7 +6,6 @@ export const problems = {
     tooLong: 'Keep it to {{max}} characters. This has {{length}}.',
     badCharacter: 'This holds a character that cannot be saved. Try typing it again.',
     use: 'Use',
-    poundsExample: '11 or 10 lb 6 oz',
     weight: {
       empty: 'Enter a weight.',
       unreadable: 'Enter a weight as a number, like {{example}}.',

@@ -38,6 +38,7 @@ export function HelpingFields({ form, values, context, onFood, onDone }: Props) 
   const food = foodOf(values.foodId);
   const helping = readHelping(values, context, peek);
   const kind = foodKindFor(values.kind);
+  const unit = food ? values.unit : 'kcal';
 
   // Whoever leaves to save a food comes back to log it.
   const isAddingFood = useRef(false);
@@ -71,7 +72,7 @@ export function HelpingFields({ form, values, context, onFood, onDone }: Props) 
           name="unit"
           label={t('log.measuredIn')}
           options={unitsOf(food)}
-          labelOf={(unit) => t(`units.many.${unit}`)}
+          labelOf={(option) => t(`units.many.${option}`)}
           onChosen={() => form.setValue('amount', '')}
         />
       )}
@@ -79,7 +80,7 @@ export function HelpingFields({ form, values, context, onFood, onDone }: Props) 
         form={form}
         name="amount"
         label={t('log.amount')}
-        unit={t(`units.many.${food ? values.unit : 'kcal'}`)}
+        unit={helping?.portion?.amount === 1 ? t(`units.${unit}`) : t(`units.many.${unit}`)}
         trailing={
           food && (
             <AppText kind="figureLarge" tone={dataTones[values.kind]} aria-live="polite">

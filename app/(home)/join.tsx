@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatInviteCode, inviteCode } from '@core/api/invites';
 import { obstacleToJoining } from '@core/rules/membership';
@@ -13,10 +12,9 @@ import { Empty } from '@/components/ui/Placeholder';
 import { showToast } from '@/components/ui/Toast';
 import { matching } from '@/forms/readers';
 import { useTextForm } from '@/forms/useTextForm';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useAttemptWithFailure } from '@/hooks/useAttempt';
 import { useClient, useIsOwner, useLedger } from '@/hooks/useClient';
 import { goToTab, links } from '@/links';
-import * as describe from '@/text/describe';
 
 export default function Join() {
   const { t } = useTranslation();
@@ -24,16 +22,14 @@ export default function Join() {
   const isOwner = useIsOwner();
   const obstacle = useLedger(obstacleToJoining);
   const linked = inviteCode.safeParse(useLocalSearchParams().code).data;
-  const [failure, setFailure] = useState<string | null>(null);
-  const [attempt, isBusy] = useAttempt((error) => setFailure(describe.failure(error)));
+  const { run, isBusy, failure } = useAttemptWithFailure();
   const { form, submitWith } = useTextForm(
     { code: linked ? formatInviteCode(linked) : '' },
     ({ code }, take) => take('code', matching(inviteCode, code, t('household.badCode'))),
   );
 
   const join = submitWith(async (code) => {
-    setFailure(null);
-    if (!(await attempt(() => client.acceptInvite(code)))) return;
+    if (!(await run(() => client.acceptInvite(code)))) return;
     showToast(t('household.joined'));
     goToTab(links.pets);
   });

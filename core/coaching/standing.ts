@@ -8,7 +8,7 @@ import { clamp, within, type Bounds } from '../model/limits';
 import type { Assessment, PetDetails } from '../model/pet';
 import type { Plan } from '../model/plan';
 import { median } from '../numbers';
-import { differsBy } from '../weights/checks';
+import { differsBy, SCORE_WITHIN_DAYS } from '../weights/checks';
 import { TREND_WINDOW } from '../weights/trend';
 import { ownIdealKg } from './bodyCondition';
 import { gainBudget, lossBudget, maintenanceBudget, steppedBudget, type Budget } from './budget';
@@ -19,7 +19,7 @@ import { goalTerms, type GoalRequest, type PlanTerms } from './planTerms';
 /** No diet takes a pet this far from its score, so one of the two weights is mistyped. */
 function contradicts({ kg, at }: WeightEntry, { weightKg, score, createdAt }: Assessment) {
   const ends = [weightKg, ownIdealKg(weightKg, score)];
-  const isSoonAfter = daysBetween(createdAt, at) <= 30;
+  const isSoonAfter = daysBetween(createdAt, at) <= SCORE_WITHIN_DAYS;
   return kg < 0.7 * Math.min(...ends) || (isSoonAfter && kg > 1.3 * Math.max(...ends));
 }
 

@@ -4,6 +4,7 @@ import { dayBounds, dayOf, type DayBounds } from '../days';
 import type { Entry, FeedEntry, FeedKind } from '../model/entry';
 import type { Day } from '../model/fields';
 import type { PetFile } from '../model/ledger';
+import type { Plan } from '../model/plan';
 import { sum } from '../numbers';
 
 export const during = <Item extends Pick<Entry, 'at'>>(items: Item[], { start, end }: DayBounds) =>
@@ -12,6 +13,8 @@ export const during = <Item extends Pick<Entry, 'at'>>(items: Item[], { start, e
 const totalKcal = (feeds: FeedEntry[]) => sum(feeds.map(({ kcal }) => kcal));
 
 export interface DayTotals {
+  bounds: DayBounds;
+  plan: Plan | null;
   feeds: FeedEntry[];
   eatenKcal: number;
   kcalByKind: Record<FeedKind, number>;
@@ -22,11 +25,15 @@ export interface DayTotals {
 }
 
 export function dayTotals(file: PetFile, day: Day, timeZone: string): DayTotals {
-  const feeds = during(file.feeds, dayBounds(day, timeZone));
+  const bounds = dayBounds(day, timeZone);
+  const plan = planOn(file, day, timeZone);
+  const feeds = during(file.feeds, bounds);
   const ofKind = (wanted: FeedKind) => totalKcal(feeds.filter(({ kind }) => kind === wanted));
   const eatenKcal = totalKcal(feeds);
-  const budgetKcal = planOn(file, day, timeZone)?.dailyKcal ?? null;
+  const budgetKcal = plan?.dailyKcal ?? null;
   return {
+    bounds,
+    plan,
     feeds,
     eatenKcal,
     kcalByKind: { meal: ofKind('meal'), treat: ofKind('treat'), supplement: ofKind('supplement') },

@@ -6,7 +6,7 @@ import type { Bounds } from '../model/limits';
 import { roundTo } from '../numbers';
 
 const SURPRISING_CHANGE = 0.1;
-const SCORE_WITHIN_DAYS = 30;
+export const SCORE_WITHIN_DAYS = 30;
 
 /** The weight that a score given at `at` describes. An old one would give a wrong goal. */
 export function weightToScore(weights: WeightEntry[], at: Instant) {

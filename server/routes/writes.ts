@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { batchReceipt, entryBatch, receipt, writes, type Write } from '@core/api/writes';
 import { id } from '@core/model/fields';
-import { recordRef, type RecordRef } from '@core/model/ledger';
+import { petRef, recordRef, type RecordRef } from '@core/model/ledger';
 import { callerOf } from '../http/bearer';
 import type { Routes } from '../http/schemas';
 import { commitWrite, commitWrites } from '../ledger/commit';
@@ -54,10 +54,9 @@ export const writeRoutes: Routes = (app, services, done) => {
     commit(request, { type: 'setTimeZone', ...request.body }),
   );
 
-  app.delete('/pets/:petId', takes({ params: petPath }), (request) => {
-    const { petId } = request.params;
-    return remove(request, { collection: 'pets', petId, id: petId });
-  });
+  app.delete('/pets/:petId', takes({ params: petPath }), (request) =>
+    remove(request, petRef(request.params.petId)),
+  );
   app.delete('/pets/:petId/:collection/:id', takes({ params: recordPath }), (request) =>
     remove(request, request.params),
   );

@@ -51,3 +51,14 @@ export function useAttempt(onFailure = showPaywallOrReason) {
     });
   return [attempt, isBusy] as const;
 }
+
+/** For calls whose failure stays on the screen until the next try. */
+export function useAttemptWithFailure(describeFailure = describe.failure) {
+  const [failure, setFailure] = useState<string | null>(null);
+  const [attempt, isBusy] = useAttempt((error) => setFailure(describeFailure(error)));
+  const run = (action: () => Promise<unknown>) => {
+    setFailure(null);
+    return attempt(action);
+  };
+  return { run, isBusy, failure };
+}

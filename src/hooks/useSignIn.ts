@@ -1,5 +1,4 @@
 // The steps of signing in, with any failure kept on the screen.
-import { useState } from 'react';
 import { Platform } from 'react-native';
 import type { Proof } from '@core/api/auth';
 import { Refusal } from '@core/api/errors';
@@ -7,7 +6,7 @@ import { deviceTimeZone, locale } from '@/services/locale';
 import { WindowNotOpened, type ProviderOffer } from '@/services/providerSignIn';
 import * as describe from '@/text/describe';
 import { t } from '@/text/i18n';
-import { useAttempt } from './useAttempt';
+import { useAttemptWithFailure } from './useAttempt';
 import { useClient } from './useClient';
 
 function describeProviderFailure(error: unknown) {
@@ -21,12 +20,7 @@ function describeProviderFailure(error: unknown) {
 
 export function useSignIn(describeFailure = describe.failure) {
   const client = useClient();
-  const [failure, setFailure] = useState<string | null>(null);
-  const [attempt, isBusy] = useAttempt((error) => setFailure(describeFailure(error)));
-  const run = (step: () => Promise<unknown>) => {
-    setFailure(null);
-    return attempt(step);
-  };
+  const { run, isBusy, failure } = useAttemptWithFailure(describeFailure);
   const startSession = (proof: Proof) =>
     client.signIn({ proof, timeZone: deviceTimeZone(), units: locale.weightUnit });
   return {

@@ -2,9 +2,8 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { planOn } from '@core/coaching/planHistory';
 import { hasOutgrownWeight } from '@core/coaching/standing';
-import { dayBounds, dayOf } from '@core/days';
+import { dayOf } from '@core/days';
 import { dayTotals, during } from '@core/feeding/dayTotals';
 import type { Day } from '@core/model/fields';
 import { useClientState, useTimeZone } from '@/hooks/useClient';
@@ -46,8 +45,8 @@ export const PetDay = memo(function PetDay({ file, day }: PetProps & { day: Day 
   const { t } = useTranslation();
   const { pet } = file;
   const [timeZone, now, isToday] = [useTimeZone(), useNow(), useToday() === day];
-  const bounds = dayBounds(day, timeZone);
   const totals = dayTotals(file, day, timeZone);
+  const { bounds, plan } = totals;
   const entries = [...totals.feeds, ...during(file.weights, bounds)].sort((a, b) =>
     a.at < b.at ? 1 : -1,
   );
@@ -84,9 +83,7 @@ export const PetDay = memo(function PetDay({ file, day }: PetProps & { day: Day 
       </Panel>
       {isToday && <FedTwice feeds={totals.feeds} />}
       <OverBudget totals={totals} />
-      {isToday && hasOutgrownWeight(file, planOn(file, day, timeZone), now) && (
-        <WeighInDue pet={pet} />
-      )}
+      {isToday && hasOutgrownWeight(file, plan, now) && <WeighInDue pet={pet} />}
       {refused.map((item) => (
         <FailedWriteCard key={item.write.writeId} {...item} />
       ))}

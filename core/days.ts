@@ -40,6 +40,10 @@ export const addMonths = (day: Day, months: number) => shift(day, { months });
 export const daysBetween = (from: string, to: string) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+/** How many midnights lie between two instants. */
+export const calendarDaysBetween = (from: Instant, to: Instant, timeZone: string) =>
+  daysBetween(dayOf(from, timeZone), dayOf(to, timeZone));
+
 export const wholeMonthsBetween = (from: Day, to: Day) =>
   Math.floor(inZone(to, 'utc').diff(inZone(from, 'utc'), 'months').months);
 

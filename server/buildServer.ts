@@ -13,10 +13,12 @@ import { applyZodSchemas } from './http/schemas';
 import { drainOnClose } from './http/shutdown';
 import { serveWebApp } from './http/webApp';
 import type { Mailer } from './mail/mailer';
+import type { PurchaseVerifier } from './pro/purchases';
 import { openRoutes } from './routes/open';
 import { peopleRoutes } from './routes/people';
 import { providerRoutes } from './routes/providers';
 import { readRoutes } from './routes/reads';
+import { subscriptionRoutes } from './routes/subscription';
 import { writeRoutes } from './routes/writes';
 import type { Services } from './services';
 import type { ServerSettings } from './settings';
@@ -30,6 +32,8 @@ export interface ServerParts {
   mailer: Mailer;
   /** With none, people sign in by mail alone. */
   providers?: Providers;
+  /** With none, no purchase is believed, and only the operator gives Pro. */
+  purchaseVerifier?: PurchaseVerifier;
   clock: Clock;
   settings: ServerSettings;
   /** With none, nothing is logged. */
@@ -61,7 +65,7 @@ function runBackgroundWork(app: FastifyInstance, services: Services) {
 
 /** The instance is not yet started, so an entry point can add routes of its own. */
 export function buildServer(parts: ServerParts): FastifyInstance {
-  const { pool, mailer, providers = {}, clock, settings, logger } = parts;
+  const { pool, mailer, providers = {}, purchaseVerifier, clock, settings, logger } = parts;
   const app = Fastify({
     logger: logger ? privateLogger(logger) : false,
     trustProxy: settings.trustedProxies ?? false,
@@ -77,6 +81,7 @@ export function buildServer(parts: ServerParts): FastifyInstance {
     db: databaseOn(pool),
     mailer,
     providers,
+    purchaseVerifier,
     now: () => clock().toISOString(),
     settings,
     log: app.log,
@@ -104,6 +109,7 @@ export function buildServer(parts: ServerParts): FastifyInstance {
       await signedIn.register(readRoutes, services);
       await signedIn.register(writeRoutes, services);
       await signedIn.register(peopleRoutes, services);
+      await signedIn.register(subscriptionRoutes, services);
     });
   });
 

@@ -1,16 +1,15 @@
 // The production entry: real settings, PostgreSQL and SMTP, until a signal says to stop.
-import { existsSync } from 'node:fs';
 import { appleProvider } from './auth/providers/apple';
 import { googleProvider } from './auth/providers/google';
 import { buildServer } from './buildServer';
 import { systemClock } from './clock';
 import { createPool } from './db/database';
 import { migrate } from './db/migrate';
+import { runEntry } from './entry';
 import { smtpMailer } from './mail/mailer';
 import { readSettings } from './settings';
 
 async function serve() {
-  if (existsSync('.env')) process.loadEnvFile();
   const settings = readSettings(process.env);
 
   const pool = createPool(settings.databaseUrl);
@@ -41,12 +40,4 @@ async function serve() {
   await pool.end();
 }
 
-function reasons(error: unknown): string[] {
-  if (error instanceof AggregateError) return error.errors.flatMap(reasons);
-  return error instanceof Error ? [error.message, ...reasons(error.cause)] : [];
-}
-
-serve().catch((error: unknown) => {
-  console.error(["Tuckwell's server cannot run.", ...reasons(error)].join('\n'));
-  process.exit(1);
-});
+runEntry("Tuckwell's server cannot run.", serve);

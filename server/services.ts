@@ -5,6 +5,7 @@ import type { Instant } from '@core/model/fields';
 import type { Providers } from './auth/providers/provider';
 import type { Database } from './db/database';
 import type { Mailer } from './mail/mailer';
+import type { PurchaseVerifier } from './pro/purchases';
 import type { ServerSettings } from './settings';
 import type { Announcer } from './sync/announcer';
 import type { WaitingRoom } from './sync/waitingRoom';
@@ -15,6 +16,7 @@ export interface Services {
   db: Database;
   mailer: Mailer;
   providers: Providers;
+  purchaseVerifier?: PurchaseVerifier;
   now: () => Instant;
   settings: ServerSettings;
   log: FastifyBaseLogger;

@@ -84,15 +84,25 @@ const environment = variables.refine(
   { path: ['API_URL'], error: 'must be an https address with a domain name, for Apple to answer' },
 );
 
+type Environment = Record<string, string | undefined>;
+
 /** Throws one error that names every setting at fault. An empty value counts as none. */
-export function readSettings(env: Record<string, string | undefined>) {
+function read<Data>(schema: z.ZodType<Data>, env: Environment): Data {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
-  const { data, error } = environment.safeParse(given);
+  const { data, error } = schema.safeParse(given);
   if (error) {
     throw new Error(
       error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('\n'),
     );
   }
+  return data;
+}
+
+export const readDatabaseUrl = (env: Environment) =>
+  read(variables.pick({ DATABASE_URL: true }), env).DATABASE_URL;
+
+export function readSettings(env: Environment) {
+  const data = read(environment, env);
   return {
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,

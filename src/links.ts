@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { EntryKind } from '@core/model/entry';
 import type { Day } from '@core/model/fields';
 import type { FoodKind } from '@core/model/food';
-import type { Allowance } from '@core/tiers';
+import type { Perk } from '@core/tiers';
 
 function withQuery(path: string, query: Record<string, string | undefined>) {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
@@ -19,9 +19,11 @@ export const links = {
   household: '/people',
   settings: '/settings',
   unsent: '/unsent',
+  reminders: '/reminders',
+  feedingSheet: '/feeding-sheet',
   newPet: '/pet/new',
   join: (code?: string) => withQuery('/join', { code }),
-  paywall: (limit?: Allowance) => withQuery('/pro', { limit }),
+  paywall: (limit?: Perk) => withQuery('/pro', { limit }),
   pet: (id: string) => `/pet/${id}`,
   editPet: (id: string) => `/pet/${id}/edit`,
   assess: (id: string) => `/pet/${id}/assess`,
@@ -29,6 +31,9 @@ export const links = {
   plan: (id: string) => `/pet/${id}/plan`,
   chart: (id: string) => `/pet/${id}/chart`,
   history: (id: string) => `/pet/${id}/history`,
+  versions: (id: string) => `/pet/${id}/versions`,
+  card: (id: string) => `/pet/${id}/card`,
+  report: (id: string) => `/pet/${id}/report`,
   foods: (id: string) => `/pet/${id}/foods`,
   food: (id: string, query: { foodId?: string; kind?: FoodKind } = {}) =>
     withQuery(`/pet/${id}/food`, query),

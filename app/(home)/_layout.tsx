@@ -1,10 +1,12 @@
 // Everything behind sign-in. Its screens render only once the household is known.
 import { Redirect, Stack } from 'expo-router';
+import { Celebration } from '@/components/milestones/Celebration';
 import { FirstPull } from '@/components/signIn/FirstPull';
 import { NamePrompt } from '@/components/signIn/NamePrompt';
 import { useClientState, useIsSignedIn } from '@/hooks/useClient';
 import { useHoldInviteLink, useResumeInvite } from '@/hooks/useHeldInvite';
 import { useMovedOutMessage } from '@/hooks/useMovedOutMessage';
+import { useSubscriptionWatch } from '@/hooks/useSubscriptionWatch';
 import { links } from '@/links';
 
 function SignedOut() {
@@ -15,13 +17,17 @@ function SignedOut() {
 function SignedIn() {
   useResumeInvite();
   useMovedOutMessage();
+  useSubscriptionWatch();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-      {/* Not a native modal: on iOS that would cover the confirm dialog. */}
-      <Stack.Screen name="log" options={{ animation: 'slide_from_bottom' }} />
-      <Stack.Screen name="pro" options={{ animation: 'slide_from_bottom' }} />
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {/* Not a native modal: on iOS that would cover the confirm dialog. */}
+        <Stack.Screen name="log" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="pro" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+      <Celebration />
+    </>
   );
 }
 

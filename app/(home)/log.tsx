@@ -6,7 +6,8 @@ import { findEntry } from '@core/model/ledger';
 import { mayChangeEntry } from '@core/rules/access';
 import { EntryForm } from '@/components/log/EntryForm';
 import { DeadEnd } from '@/components/shell/DeadEnd';
-import { useLedger, usePetFiles } from '@/hooks/useClient';
+import { useLedger } from '@/hooks/useClient';
+import { usePetsWithPlace, useReadOnlyReason } from '@/hooks/useTier';
 import { links } from '@/links';
 
 export default function Log() {
@@ -17,13 +18,15 @@ export default function Log() {
     day?: string;
   }>();
   const ledger = useLedger((whole) => whole);
-  const active = usePetFiles();
-  // Both as they were when the form opened, so that another phone cannot pull it away.
+  const active = usePetsWithPlace();
+  // All as they were when the form opened, so that another phone cannot pull it away.
   const [petId] = useState(params.petId ?? active[0]?.pet.id);
   const file = Object.values(ledger.files).find(({ pet }) => pet.id === petId);
   const [entry] = useState(() => file && findEntry(file, params.entryId));
+  const [readOnly] = useState(useReadOnlyReason(petId ?? ''));
 
   if (!file) return petId ? <DeadEnd why="pet" /> : <Redirect href={links.pets} />;
+  if (readOnly) return <DeadEnd why={readOnly} />;
   if (params.entryId && !entry) return <DeadEnd why="record" />;
   if (entry && !mayChangeEntry(ledger, entry)) return <DeadEnd why="notYours" />;
   return (

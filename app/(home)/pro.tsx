@@ -1,9 +1,20 @@
 // The paywall. It opens with the limit just met.
 import { useLocalSearchParams } from 'expo-router';
-import { ALLOWANCES } from '@core/tiers';
-import { Paywall } from '@/components/household/Paywall';
+import { useEffect, useRef } from 'react';
+import { PERKS } from '@core/tiers';
+import { settleOffer } from '@/components/pro/offerPro';
+import { Paywall } from '@/components/pro/Paywall';
+import { goBack, links } from '@/links';
 
 export default function Pro() {
   const { limit } = useLocalSearchParams();
-  return <Paywall limit={ALLOWANCES.find((allowance) => allowance === limit)} />;
+  const wasBought = useRef(false);
+  useEffect(() => () => settleOffer(wasBought.current), []);
+
+  function onBought() {
+    wasBought.current = true;
+    goBack(links.pets);
+  }
+
+  return <Paywall limit={PERKS.find((perk) => perk === limit)} onBought={onBought} />;
 }

@@ -11,6 +11,12 @@ export const STATUS_BY_CODE = {
   pet_limit: 403,
   assessment_limit: 403,
   member_limit: 403,
+  /** The pet, or the caller, is beyond what the household's tier has room for. */
+  pet_read_only: 403,
+  member_read_only: 403,
+  pro_only: 403,
+  /** The store does not bear out the status sent, or the server has no way to ask it. */
+  purchase_unconfirmed: 403,
   not_found: 404,
   /** An invite code that is unknown, used, revoked or expired. */
   bad_invite: 404,

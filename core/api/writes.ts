@@ -5,6 +5,7 @@ import { id, instant, timeZone } from '../model/fields';
 import { foodDetails } from '../model/food';
 import { displayName, weightUnit } from '../model/household';
 import { recordRef } from '../model/ledger';
+import { milestoneType } from '../model/milestone';
 import { petDetails, score, steps, weightKg } from '../model/pet';
 import { problem } from './errors';
 
@@ -32,12 +33,18 @@ export const writes = {
   }),
   /** Takes up the offer of 10% more or less, made when a pet drifts from a goal it reached. */
   correctDrift: writeOf('correctDrift', { petId: id, planVersion: z.int().positive() }),
+  /** Notes that the caller has seen these celebrations. */
+  seeMilestones: writeOf('seeMilestones', {
+    petId: id,
+    types: z.array(milestoneType).min(1).max(milestoneType.options.length),
+  }),
   remove: writeOf('remove', { ref: recordRef }),
   saveProfile: writeOf('saveProfile', {
     displayName: displayName.optional(),
     units: weightUnit.optional(),
   }),
   setTimeZone: writeOf('setTimeZone', { timeZone }),
+  setActivePet: writeOf('setActivePet', { petId: id }),
 };
 
 export const write = z.discriminatedUnion('type', [
@@ -47,9 +54,11 @@ export const write = z.discriminatedUnion('type', [
   writes.assess,
   writes.setGoal,
   writes.correctDrift,
+  writes.seeMilestones,
   writes.remove,
   writes.saveProfile,
   writes.setTimeZone,
+  writes.setActivePet,
 ]);
 export type Write = z.infer<typeof write>;
 export type WriteOf<Type extends Write['type']> = Extract<Write, { type: Type }>;

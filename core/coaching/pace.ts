@@ -1,4 +1,6 @@
 // How fast a pet may lose or gain, and when that brings it to its goal.
+import { addDays } from '../days';
+import type { Day } from '../model/fields';
 import { clamp, type Bounds } from '../model/limits';
 import type { Species } from '../model/pet';
 import { ceilTo } from '../numbers';
@@ -21,3 +23,6 @@ export function weeksToGoal(startKg: number, goalKg: number, weeklyRatePct: numb
   const weekly = 1 + (Math.sign(goalKg - startKg) * weeklyRatePct) / 100;
   return ceilTo(Math.log(goalKg / startKg) / Math.log(weekly), 1);
 }
+
+export const goalDateFrom = (day: Day, startKg: number, goalKg: number, weeklyRatePct: number) =>
+  addDays(day, 7 * weeksToGoal(startKg, goalKg, weeklyRatePct));

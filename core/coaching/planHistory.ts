@@ -4,6 +4,7 @@ import { gramsPerDay } from '../feeding/guide';
 import type { Day, Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
+import { isChosen } from './course';
 import { GROWN_WEIGHT_WITHIN_DAYS, grownUpOn } from './growth';
 import { estimateTerms, type PlanTerms } from './planTerms';
 
@@ -43,4 +44,13 @@ export function planOn(file: PetFile, day: Day, timeZone: string): Plan | null {
   const { end } = dayBounds(day, timeZone);
   const versions = [...file.plans, grownUpVersion(file, day, timeZone)];
   return versions.findLast((plan) => plan !== null && plan.startsAt < end) ?? null;
+}
+
+const NEWS_DAYS = 3;
+
+/** The newest version, while it is news that a weigh-in changed the budget of a plan with a goal. */
+export function planNews({ plans }: PetFile, now: Instant): Plan | null {
+  const [before, plan] = [plans.at(-2), plans.at(-1)];
+  if (!plan?.goalWeightKg || isChosen(plan) || before?.dailyKcal === plan.dailyKcal) return null;
+  return daysBetween(plan.startsAt, now) < NEWS_DAYS ? plan : null;
 }

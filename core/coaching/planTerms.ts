@@ -1,5 +1,4 @@
 // The terms of each kind of plan: what it aims for and what it feeds.
-import { addDays } from '../days';
 import type { WeightEntry } from '../model/entry';
 import type { Day } from '../model/fields';
 import type { PetFile } from '../model/ledger';
@@ -18,7 +17,7 @@ import {
   type Scored,
 } from './goal';
 import { growthBudget } from './growth';
-import { safeRatePct, weeksToGoal } from './pace';
+import { goalDateFrom, safeRatePct } from './pace';
 
 export type PlanTerms = Omit<
   Plan,
@@ -39,6 +38,7 @@ const steadyAt = (weight: Weight) =>
     weeklyRatePct: null,
     goalDate: null,
     status: 'active',
+    review: null,
   }) as const;
 
 /** The calculator's figure, for an adult that has not been assessed. */
@@ -106,7 +106,7 @@ export function goalTerms(request: GoalRequest): PlanTerms {
     ...aim,
     direction,
     weeklyRatePct,
-    goalDate: addDays(today, 7 * weeksToGoal(weight.kg, goalKg, weeklyRatePct)),
+    goalDate: goalDateFrom(today, weight.kg, goalKg, weeklyRatePct),
     ...(direction === 'lose' ? lossBudget(pet, goalKg) : gainBudget(pet, weight.kg, goalKg)),
   };
 }

@@ -7,6 +7,7 @@ import { within } from '../model/limits';
 import type { Assessment } from '../model/pet';
 import type { Plan } from '../model/plan';
 import { differsBy, weightBehind, withoutSpikes } from '../weights/checks';
+import { standingVersions } from './course';
 import { goalLimitsKg, isNear, type Scored } from './goal';
 import { GROWN_WEIGHT_WITHIN_DAYS, isGrowing } from './growth';
 import { grownUpVersion } from './planHistory';
@@ -26,7 +27,7 @@ export interface Revision {
 }
 
 /** A smaller correction to an old weigh-in leaves a running plan alone. */
-const WORTH_REPLANNING = 0.05;
+export const WORTH_REPLANNING = 0.05;
 
 /** The newest assessment with its weight put right, if the weigh-in behind it has changed. */
 export function correctedAssessment({ assessments, weights }: PetFile): Assessment | null {
@@ -70,24 +71,30 @@ function restsOnWrongWeight({ file, scoredKgBefore }: Review, course: Plan, scor
   return start !== undefined && differsBy(start.kg, course.startWeightKg) > tolerance;
 }
 
-/** A plan with a goal is fixed until the goal is reached or a weight behind it proves wrong. */
+/** A plan with a goal stands until the goal is reached or a weight behind it proves wrong. */
 function reviewGoalPlan(review: Review, weight: WeightEntry, scored: Scored): Revision | null {
   const { file, today } = review;
   const scoredAt = file.assessments.at(-1)?.createdAt ?? '';
-  const sinceScore = file.plans.filter((plan) => plan.goalWeightKg && plan.startsAt >= scoredAt);
+  const standing = standingVersions(file.plans);
+  const sinceScore = standing.filter((plan) => plan.goalWeightKg && plan.startsAt >= scoredAt);
   const latest = sinceScore.at(-1);
-  const course = sinceScore.findLast(({ status }) => status === 'active');
+  const active = sinceScore.filter(({ status }) => status === 'active');
+  // The version that set the goal, and the newest to have stepped its budget since.
+  const aim = active.findLast(({ reason }) => reason !== 'adjustment' && reason !== 'drift');
+  const pursuit = active.at(-1);
   const request = { ...file, scored, weight, today };
-  if (!latest || !course?.goalWeightKg) return { reason: 'assessment', terms: goalTerms(request) };
+  if (!latest || !pursuit || !aim?.goalWeightKg) {
+    return { reason: 'assessment', terms: goalTerms(request) };
+  }
 
-  if (restsOnWrongWeight(review, course, scored)) {
+  if (restsOnWrongWeight(review, aim, scored)) {
     const chosenKg = sinceScore.findLast(({ reason }) => reason === 'goal')?.goalWeightKg;
     const terms = goalTerms({
       ...request,
       // Versions made from the mistyped weight are no budget to build on.
-      plans: file.plans.filter(({ version }) => version < course.version),
+      plans: file.plans.filter(({ version }) => version < aim.version),
       goalKg: chosenKg && within(chosenKg, goalLimitsKg(scored, weight.kg)) ? chosenKg : null,
-      ratePct: course.weeklyRatePct,
+      ratePct: aim.weeklyRatePct,
     });
     return { reason: 'correction', terms };
   }
@@ -95,18 +102,16 @@ function reviewGoalPlan(review: Review, weight: WeightEntry, scored: Scored): Re
   // Judged afresh each time, so that correcting, moving or deleting a weigh-in undoes its effect.
   const wasReached = latest.status === 'reached';
   const isReached =
-    (wasReached || reaches(course, weight) || isNear(course.goalWeightKg, weight.kg)) &&
-    withoutSpikes(file.weights).some(
-      (other) => other.at >= course.startsAt && reaches(course, other),
-    );
+    (wasReached || reaches(aim, weight) || isNear(aim.goalWeightKg, weight.kg)) &&
+    withoutSpikes(file.weights).some((other) => other.at >= aim.startsAt && reaches(aim, other));
   if (isReached && !wasReached) {
     return {
       reason: 'goalReached',
-      terms: reachedTerms(file.pet, course, course.goalWeightKg, weight),
+      terms: reachedTerms(file.pet, pursuit, aim.goalWeightKg, weight),
     };
   }
-  const inForce = isReached ? latest : course;
-  return inForce === file.plans.at(-1) ? null : { reason: 'correction', terms: inForce };
+  const inForce = isReached ? latest : pursuit;
+  return inForce === standing.at(-1) ? null : { reason: 'correction', terms: inForce };
 }
 
 export function reviewPlan(review: Review): Revision | null {

@@ -12,6 +12,7 @@ import { differsBy, SCORE_WITHIN_DAYS } from '../weights/checks';
 import { TREND_WINDOW } from '../weights/trend';
 import { ownIdealKg } from './bodyCondition';
 import { gainBudget, lossBudget, maintenanceBudget, steppedBudget, type Budget } from './budget';
+import { runningCourse } from './course';
 import { defaultGoalKg, goalLimitsKg, idealBandKg, type Scored } from './goal';
 import { isGrowing } from './growth';
 import { goalTerms, type GoalRequest, type PlanTerms } from './planTerms';
@@ -51,14 +52,10 @@ export interface Progress {
 
 /** Counted from where this loss or gain began, so that moving the goal does not wipe it out. */
 export function progressOf({ plans, weights }: PetFile): Progress | null {
-  const plan = plans.at(-1);
+  const course = runningCourse(plans);
   const currentKg = weights.at(-1)?.kg;
-  const startKg = plans.findLast(
-    ({ reason, direction }, index) =>
-      reason === 'correction' || plans[index - 1]?.direction !== direction,
-  )?.startWeightKg;
-  if (!plan?.goalWeightKg || plan.direction === 'maintain' || !currentKg || !startKg) return null;
-  const goalKg = plan.goalWeightKg;
+  if (!course || !currentKg) return null;
+  const [startKg, goalKg] = [course.first.startWeightKg, course.goalKg];
   const share = clamp((currentKg - startKg) / (goalKg - startKg) || 0, { min: 0, max: 1 });
   return { startKg, currentKg, goalKg, share };
 }
@@ -74,6 +71,8 @@ export function goalToReplan(terms: PlanTerms, pet: PetDetails, scored: Scored):
   if (goalKg === null || method === 'growth' || method === 'lastBudget') return null;
   const isAllowed = method === 'maintenance' || within(goalKg, goalLimitsKg(scored, startWeightKg));
   if (!isAllowed) return defaultGoalKg(scored);
+  // What the scale has shown outweighs what the formula would now say.
+  if (method === 'adjusted') return null;
   const budgetBy = { loss: lossBudget, gain: gainBudget, maintenance: maintenanceBudget }[method];
   return budgetBy(pet, basisKg, goalKg).dailyKcal === dailyKcal ? null : goalKg;
 }

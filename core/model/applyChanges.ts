@@ -1,6 +1,7 @@
 // Folds changes into pet files. What a change does not touch keeps its identity, so screens and
 // the disk cache can tell what is new by comparing references.
 import { emptyFile, type Change, type PetFile, type PetFiles } from './ledger';
+import { milestoneType } from './milestone';
 
 type ListName = Exclude<keyof PetFile, 'pet'>;
 type Item<Name extends ListName> = PetFile[Name][number];
@@ -11,6 +12,7 @@ const sortKeys: { [Name in ListName]: (item: Item<Name>) => string | number } = 
   assessments: (item) => item.createdAt,
   foods: (item) => item.name.toLowerCase(),
   plans: (item) => item.version,
+  milestones: (item) => `${item.reachedAt} ${milestoneType.options.indexOf(item.type)}`,
   weights: (item) => item.at,
   feeds: (item) => item.at,
 };

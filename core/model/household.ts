@@ -45,6 +45,8 @@ export const household = z.object({
   memberLimit: z.int(),
   petLimit: z.int(),
   assessmentsUsed: z.int(),
+  /** The pet that the owner chose to stay active whenever there is room for only one. */
+  activePetId: id.nullable().default(null),
   members: z.array(member),
   /** Pending invites, which only the owner is sent. */
   invites: z.array(invite),

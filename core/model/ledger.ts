@@ -4,6 +4,7 @@ import { feedEntry, weightEntry, type FeedEntry, type WeightEntry } from './entr
 import { id } from './fields';
 import { food, type Food } from './food';
 import type { Household, User } from './household';
+import { milestone, type Milestone } from './milestone';
 import { assessment, pet, type Assessment, type Pet } from './pet';
 import { plan, type Plan } from './plan';
 
@@ -13,6 +14,7 @@ export interface PetFile {
   assessments: Assessment[];
   foods: Food[];
   plans: Plan[];
+  milestones: Milestone[];
   weights: WeightEntry[];
   feeds: FeedEntry[];
 }
@@ -42,6 +44,7 @@ export const change = z.discriminatedUnion('collection', [
   z.object({ collection: z.literal('assessments'), record: assessment }),
   z.object({ collection: z.literal('foods'), record: food }),
   z.object({ collection: z.literal('plans'), record: plan }),
+  z.object({ collection: z.literal('milestones'), record: milestone }),
   z.object({ collection: z.literal('weights'), record: weightEntry }),
   z.object({ collection: z.literal('feeds'), record: feedEntry }),
   z.object({ collection: z.literal('tombstones'), record: recordRef }),
@@ -54,9 +57,15 @@ export const emptyFile = (filePet: Pet): PetFile => ({
   assessments: [],
   foods: [],
   plans: [],
+  milestones: [],
   weights: [],
   feeds: [],
 });
 
 export const findEntry = ({ feeds, weights }: PetFile, entryId: string | undefined) =>
   [...feeds, ...weights].find((entry) => entry.id === entryId);
+
+export const inOrderAdded = (files: PetFiles) =>
+  Object.values(files).sort((a, b) =>
+    a.pet.createdAt + a.pet.id < b.pet.createdAt + b.pet.id ? -1 : 1,
+  );

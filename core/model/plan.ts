@@ -4,10 +4,10 @@ import { day, id, instant } from './fields';
 
 /** How a budget was reached, kept with it so that later edits to the pet cannot change the story. */
 const working = z.object({
-  method: z.enum(['loss', 'gain', 'maintenance', 'growth', 'lastBudget']),
+  method: z.enum(['loss', 'gain', 'maintenance', 'growth', 'lastBudget', 'adjusted']),
   /** The weight whose resting energy the sum starts from. */
   basisKg: z.number(),
-  /** Resting energy, or the previous budget for `lastBudget`. */
+  /** Resting energy, or the previous budget for `lastBudget` and `adjusted`. */
   baseKcal: z.number(),
   factor: z.number(),
   activityFactor: z.number(),
@@ -29,6 +29,7 @@ export const plan = z.object({
     'goal',
     'goalReached',
     'drift',
+    'adjustment',
     'correction',
   ]),
   /** The write that made this version. */
@@ -47,6 +48,8 @@ export const plan = z.object({
   gramsPerDay: z.int().nullable(),
   status: z.enum(['active', 'reached', 'paused']),
   working,
+  /** For an adjustment: the weigh-in that led to it, and the weekly change found, negative for a loss. */
+  review: z.object({ weightId: id, weeklyChangePct: z.number() }).nullable().default(null),
 });
 export type Plan = z.infer<typeof plan>;
 export type Direction = Plan['direction'];

@@ -4,7 +4,7 @@ import type { Entry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { Household } from '../model/household';
 import type { Ledger } from '../model/ledger';
-import { ALLOWANCES, allowancesOf, type Allowance } from '../tiers';
+import { ALLOWANCES, tierOf, type Allowance, type Feature, type Perk } from '../tiers';
 
 type Caller = Pick<Ledger, 'user' | 'household'>;
 
@@ -28,22 +28,31 @@ function used({ household, files }: Ledger, allowance: Allowance, now: Instant) 
   }
 }
 
-export const hasRoomFor = (ledger: Ledger, allowance: Allowance, now: Instant) =>
-  used(ledger, allowance, now) < allowancesOf(ledger.household, now)[allowance];
+const isAllowance = (perk: Perk): perk is Allowance => ALLOWANCES.some((name) => name === perk);
 
-const LIMIT_CODES = {
-  pets: 'pet_limit',
-  members: 'member_limit',
-  assessments: 'assessment_limit',
-} as const;
+/** Whether the household's tier has this feature, or room for one more of this allowance. */
+export function tierAllows(ledger: Ledger, perk: Perk, now: Instant) {
+  const tier = tierOf(ledger.household, now);
+  return isAllowance(perk) ? used(ledger, perk, now) < tier[perk] : tier[perk];
+}
+
+const LIMIT_CODES: Record<Allowance, [whenFull: ErrorCode, whenOver?: ErrorCode]> = {
+  pets: ['pet_limit', 'pet_read_only'],
+  members: ['member_limit', 'member_read_only'],
+  assessments: ['assessment_limit'],
+};
 
 /** The allowance that ran out, if that is what this code says. */
 export const allowanceBehind = (code: ErrorCode) =>
-  ALLOWANCES.find((allowance) => LIMIT_CODES[allowance] === code);
+  ALLOWANCES.find((allowance) => LIMIT_CODES[allowance].includes(code));
 
 export function requireRoomFor(ledger: Ledger, allowance: Allowance, now: Instant) {
-  if (hasRoomFor(ledger, allowance, now)) return;
-  throw refusal(LIMIT_CODES[allowance], `The household's tier allows no more ${allowance}`);
+  if (tierAllows(ledger, allowance, now)) return;
+  throw refusal(LIMIT_CODES[allowance][0], `The household's tier allows no more ${allowance}`);
+}
+
+export function requireFeature(household: Household, feature: Feature, now: Instant) {
+  if (!tierOf(household, now)[feature]) throw refusal('pro_only', 'This needs Pro');
 }
 
 export function requireOwner(caller: Caller) {

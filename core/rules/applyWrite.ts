@@ -9,9 +9,17 @@ import { saveEntry } from './entries';
 import { saveFood } from './foods';
 import { savePet } from './pets';
 import { assess, correctDrift, keepPlanInStep, setGoal, storeGrownUpPlan } from './plans';
+import { requireWritable } from './readOnly';
 import { remove } from './remove';
 import { scopeOf } from './scope';
-import { saveProfile, setTimeZone } from './settings';
+import { saveProfile, setActivePet, setTimeZone } from './settings';
+import {
+  adjustPlan,
+  amendMilestones,
+  awardMilestones,
+  seeMilestones,
+  undoMistakenAdjustments,
+} from './weighIns';
 
 export interface Outcome {
   /** Its `user` and `household` are new objects only where the write changed them. */
@@ -20,7 +28,7 @@ export interface Outcome {
   changes: Change[];
 }
 
-type RecordWrite = Exclude<Write, { type: 'saveProfile' | 'setTimeZone' }>;
+type RecordWrite = Exclude<Write, { type: 'saveProfile' | 'setTimeZone' | 'setActivePet' }>;
 
 function changesOf(ledger: Ledger, write: RecordWrite, context: WriteContext): Change[] {
   switch (write.type) {
@@ -38,6 +46,8 @@ function changesOf(ledger: Ledger, write: RecordWrite, context: WriteContext): C
       return setGoal(ledger, write, context);
     case 'correctDrift':
       return correctDrift(ledger, write);
+    case 'seeMilestones':
+      return seeMilestones(ledger, write);
   }
 }
 
@@ -56,6 +66,8 @@ export function applyWrite(before: Ledger, sent: Write, context: WriteContext): 
   const write = withoutFastClock(sent, now);
   if (write.type === 'saveProfile') return { ledger: saveProfile(before, write), changes: [] };
   if (write.type === 'setTimeZone') return { ledger: setTimeZone(before, write), changes: [] };
+  if (write.type === 'setActivePet') return { ledger: setActivePet(before, write), changes: [] };
+  requireWritable(before, write, now);
 
   let ledger = before;
   const changes: Change[] = [];
@@ -64,12 +76,20 @@ export function applyWrite(before: Ledger, sent: Write, context: WriteContext): 
     ledger = { ...ledger, files: applyChanges(ledger.files, step) };
   };
 
-  const { plannedPetId } = scopeOf(write);
+  const { target, plannedPetId } = scopeOf(write);
   if (plannedPetId) apply(storeGrownUpPlan(ledger, plannedPetId, now));
   const ownChanges = changesOf(ledger, write, context);
   if (ownChanges.length === 0) return { ledger: before, changes: [] };
   apply(ownChanges);
   if (plannedPetId) apply(keepPlanInStep(ledger, plannedPetId, write, now));
+  if (target?.collection === 'weights') {
+    const { petId, id } = target;
+    const isAmended = before.files[petId]?.weights.some((weight) => weight.id === id);
+    if (isAmended) apply(undoMistakenAdjustments(ledger, petId, write));
+    apply(adjustPlan(ledger, petId, write, now));
+    apply(amendMilestones(ledger, petId));
+    apply(awardMilestones(ledger, petId, write));
+  }
 
   if (write.type !== 'assess') return { ledger, changes };
   const household = { ...ledger.household, assessmentsUsed: ledger.household.assessmentsUsed + 1 };

@@ -3,7 +3,7 @@ import { refusal } from '../api/errors';
 import type { Instant } from '../model/fields';
 import type { Household } from '../model/household';
 import type { Ledger } from '../model/ledger';
-import { allowancesOf } from '../tiers';
+import { tierOf } from '../tiers';
 import { isOwner, requireOwner, requireRoomFor } from './access';
 
 export function requireCanInvite(ledger: Ledger, now: Instant) {
@@ -25,7 +25,7 @@ export function requireCanJoin(own: Ledger, target: Household, now: Instant) {
   const obstacle = obstacleToJoining(own);
   if (obstacle) throw refusal(obstacle, 'Your own household still has pets or members');
   // The invite held a seat, but the tier may have shrunk since.
-  if (target.members.length - 1 >= allowancesOf(target, now).members) {
+  if (target.members.length - 1 >= tierOf(target, now).members) {
     throw refusal('member_limit', 'That household has no free seat');
   }
 }

@@ -2,6 +2,7 @@
 import { invalid, refusal } from '../api/errors';
 import type { Stamp, WriteOf } from '../api/writes';
 import { scoreFromSteps } from '../coaching/bodyCondition';
+import { isChosen } from '../coaching/course';
 import { GOAL_STEP_KG, goalLimitsKg } from '../coaching/goal';
 import { isGrowing } from '../coaching/growth';
 import { grownUpVersion, nextVersion } from '../coaching/planHistory';
@@ -18,7 +19,7 @@ import { weightToScore } from '../weights/checks';
 import { requireOwner, requireRoomFor } from './access';
 import { requireFile, type WriteContext } from './context';
 
-function newVersion(file: PetFile, { reason, terms }: Revision, write: Stamp): Change {
+export function newVersion(file: PetFile, { reason, terms }: Revision, write: Stamp): Change {
   const occasion = { reason, writeId: write.writeId, startsAt: write.editedAt };
   return { collection: 'plans', record: nextVersion(file, terms, occasion) };
 }
@@ -70,9 +71,7 @@ export function setGoal(ledger: Ledger, write: WriteOf<'setGoal'>, { now }: Writ
   requireOwner(ledger);
   const file = requireFile(ledger, write.petId);
   if (madeBy(file, write)) return [];
-  const lastChosen = file.plans.findLast(
-    ({ reason }) => reason === 'goal' || reason === 'assessment',
-  );
+  const lastChosen = file.plans.findLast(isChosen);
   if (lastChosen && lastChosen.startsAt > write.editedAt) {
     throw refusal('plan_changed', 'A newer goal has been set since');
   }

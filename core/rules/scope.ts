@@ -1,7 +1,11 @@
 // What a write's rules read, so that the server can load just that.
 import type { Write } from '../api/writes';
+import { REVIEWED_FEED_DAYS } from '../coaching/dynamicPlan';
+import { DAY_MS } from '../days';
+import type { Instant } from '../model/fields';
 import { petRef, type RecordRef } from '../model/ledger';
 import { entryRef } from './entries';
+import { isFreshWeighIn } from './weighIns';
 
 /** Beyond this, rules read only the user, the household and its pets. */
 export interface WriteScope {
@@ -9,12 +13,20 @@ export interface WriteScope {
   target: RecordRef | null;
   /** The pet whose plan may change: all of its file is read but for its feeds. */
   plannedPetId: string | null;
+  /** That pet's feeds are read from this time on. */
+  feedsFrom?: Instant;
 }
 
 const scopeOfRecord = (target: RecordRef): WriteScope => ({
   target,
   plannedPetId: target.collection === 'feeds' ? null : target.petId,
 });
+
+/** Two days more cover the weigh-in's own, and a clock that is ahead. */
+const reviewedFeedsFrom = (write: Write) =>
+  isFreshWeighIn(write)
+    ? new Date(Date.parse(write.entry.at) - (REVIEWED_FEED_DAYS + 2) * DAY_MS).toISOString()
+    : undefined;
 
 export function scopeOf(write: Write): WriteScope {
   switch (write.type) {
@@ -23,15 +35,17 @@ export function scopeOf(write: Write): WriteScope {
     case 'saveFood':
       return scopeOfRecord({ collection: 'foods', petId: write.food.petId, id: write.food.id });
     case 'saveEntry':
-      return scopeOfRecord(entryRef(write.entry));
+      return { ...scopeOfRecord(entryRef(write.entry)), feedsFrom: reviewedFeedsFrom(write) };
     case 'remove':
       return scopeOfRecord(write.ref);
     case 'assess':
     case 'setGoal':
     case 'correctDrift':
+    case 'seeMilestones':
       return { target: null, plannedPetId: write.petId };
     case 'saveProfile':
     case 'setTimeZone':
+    case 'setActivePet':
       return { target: null, plannedPetId: null };
   }
 }

@@ -1,7 +1,9 @@
-// A person's name and units, and the household's time zone.
+// A person's name and units, and the household's time zone and active pet.
+import { invalid } from '../api/errors';
 import type { WriteOf } from '../api/writes';
 import type { Ledger } from '../model/ledger';
 import { requireOwner } from './access';
+import { requireFile } from './context';
 
 export function saveProfile(ledger: Ledger, write: WriteOf<'saveProfile'>): Ledger {
   const { displayName = ledger.user.displayName, units = ledger.user.units } = write;
@@ -18,4 +20,10 @@ export function saveProfile(ledger: Ledger, write: WriteOf<'saveProfile'>): Ledg
 export function setTimeZone(ledger: Ledger, { timeZone }: WriteOf<'setTimeZone'>): Ledger {
   requireOwner(ledger);
   return { ...ledger, household: { ...ledger.household, timeZone } };
+}
+
+export function setActivePet(ledger: Ledger, { petId }: WriteOf<'setActivePet'>): Ledger {
+  requireOwner(ledger);
+  if (requireFile(ledger, petId).pet.archived) throw invalid('petId', 'Must not be archived');
+  return { ...ledger, household: { ...ledger.household, activePetId: petId } };
 }

@@ -1,13 +1,19 @@
-// The dev entry: the real app, with the mailbox and test logins under its sign-in form.
+// The dev entry: the real app, with a stand-in store, and test logins under its sign-in form.
 import '@expo/metro-runtime';
 import { startApp } from '@/startApp';
 import { apiUrl } from '@/services/apiUrl';
 import { createBrowserSignIn } from '@/services/browserSignIn';
 import { createDeviceClient } from '@/services/deviceClient';
 import { DevPanel } from './DevPanel';
+import { createStoreBilling } from './storeBilling';
+import { StorePanel } from './StorePanel';
+
+const client = createDeviceClient(apiUrl());
 
 startApp({
-  client: createDeviceClient(apiUrl()),
+  client,
   providerSignIn: createBrowserSignIn(apiUrl()),
   SignInExtras: DevPanel,
+  billing: createStoreBilling(client),
+  PaywallExtras: StorePanel,
 });

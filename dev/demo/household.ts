@@ -1,5 +1,4 @@
 // Signs the demo's people in. The first time, it makes their household: Pro, and joined by invite.
-import { eq } from 'drizzle-orm';
 import type { SessionRequest } from '@core/api/auth';
 import { addDays, dayOf, instantAt } from '@core/days';
 import type { Instant } from '@core/model/fields';
@@ -8,10 +7,9 @@ import { accountOfAddress } from '../../server/auth/accounts';
 import { readCaller, type Caller } from '../../server/auth/caller';
 import { resumeSession, startSession } from '../../server/auth/sessions';
 import { inTransaction } from '../../server/db/database';
-import { households } from '../../server/db/schema/households';
 import { acceptInvite, createInvite } from '../../server/households/invites';
-import { raiseRevision, underLock } from '../../server/households/lock';
 import { loadLedger } from '../../server/ledger/load';
+import { grantPro } from '../../server/pro/grants';
 import type { Services } from '../../server/services';
 import { stamp, type BackdatedServer } from './backdatedServer';
 import { DEMO_PEOPLE, type Role } from './people';
@@ -19,13 +17,6 @@ import { HISTORY_DAYS } from './pets';
 
 export type Preferences = Omit<SessionRequest, 'proof'>;
 export type People = Record<Role, Caller>;
-
-const grantPro = (services: Services, owner: Caller) =>
-  underLock(services, owner, async ({ db }) => {
-    const { id } = owner.household;
-    await db.update(households).set({ proActive: true }).where(eq(households.id, id));
-    await raiseRevision(db, id);
-  });
 
 async function bringMemberIn(services: Services, { owner, member }: People) {
   const { ledger } = await loadLedger(services.db, member);
@@ -36,7 +27,7 @@ async function bringMemberIn(services: Services, { owner, member }: People) {
 
 async function setUpHousehold(server: BackdatedServer, people: People) {
   const at = people.owner.user.createdAt;
-  await grantPro(server.at(at), people.owner);
+  await grantPro(server.db, people.owner.household.id);
   await bringMemberIn(server.at(at), people);
   // The owner's name goes last, as it marks the set-up as done.
   for (const role of ['member', 'owner'] as const) {

@@ -1,9 +1,11 @@
-// The dev entry: the real server with a mailbox in place of SMTP, a local issuer and test logins.
+// The dev entry: the real server with stand-ins for mail, sign-in and the store, and test logins.
 import { z } from 'zod';
 import { buildServer } from '../../server/buildServer';
 import { systemClock } from '../../server/clock';
 import { createPool } from '../../server/db/database';
 import { migrate } from '../../server/db/migrate';
+import { storeRoute } from '../billing/route';
+import { createStore } from '../billing/store';
 import { topUpDemoHousehold } from '../demo/seed';
 import { startIssuer } from '../identity/issuer';
 import { createMailbox, mailboxRoute } from './mailbox';
@@ -23,6 +25,7 @@ async function serve() {
   await migrate(pool);
 
   const mailbox = createMailbox();
+  const store = createStore();
   const issuer = await startIssuer();
   const appPort = new URL(appUrl).port;
   const extraOrigins = [`http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`];
@@ -31,6 +34,7 @@ async function serve() {
     mailer: mailbox,
     // The issuer is on loopback, where a phone on the network cannot reach it.
     providers: HOST === '127.0.0.1' ? issuer.providers : {},
+    purchaseVerifier: store.verifier,
     clock: systemClock,
     settings: { appUrl, apiUrl: `http://localhost:${PORT}`, extraOrigins },
     logger: { level: 'warn' },
@@ -41,6 +45,7 @@ async function serve() {
     done();
   });
   mailboxRoute(app, mailbox);
+  storeRoute(app, store);
   testLoginRoute(app, pool, mailbox);
 
   const toldToStop = new Promise((resolve) => {

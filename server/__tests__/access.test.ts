@@ -91,6 +91,17 @@ const ROUTES = [
   ],
   ['PATCH /account', OWN_ACCOUNT, () => ({ body: { ...stamp(), displayName: 'Ana' } })],
   ['PATCH /household', OWN_HOUSEHOLD, () => ({ body: { ...stamp(), timeZone: 'Asia/Tokyo' } })],
+  ['PUT /household/active-pet', OWNERS_RECORD, ({ petId }) => ({ body: { ...stamp(), petId } })],
+  [
+    'PUT /household/subscription',
+    signedIn('purchase_unconfirmed', 'owner_only', 'purchase_unconfirmed'),
+    () => ({ body: { proActive: true, expiresAt: fromNow({ days: 30 }) } }),
+  ],
+  [
+    'POST /pets/:petId/milestones/seen',
+    OWN_ACCOUNT,
+    () => ({ body: { ...stamp(), types: ['goal'] } }),
+  ],
   ['DELETE /pets/:petId', OWN_HOUSEHOLD],
   [
     'DELETE /pets/:petId/:collection/:id',

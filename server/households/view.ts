@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Instant } from '@core/model/fields';
 import type { Household, User } from '@core/model/household';
 import { isOwner, pendingInvites } from '@core/rules/access';
-import { allowancesOf, isPro } from '@core/tiers';
+import { standingOf } from '@core/tiers';
 import { listOf } from '../db/bulk';
 import type { Database } from '../db/database';
 import { households, invites, users } from '../db/schema/households';
@@ -30,13 +30,10 @@ interface HouseholdRows {
 }
 
 function householdOf({ household, people, unanswered }: HouseholdRows, now: Instant): Household {
-  const { revision, ...stored } = household;
-  const allowances = allowancesOf(stored, now);
+  const { revision, purchasedUntil, ...stored } = household;
   const whole: Household = {
     ...stored,
-    proActive: isPro(stored, now),
-    memberLimit: allowances.members,
-    petLimit: allowances.pets,
+    ...standingOf(stored, purchasedUntil, now),
     members: people.map(({ id, displayName, joinedAt }) => ({
       userId: id,
       displayName,

@@ -5,7 +5,16 @@ import type { PortionUnit } from '@core/model/food';
 import type { Change } from '@core/model/ledger';
 import { upsertInto } from '../db/bulk';
 import type { Database } from '../db/database';
-import { assessments, feeds, foods, pets, plans, tombstones, weights } from '../db/schema/records';
+import {
+  assessments,
+  feeds,
+  foods,
+  milestones,
+  pets,
+  plans,
+  tombstones,
+  weights,
+} from '../db/schema/records';
 
 type Name = Change['collection'];
 type RecordOf<In extends Name> = Extract<Change, { collection: In }>['record'];
@@ -76,7 +85,12 @@ export const collections = {
   plans: collection(
     'plans',
     plans,
-    ({ working, ...plan }) => ({ ...plan, ...working }),
+    ({ working, review, ...plan }) => ({
+      ...plan,
+      ...working,
+      reviewWeightId: review?.weightId ?? null,
+      weeklyChangePct: review?.weeklyChangePct ?? null,
+    }),
     ({
       method,
       basisKg,
@@ -85,12 +99,16 @@ export const collections = {
       activityFactor,
       breedFactor,
       raisedToFloor,
+      reviewWeightId: weightId,
+      weeklyChangePct,
       ...plan
     }) => ({
       ...plan,
       working: { method, basisKg, baseKcal, factor, activityFactor, breedFactor, raisedToFloor },
+      review: weightId === null || weeklyChangePct === null ? null : { weightId, weeklyChangePct },
     }),
   ),
+  milestones: collection('milestones', milestones, asIs, asIs),
   weights: collection(
     'weights',
     weights,
@@ -122,6 +140,7 @@ export const petRecordsIn = (lists: Lists): Revised[] => [
   ...collections.assessments.read(lists.assessments),
   ...collections.foods.read(lists.foods),
   ...collections.plans.read(lists.plans),
+  ...collections.milestones.read(lists.milestones),
   ...collections.weights.read(lists.weights),
   ...collections.feeds.read(lists.feeds),
 ];

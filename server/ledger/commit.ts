@@ -17,6 +17,7 @@ export const commitWrites = (services: Services, seen: Caller, writes: Write[]) 
     const { ledger, tombstones, appliedWriteIds } = await loadLedger(db, caller, {
       targets: scopes.flatMap(({ target }) => target ?? []),
       plannedPetIds: [...new Set(scopes.flatMap(({ plannedPetId }) => plannedPetId ?? []))],
+      feedsFrom: scopes.flatMap(({ feedsFrom }) => feedsFrom ?? []).sort()[0],
       writeIds: writes.map(({ writeId }) => writeId),
     });
 

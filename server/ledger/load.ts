@@ -1,7 +1,8 @@
 // Loads, in one statement, as much of a household's ledger as some rules will read.
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { applyChanges } from '@core/model/applyChanges';
+import type { Instant } from '@core/model/fields';
 import { refKey, type Ledger, type RecordRef } from '@core/model/ledger';
 import type { Caller } from '../auth/caller';
 import { listOf } from '../db/bulk';
@@ -15,6 +16,8 @@ interface Wanted {
   targets?: RecordRef[];
   /** Pets whose whole files to load, but for their feeds. */
   plannedPetIds?: string[];
+  /** From when to load those pets' feeds too. */
+  feedsFrom?: Instant;
   /** Writes to look for among those already applied. */
   writeIds?: string[];
 }
@@ -37,7 +40,9 @@ const targeted = (table: PetTable) =>
   );
 
 const selectLedger = prepared((db) => {
-  const { pets, assessments, foods, plans, weights, feeds, tombstones, appliedWrites } = tables;
+  const { pets, assessments, foods, plans, milestones, weights, feeds } = tables;
+  const { tombstones, appliedWrites } = tables;
+  const isRecent = gte(feeds.at, sql.placeholder('feedsFrom'));
   const isAskedFor = sql`${appliedWrites.writeId} = any(${sql.placeholder('writeIds')})`;
   return db
     .select({
@@ -45,8 +50,10 @@ const selectLedger = prepared((db) => {
       assessments: listOf(assessments, ofPlannedPets(assessments)),
       foods: listOf(foods, ofPlannedPets(foods)),
       plans: listOf(plans, ofPlannedPets(plans)),
+      milestones: listOf(milestones, ofPlannedPets(milestones)),
       weights: listOf(weights, ofPlannedPets(weights)),
       feeds: listOf(feeds, targeted(feeds)),
+      recentFeeds: listOf(feeds, and(ofPlannedPets(feeds), isRecent)),
       tombstones: listOf(tombstones, targeted(tombstones)),
       applied: listOf(appliedWrites, and(inHousehold(appliedWrites), isAskedFor)),
     })
@@ -59,7 +66,7 @@ const selectLedger = prepared((db) => {
 export async function loadLedger(
   db: Database,
   { user, household }: Caller,
-  { targets = [], plannedPetIds = [], writeIds = [] }: Wanted = {},
+  { targets = [], plannedPetIds = [], feedsFrom = 'infinity', writeIds = [] }: Wanted = {},
 ) {
   const lists = await selectLedger(db)
     .execute({
@@ -67,10 +74,15 @@ export async function loadLedger(
       targetPetIds: targets.map(({ petId }) => petId),
       targetIds: targets.map(({ id }) => id),
       plannedPetIds,
+      feedsFrom,
       writeIds,
     })
     .then(onlyRow);
-  const records = [...collections.pets.read(lists.pets), ...petRecordsIn(lists)];
+  const records = [
+    ...collections.pets.read(lists.pets),
+    ...petRecordsIn(lists),
+    ...collections.feeds.read(lists.recentFeeds),
+  ];
   const ledger: Ledger = { user, household, files: applyChanges({}, changesOf(records)) };
   return {
     ledger,

@@ -42,6 +42,7 @@ const updateHouseholdAndRecordWrites = prepared((db) => {
       revision: value('revision'),
       timeZone: value('timeZone'),
       assessmentsUsed: value('assessmentsUsed'),
+      activePetId: value('activePetId'),
     })
     .where(eq(households.id, value('id')))
     .prepare('update_household_and_record_writes');

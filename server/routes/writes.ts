@@ -47,6 +47,14 @@ export const writeRoutes: Routes = (app, services, done) => {
     takes({ params: petPath, body: writes.correctDrift.omit(TYPE_AND_PET) }),
     (request) => commit(request, { type: 'correctDrift', ...request.body, ...request.params }),
   );
+  app.post(
+    '/pets/:petId/milestones/seen',
+    takes({ params: petPath, body: writes.seeMilestones.omit(TYPE_AND_PET) }),
+    (request) => commit(request, { type: 'seeMilestones', ...request.body, ...request.params }),
+  );
+  app.put('/household/active-pet', takes({ body: writes.setActivePet.omit(TYPE) }), (request) =>
+    commit(request, { type: 'setActivePet', ...request.body }),
+  );
   app.patch('/account', takes({ body: writes.saveProfile.omit(TYPE) }), (request) =>
     commit(request, { type: 'saveProfile', ...request.body }),
   );

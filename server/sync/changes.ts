@@ -6,7 +6,16 @@ import type { Caller } from '../auth/caller';
 import { listOf } from '../db/bulk';
 import { onlyRow, prepared, type Database } from '../db/database';
 import { households } from '../db/schema/households';
-import { assessments, feeds, foods, pets, plans, tombstones, weights } from '../db/schema/records';
+import {
+  assessments,
+  feeds,
+  foods,
+  milestones,
+  pets,
+  plans,
+  tombstones,
+  weights,
+} from '../db/schema/records';
 import { changesOf, collections, petRecordsIn } from '../ledger/collections';
 import { inHousehold } from '../ledger/load';
 import type { Position } from './cursor';
@@ -53,6 +62,7 @@ const selectChanges = prepared((db) =>
       assessments: nextOf(assessments, after),
       foods: nextOf(foods, after),
       plans: nextOf(plans, after),
+      milestones: nextOf(milestones, after),
       weights: nextOf(weights, after),
       feeds: nextOf(feeds, allAfter),
       tombstones: nextOf(tombstones, allAfter),

@@ -24,15 +24,17 @@ export function createClient(ports: Ports): Client {
     }
   }
 
-  /** The queue goes first, since it was written for the household as it is now. */
-  const changeHousehold = <Result>(change: (signedIn: SignedIn) => Promise<Result>) =>
+  const askAndPull = <Result>(change: (signedIn: SignedIn) => Promise<Result>) =>
     askServer(async (signedIn) => {
-      await signedIn.sync.sendAll();
       const result = await change(signedIn);
       // The change is made, so a pull that fails is no reason to say that it was not.
       await signedIn.sync.pullNow().catch(() => undefined);
       return result;
     });
+
+  /** The queue goes first, since it was written for the household as it is now. */
+  const changeHousehold = <Result>(change: (signedIn: SignedIn) => Promise<Result>) =>
+    askAndPull((signedIn) => signedIn.sync.sendAll().then(() => change(signedIn)));
 
   return {
     store: context.store,
@@ -53,6 +55,7 @@ export function createClient(ports: Ports): Client {
     revokeInvite: (inviteId) => changeHousehold(({ backend }) => backend.revokeInvite(inviteId)),
     acceptInvite: (code) => changeHousehold(({ backend }) => backend.acceptInvite(code)),
     removeMember: (userId) => changeHousehold(({ backend }) => backend.removeMember(userId)),
+    sendSubscription: (status) => askAndPull(({ backend }) => backend.sendSubscription(status)),
     deleteAccount: () => changeHousehold(account.erase),
     signOut: account.signOut,
   };

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { MailRequest, SessionRequest } from '@core/api/auth';
 import type { Problem } from '@core/api/errors';
 import type { NewInvite } from '@core/api/invites';
+import type { BillingStatus } from '@core/api/subscription';
 import type { FeedSpan } from '@core/api/sync';
 import type { Intent, Write } from '@core/api/writes';
 import type { Instant } from '@core/model/fields';
@@ -54,6 +55,7 @@ export interface Client {
   revokeInvite(inviteId: string): Promise<void>;
   acceptInvite(code: string): Promise<void>;
   removeMember(userId: string): Promise<void>;
+  sendSubscription(status: BillingStatus): Promise<void>;
   deleteAccount(): Promise<void>;
 
   /** Works with no network too. Clears the cache and keeps the queue. */

@@ -1,35 +1,40 @@
 // Runs what a person asked for, one at a time, and tells them if it could not be done.
-import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Refusal } from '@core/api/errors';
 import type { Intent } from '@core/api/writes';
 import { allowanceBehind } from '@core/rules/access';
+import { offerPro } from '@/components/pro/offerPro';
 import { showToast } from '@/components/ui/Toast';
-import { links } from '@/links';
 import * as describe from '@/text/describe';
 import { useClient } from './useClient';
 
-function showPaywallOrReason(error: unknown) {
+type Action = () => Promise<unknown>;
+/** Resolves to whether what failed has been put right and done after all. */
+type Recovery = (error: unknown, action: Action) => unknown;
+
+async function showPaywallOrReason(error: unknown, action: Action): Promise<boolean> {
   const allowance = error instanceof Refusal && allowanceBehind(error.problem.code);
-  if (allowance) router.push(links.paywall(allowance));
-  else showToast(describe.failure(error));
+  if (allowance) return (await offerPro(allowance)) && tryTo(action, showPaywallOrReason);
+  showToast(describe.failure(error));
+  return false;
+}
+
+async function tryTo(action: Action, recover: Recovery) {
+  try {
+    await action();
+    return true;
+  } catch (error) {
+    return (await recover(error, action)) === true;
+  }
 }
 
 /** Resolves to whether the action ran and succeeded. A tap while it runs does nothing. */
-function useSingleFlight(onFailure: (error: unknown) => void) {
+function useSingleFlight(recover: Recovery) {
   const isRunning = useRef(false);
-  return async (action: () => Promise<unknown>) => {
+  return async (action: Action) => {
     if (isRunning.current) return false;
     isRunning.current = true;
-    try {
-      await action();
-      return true;
-    } catch (error) {
-      onFailure(error);
-      return false;
-    } finally {
-      isRunning.current = false;
-    }
+    return tryTo(action, recover).finally(() => (isRunning.current = false));
   };
 }
 
@@ -41,10 +46,10 @@ export function useSubmit() {
 }
 
 /** For calls that wait on the server. */
-export function useAttempt(onFailure = showPaywallOrReason) {
+export function useAttempt(recover: Recovery = showPaywallOrReason) {
   const [isBusy, setBusy] = useState(false);
-  const run = useSingleFlight(onFailure);
-  const attempt = (action: () => Promise<unknown>) =>
+  const run = useSingleFlight(recover);
+  const attempt = (action: Action) =>
     run(() => {
       setBusy(true);
       return action().finally(() => setBusy(false));
@@ -56,7 +61,7 @@ export function useAttempt(onFailure = showPaywallOrReason) {
 export function useAttemptWithFailure(describeFailure = describe.failure) {
   const [failure, setFailure] = useState<string | null>(null);
   const [attempt, isBusy] = useAttempt((error) => setFailure(describeFailure(error)));
-  const run = (action: () => Promise<unknown>) => {
+  const run = (action: Action) => {
     setFailure(null);
     return attempt(action);
   };

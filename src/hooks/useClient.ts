@@ -1,7 +1,7 @@
 // Reading the local store. Screens never wait for the server.
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Ledger } from '@core/model/ledger';
+import { inOrderAdded, type Ledger } from '@core/model/ledger';
 import { isOwner } from '@core/rules/access';
 import type { ClientState } from '@/data/types';
 import { useServices } from '@/services/services';
@@ -23,10 +23,5 @@ export const useUnits = () => useLedger(({ user }) => user.units);
 export const useTimeZone = () => useLedger(({ household }) => household.timeZone);
 export const useIsOwner = () => useLedger(isOwner);
 
-/** In the order that they were added. */
 export const usePetFiles = ({ archived = false } = {}) =>
-  useLedger(({ files }) =>
-    Object.values(files)
-      .filter(({ pet }) => pet.archived === archived)
-      .sort((a, b) => (a.pet.createdAt + a.pet.id < b.pet.createdAt + b.pet.id ? -1 : 1)),
-  );
+  useLedger(({ files }) => inOrderAdded(files).filter(({ pet }) => pet.archived === archived));

@@ -6,8 +6,9 @@ import type { PetFile } from '@core/model/ledger';
 import type { Plan } from '@core/model/plan';
 import { goalBasis } from '@core/rules/plans';
 import { useSubmit } from './useAttempt';
-import { useIsOwner, useTimeZone } from './useClient';
+import { useTimeZone } from './useClient';
 import { useNow } from './useClock';
+import { useMayManage } from './useTier';
 
 interface Wish {
   goalKg?: number;
@@ -21,7 +22,7 @@ export function useGoalDraft(file: PetFile, plan: Plan) {
   const submit = useSubmit();
   const basis = goalBasis(file, useNow(), useTimeZone());
   const [wish, setWish] = useState<Wish | null>(null);
-  if (!useIsOwner() || !basis) return null;
+  if (!useMayManage(file.pet.id) || !basis) return null;
 
   const terms =
     wish &&

@@ -2,6 +2,7 @@
 // one that gets no answer from it throws `Unreachable`.
 import type { MailRequest, Session, SessionRequest } from '@core/api/auth';
 import type { NewInvite } from '@core/api/invites';
+import type { BillingStatus } from '@core/api/subscription';
 import type { FeedHistory, FeedSpan, SyncPage, SyncQuery } from '@core/api/sync';
 import type { BatchReceipt, Receipt, Write, WriteOf } from '@core/api/writes';
 
@@ -22,6 +23,7 @@ export interface SignedInBackend {
   acceptInvite(code: string): Promise<void>;
   /** With one's own id, leaves the household. */
   removeMember(userId: string): Promise<void>;
+  sendSubscription(status: BillingStatus): Promise<void>;
   endSession(): Promise<void>;
   deleteAccount(): Promise<void>;
 }

@@ -94,6 +94,10 @@ function callFor(write: Write): Call {
       return { method: 'PUT', path: `/plans/${petId}`, body };
     case 'correctDrift':
       return { method: 'POST', path: `/plans/${petId}/drift`, body };
+    case 'seeMilestones':
+      return { method: 'POST', path: `/pets/${petId}/milestones/seen`, body };
+    case 'setActivePet':
+      return { method: 'PUT', path: '/household/active-pet', body: { ...body, petId } };
     case 'saveProfile':
       return { method: 'PATCH', path: '/account', body };
     case 'setTimeZone':
@@ -127,6 +131,7 @@ function signedInBackend(apiUrl: string, token: string): SignedInBackend {
     revokeInvite: (inviteId) => request({ method: 'DELETE', path: `/invites/${inviteId}` }),
     acceptInvite: (code) => request({ method: 'POST', path: '/invites/accept', body: { code } }),
     removeMember: (userId) => request({ method: 'DELETE', path: `/members/${userId}` }),
+    sendSubscription: (body) => request({ method: 'PUT', path: '/household/subscription', body }),
     endSession: () => request({ method: 'DELETE', path: '/auth/session' }),
     deleteAccount: () => request({ method: 'DELETE', path: '/account' }),
   };

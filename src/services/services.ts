@@ -1,6 +1,7 @@
 // What an entry point builds and hands to the app.
 import { createContext, use, type ComponentType } from 'react';
 import type { Client } from '@/data/types';
+import type { Billing } from './billing';
 import type { ProviderSignIn } from './providerSignIn';
 
 export interface Services {
@@ -9,6 +10,10 @@ export interface Services {
   providerSignIn?: ProviderSignIn;
   /** Shown under the sign-in form, for an entry that has more ways in. */
   SignInExtras?: ComponentType;
+  /** With none, the paywall says that purchases are not available. */
+  billing?: Billing;
+  /** Shown at the foot of the paywall, for a store that has more to say. */
+  PaywallExtras?: ComponentType;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -3,12 +3,13 @@ import { Refusal, type Problem } from '@core/api/errors';
 import type { Write } from '@core/api/writes';
 import { findBreed } from '@core/breeds/breeds';
 import { bandOf } from '@core/coaching/bodyCondition';
-import { daysBetween, wholeMonthsBetween } from '@core/days';
+import { dayOf, daysBetween, wholeMonthsBetween } from '@core/days';
 import type { EntryDetails } from '@core/model/entry';
 import type { Day } from '@core/model/fields';
 import type { FoodDetails } from '@core/model/food';
-import type { WeightUnit } from '@core/model/household';
+import type { Household, WeightUnit } from '@core/model/household';
 import type { Pet } from '@core/model/pet';
+import type { TierName } from '@core/tiers';
 import { StorageFailure } from '@/data/types';
 import { Unreachable } from '@/services/backend';
 import * as format from './format';
@@ -65,6 +66,14 @@ const nearDay = (value: Day, today: Day) =>
 export const day = (value: Day, today: Day) =>
   nearDay(value, today) ??
   (value.slice(0, 4) === today.slice(0, 4) ? format.dayAndMonth(value) : format.date(value));
+
+/** When Pro runs out or ran out. Null if it has no such date. */
+export function proTerm({ proExpiresAt, timeZone }: Household, tier: TierName) {
+  if (!proExpiresAt) return null;
+  // One that ends at midnight does not cover the day which then begins.
+  const lastMoment = new Date(Date.parse(proExpiresAt) - 1).toISOString();
+  return t(`pro.term.${tier}`, { date: format.date(dayOf(lastMoment, timeZone)) });
+}
 
 export const problem = ({ code, retryAfterSeconds = 60 }: Problem) =>
   code === 'throttled'

@@ -47,6 +47,7 @@ export const dataTones = {
   meal: 'teal',
   treat: 'rust',
   supplement: 'ochre',
+  milestone: 'ochre',
   weight: 'blue',
   under: 'blue',
   ideal: 'teal',
@@ -94,3 +95,4 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { small: 4, medium: 8, large: 12, round: 999 } as const;
 export const size = { touch: 44, icon: 20, iconStroke: 1.5, column: 480, chart: 200 } as const;
 export const opacity = { disabled: 0.4, band: 0.15 } as const;
+export const motionMs = { usual: 200, slow: 350 } as const;

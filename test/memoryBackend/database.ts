@@ -4,7 +4,7 @@ import type { Instant } from '@core/model/fields';
 import type { User } from '@core/model/household';
 import type { Change, Ledger, PetFiles } from '@core/model/ledger';
 import { pendingInvites } from '@core/rules/access';
-import { allowancesOf } from '@core/tiers';
+import { standingOf } from '@core/tiers';
 
 export interface HouseholdRow {
   id: string;
@@ -12,6 +12,8 @@ export interface HouseholdRow {
   timeZone: string;
   proActive: boolean;
   proExpiresAt: Instant | null;
+  purchasedUntil: Instant | null;
+  activePetId: string | null;
   assessmentsUsed: number;
   revision: number;
   invites: NewInvite[];
@@ -43,12 +45,10 @@ export class Database {
   }
 
   ledgerOf(userId: string): Ledger {
-    const { revision, log, files, invites, ...row } = this.householdOf(userId);
-    const allowances = allowancesOf(row, this.now());
+    const { revision, log, files, invites, purchasedUntil, ...row } = this.householdOf(userId);
     const household: Ledger['household'] = {
       ...row,
-      memberLimit: allowances.members,
-      petLimit: allowances.pets,
+      ...standingOf(row, purchasedUntil, this.now()),
       members: Object.values(this.rows.users)
         .filter(({ user }) => user.householdId === row.id)
         .map(({ user, joinedAt }) => ({
@@ -71,6 +71,8 @@ export class Database {
       timeZone,
       proActive: false,
       proExpiresAt: null,
+      purchasedUntil: null,
+      activePetId: null,
       assessmentsUsed: 0,
       revision: 0,
       invites: [],

@@ -60,18 +60,8 @@ export function withFaults(inner: Backend) {
     createSession: faulty('createSession', inner.createSession),
     as(token: string): SignedInBackend {
       const signedIn = inner.as(token);
-      return {
-        pull: faulty('pull', cuttable(signedIn)),
-        feedHistory: faulty('feedHistory', signedIn.feedHistory),
-        write: faulty('write', signedIn.write),
-        writeEntries: faulty('writeEntries', signedIn.writeEntries),
-        createInvite: faulty('createInvite', signedIn.createInvite),
-        revokeInvite: faulty('revokeInvite', signedIn.revokeInvite),
-        acceptInvite: faulty('acceptInvite', signedIn.acceptInvite),
-        removeMember: faulty('removeMember', signedIn.removeMember),
-        endSession: faulty('endSession', signedIn.endSession),
-        deleteAccount: faulty('deleteAccount', signedIn.deleteAccount),
-      };
+      const calls = Object.entries({ ...signedIn, pull: cuttable(signedIn) });
+      return Object.fromEntries(calls.map(([name, call]) => [name, faulty(name, call)]));
     },
 
     /** Every call so far, failed ones included. */

@@ -3,11 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { refusal } from '@core/api/errors';
 import { systemClock, type Clock } from '@/data/ports';
 import { Unreachable, type SignedInBackend } from '@/services/backend';
+import type { PurchaseVerifier } from '../../server/pro/purchases';
 import { copyOf, Database } from './database';
 import { withFaults } from './faults';
 import { acceptInvite, createInvite, deleteAccount, removeMember, revokeInvite } from './members';
 import { nextChange, readFeeds, readPage } from './reads';
 import { createSession, openSession, writeMail, type Mail } from './signIn';
+import { storeSubscription } from './subscription';
 import { storeEntries, storeWrite } from './writes';
 
 export type MemoryBackend = ReturnType<typeof createMemoryBackend>;
@@ -16,6 +18,7 @@ interface Options {
   clock?: Clock;
   newId?: () => string;
   pageSize?: number;
+  purchaseVerifier?: PurchaseVerifier;
 }
 
 export function createMemoryBackend(options: Options = {}) {
@@ -55,9 +58,16 @@ export function createMemoryBackend(options: Options = {}) {
       revokeInvite: route(revokeInvite),
       acceptInvite: route(acceptInvite),
       removeMember: route(removeMember),
+      sendSubscription: async (status) =>
+        storeSubscription(db, caller(), status, options.purchaseVerifier),
       endSession: route(() => void delete db.rows.userIdByToken[token]),
       deleteAccount: route(deleteAccount),
     };
+  }
+
+  async function setPro(householdId: string, proActive: boolean) {
+    db.rows.households[householdId].proActive = proActive;
+    db.touch(db.rows.households[householdId]);
   }
 
   return {
@@ -75,10 +85,8 @@ export function createMemoryBackend(options: Options = {}) {
     },
     /** Signs in with no mail, making the account if there is none. */
     signIn: async (email: string) => openSession(db, email, { timeZone: 'UTC', units: 'kg' }),
-    async grantPro(householdId: string) {
-      db.rows.households[householdId].proActive = true;
-      db.touch(db.rows.households[householdId]);
-    },
+    grantPro: (householdId: string) => setPro(householdId, true),
+    endPro: (householdId: string) => setPro(householdId, false),
     backUp: () => copyOf(db.rows),
     restore: (backup: Database['rows']) => db.restore(backup),
   };

@@ -31,6 +31,7 @@ export function storeWrite(db: Database, userId: string, sent: Write) {
   account.user = ledger.user;
   row.files = ledger.files;
   row.timeZone = ledger.household.timeZone;
+  row.activePetId = ledger.household.activePetId;
   row.assessmentsUsed = ledger.household.assessmentsUsed;
   for (const change of changes) row.log[logKey(change)] = { revision: row.revision + 1, change };
   db.touch(row);

@@ -7,17 +7,18 @@ import { startIssuer } from '../../dev/identity/issuer';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres';
 import { buildServer, type ServerParts } from '../../server/buildServer';
 import { systemClock, type Clock } from '../../server/clock';
-import { createPool } from '../../server/db/database';
+import { createPool, databaseOn } from '../../server/db/database';
 import { migrate } from '../../server/db/migrate';
 import { smtpMailer } from '../../server/mail/mailer';
+import { endPro, grantPro } from '../../server/pro/grants';
 import type { ServerSettings } from '../../server/settings';
-import { NEWS_CHANNEL } from '../../server/sync/announcer';
 import { startSmtp } from './smtp';
 
 /** `appUrl` is the server's own address unless given. */
 export interface RealServerOptions extends Partial<ServerSettings> {
   clock?: Clock;
   logger?: ServerParts['logger'];
+  purchaseVerifier?: ServerParts['purchaseVerifier'];
   /** `local` is Apple and Google as played by an issuer that starts and stops with the server. */
   providers?: ServerParts['providers'] | 'local';
   /** A free one unless given. */
@@ -30,7 +31,8 @@ export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
 
 /** One server with a pool of its own, as a process has. It keeps its port when started again. */
 async function startInstance(databaseUrl: string, smtpUrl: string, options: RealServerOptions) {
-  const { clock = systemClock, logger, providers, extend, port: givenPort, ...given } = options;
+  const { clock = systemClock, providers, extend, port: givenPort, ...rest } = options;
+  const { logger, purchaseVerifier, ...given } = rest;
   const mailer = smtpMailer(smtpUrl, 'Tuckwell <hello@tuckwell.test>');
   let port = givenPort ?? 0;
   let stopRunning: (() => Promise<void>) | null = null;
@@ -41,7 +43,15 @@ async function startInstance(databaseUrl: string, smtpUrl: string, options: Real
     const pool = createPool(databaseUrl);
     const settings = { ...given, appUrl: given.appUrl ?? url() };
     const issuer = providers === 'local' ? await startIssuer(clock) : { providers, close() {} };
-    const app = buildServer({ pool, mailer, providers: issuer.providers, clock, settings, logger });
+    const app = buildServer({
+      pool,
+      mailer,
+      providers: issuer.providers,
+      purchaseVerifier,
+      clock,
+      settings,
+      logger,
+    });
     stopRunning = () =>
       app
         .close()
@@ -103,14 +113,6 @@ export async function startRealServer(options: RealServerOptions = {}) {
     return postUnthrottled(path, body);
   }
 
-  async function setPro(householdId: string, active: boolean, expiresAt: string | null) {
-    await pool.query(
-      `update households set pro_active = $2, pro_expires_at = $3, revision = revision + 1
-       where id = $1 returning pg_notify($4, id::text)`,
-      [householdId, active, expiresAt, NEWS_CHANNEL],
-    );
-  }
-
   return {
     ...first,
     databaseUrl,
@@ -131,8 +133,8 @@ export async function startRealServer(options: RealServerOptions = {}) {
     },
 
     grantPro: (householdId: string, expiresAt: string | null = null) =>
-      setPro(householdId, true, expiresAt),
-    endPro: (householdId: string) => setPro(householdId, false, null),
+      grantPro(databaseOn(pool), householdId, expiresAt),
+    endPro: (householdId: string) => endPro(databaseOn(pool), householdId),
 
     /** Another server on the same database and mail listener. `close` stops it too. */
     startSecond: (overrides: RealServerOptions = {}) => addInstance({ port: 0, ...overrides }),

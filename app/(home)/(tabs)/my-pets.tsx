@@ -1,20 +1,18 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AddPetButton, NoPets } from '@/components/pets/NoPets';
 import { PetCard } from '@/components/pets/PetCard';
+import { PetLinks } from '@/components/pets/PetLinks';
+import { ActivePetChoice } from '@/components/pro/ActivePetChoice';
 import { Page } from '@/components/shell/Page';
 import { UnsentNotice } from '@/components/sync/UnsentNotice';
-import { Column, Section } from '@/components/ui/Layout';
-import { ListRow, RowGroup } from '@/components/ui/Rows';
+import { Column } from '@/components/ui/Layout';
 import { useIsOwner, usePetFiles } from '@/hooks/useClient';
 import { useFirstScreenful } from '@/hooks/useFirstScreenful';
-import { links } from '@/links';
-import * as describe from '@/text/describe';
+import { usePetsWithPlace } from '@/hooks/useTier';
 
 export default function Pets() {
   const { t } = useTranslation();
-  const files = useFirstScreenful(usePetFiles(), 3);
-  const archived = usePetFiles({ archived: true });
+  const files = useFirstScreenful(usePetsWithPlace(), 3);
   return (
     <Page
       kind="tab"
@@ -22,6 +20,7 @@ export default function Pets() {
       footer={useIsOwner() && <AddPetButton isFirst={files.length === 0} />}
     >
       <UnsentNotice />
+      <ActivePetChoice />
       {files.length === 0 ? (
         <NoPets />
       ) : (
@@ -31,20 +30,8 @@ export default function Pets() {
           ))}
         </Column>
       )}
-      {archived.length > 0 && (
-        <Section label={t('pets.archived')}>
-          <RowGroup>
-            {archived.map(({ pet }) => (
-              <ListRow
-                key={pet.id}
-                title={pet.name}
-                detail={describe.breedName(pet)}
-                onPress={() => router.push(links.pet(pet.id))}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <PetLinks label={t('readOnly.tag')} files={usePetsWithPlace(false)} />
+      <PetLinks label={t('pets.archived')} files={usePetFiles({ archived: true })} />
     </Page>
   );
 }

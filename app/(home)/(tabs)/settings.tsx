@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountRows } from '@/components/settings/AccountRows';
 import { HouseholdRows } from '@/components/settings/HouseholdRows';
 import { ProfileRows } from '@/components/settings/ProfileRows';
+import { ProRows } from '@/components/settings/ProRows';
 import { Page } from '@/components/shell/Page';
 import { AppText } from '@/components/ui/AppText';
 import { Disclaimer } from '@/components/ui/Disclaimer';
@@ -17,6 +18,9 @@ export default function Settings() {
       </Section>
       <Section label={t('tabs.household')}>
         <HouseholdRows />
+      </Section>
+      <Section label={t('pro.title')}>
+        <ProRows />
       </Section>
       <Section label={t('settings.account')}>
         <AccountRows />

@@ -1,22 +1,27 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AddPetButton, NoPets } from '@/components/pets/NoPets';
+import { PetLinks } from '@/components/pets/PetLinks';
+import { ActivePetChoice } from '@/components/pro/ActivePetChoice';
+import { ReadOnlyMember } from '@/components/pro/ReadOnly';
 import { Page } from '@/components/shell/Page';
 import { UnsentNotice } from '@/components/sync/UnsentNotice';
 import { DayArrows, WeekDays } from '@/components/today/DayPicker';
 import { FeedsGate } from '@/components/today/FeedsGate';
 import { PetDay } from '@/components/today/PetDay';
 import { ActionButton } from '@/components/ui/Buttons';
-import { useIsOwner, usePetFiles } from '@/hooks/useClient';
+import { useIsOwner } from '@/hooks/useClient';
 import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { useShownDay } from '@/hooks/useShownDay';
+import { useIsReadOnlyMember, usePetsWithPlace } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
 
 export default function Today() {
   const { t } = useTranslation();
-  const files = useFirstScreenful(usePetFiles(), 3);
-  const isOwner = useIsOwner();
+  const files = useFirstScreenful(usePetsWithPlace(), 3);
+  const readOnlyFiles = usePetsWithPlace(false);
+  const [isOwner, mayLog] = [useIsOwner(), !useIsReadOnlyMember()];
   const shown = useShownDay();
   const { day, today } = shown;
 
@@ -34,15 +39,20 @@ export default function Today() {
       kind="tab"
       title={describe.day(day, today)}
       headerEnd={<DayArrows {...shown} />}
-      footer={<ActionButton look="outline" icon="add" label={t('log.open')} onPress={log} />}
+      footer={
+        mayLog && <ActionButton look="outline" icon="add" label={t('log.open')} onPress={log} />
+      }
     >
       <WeekDays {...shown} />
       <UnsentNotice />
+      <ActivePetChoice />
+      <ReadOnlyMember />
       <FeedsGate day={day}>
         {files.map((file) => (
           <PetDay key={file.pet.id} file={file} day={day} />
         ))}
       </FeedsGate>
+      <PetLinks label={t('readOnly.tag')} files={readOnlyFiles} />
     </Page>
   );
 }

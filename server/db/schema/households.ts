@@ -8,8 +8,12 @@ export const households = pgTable('households', {
   // No foreign key: the owner's row points here, and one of the two must be inserted first.
   ownerId: uuid().notNull(),
   timeZone: text().notNull(),
+  /** The operator's grant, and when it ends. */
   proActive: boolean().notNull().default(false),
   proExpiresAt: instant(),
+  purchasedUntil: instant(),
+  // No foreign key: a pet that is gone simply holds no place.
+  activePetId: uuid(),
   assessmentsUsed: integer().notNull().default(0),
   /** Raised, under this row's lock, by every change to anything that a member is sent. */
   revision: revision().default(0),

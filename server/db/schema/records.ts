@@ -16,6 +16,7 @@ import {
 import type { FeedKind } from '@core/model/entry';
 import type { FoodKind, PortionUnit, ServingUnit } from '@core/model/food';
 import type { RecordRef } from '@core/model/ledger';
+import type { MilestoneType } from '@core/model/milestone';
 import type { Pet, Steps } from '@core/model/pet';
 import type { Plan, Working } from '@core/model/plan';
 import { instant, revision } from './columns';
@@ -120,6 +121,24 @@ export const plans = pgTable(
     activityFactor: doublePrecision().notNull(),
     breedFactor: doublePrecision().notNull(),
     raisedToFloor: boolean().notNull(),
+    reviewWeightId: uuid(),
+    weeklyChangePct: doublePrecision(),
+  },
+  petRecordKeys,
+);
+
+export const milestones = pgTable(
+  'milestones',
+  {
+    ...petRecord(),
+    id: text().notNull(),
+    type: text().$type<MilestoneType>().notNull(),
+    reachedAt: instant().notNull(),
+    weightId: uuid().notNull(),
+    markKg: doublePrecision().notNull(),
+    planVersion: integer().notNull(),
+    withdrawn: boolean().notNull(),
+    seenBy: uuid().array().notNull(),
   },
   petRecordKeys,
 );

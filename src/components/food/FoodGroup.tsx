@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Food, FoodKind } from '@core/model/food';
-import { useIsOwner } from '@/hooks/useClient';
+import { useMayManage } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
 import { Section } from '../ui/Layout';
@@ -10,7 +10,7 @@ import { ListRow, RowGroup } from '../ui/Rows';
 
 export function FoodGroup({ kind, foods }: { kind: FoodKind; foods: Food[] }) {
   const { t } = useTranslation();
-  const isOwner = useIsOwner();
+  const mayManage = useMayManage(foods[0]?.petId ?? '');
   if (foods.length === 0) return null;
   return (
     <Section label={t(`food.group.${kind}`)}>
@@ -21,7 +21,7 @@ export function FoodGroup({ kind, foods }: { kind: FoodKind; foods: Food[] }) {
             title={food.name}
             detail={describe.energy(food)}
             value={kind === 'main' && food.onMenu ? t('food.inPlan') : null}
-            onPress={isOwner && (() => router.push(links.food(food.petId, { foodId: food.id })))}
+            onPress={mayManage && (() => router.push(links.food(food.petId, { foodId: food.id })))}
           />
         ))}
       </RowGroup>

@@ -5,6 +5,7 @@ import { dayOf } from '@core/days';
 import type { Member } from '@core/model/household';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useClient, useIsOwner, useLedger, useTimeZone } from '@/hooks/useClient';
+import { useIsReadOnlyMember } from '@/hooks/useTier';
 import { useUnsentWarning } from '@/hooks/useUnsentWarning';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
@@ -22,6 +23,7 @@ function MemberRow({ member }: { member: Member }) {
   const [attempt] = useAttempt();
   const [isOwner, timeZone] = [useIsOwner(), useTimeZone()];
   const isSelf = useLedger(({ user }) => user.id === member.userId);
+  const isReadOnly = useIsReadOnlyMember(member.userId);
   const name = member.displayName ?? t('household.unnamed');
   const standing =
     member.role === 'owner'
@@ -46,7 +48,11 @@ function MemberRow({ member }: { member: Member }) {
         </View>
       }
       title={name}
-      detail={describe.joined(isSelf && t('household.you'), standing)}
+      detail={describe.joined(
+        isSelf && t('household.you'),
+        standing,
+        isReadOnly && t('readOnly.tag'),
+      )}
       trailing={
         isOwner &&
         !isSelf && (

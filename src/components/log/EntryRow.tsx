@@ -8,6 +8,7 @@ import { mayChangeEntry } from '@core/rules/access';
 import { useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
 import { useEntryActions } from '@/hooks/useEntryActions';
 import { useNames } from '@/hooks/useNames';
+import { useReadOnlyReason } from '@/hooks/useTier';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { dataTones, space } from '@/theme/tokens';
@@ -28,6 +29,7 @@ export const EntryRow = memo(function EntryRow({
   const styles = useStyles();
   const [units, timeZone, nameOf] = [useUnits(), useTimeZone(), useNames()];
   const mayChange = useLedger((ledger) => mayChangeEntry(ledger, entry));
+  const readOnly = useReadOnlyReason(entry.petId);
   const { edit, remove } = useEntryActions();
   const portion = entry.kind !== 'weight' && entry.portion && format.portion(entry.portion);
 
@@ -51,7 +53,7 @@ export const EntryRow = memo(function EntryRow({
       <AppText kind="figure">{describe.entryFigure(entry, units)}</AppText>
     </Row>
   );
-  if (!mayChange) return row;
+  if (!mayChange || readOnly) return row;
   return (
     <SwipeRow
       onPress={() => edit(entry)}

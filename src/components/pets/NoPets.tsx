@@ -1,6 +1,6 @@
 // A household with no pets, and the way to add one.
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useAllowance } from '@/hooks/useAllowance';
 import { useIsOwner, usePetFiles } from '@/hooks/useClient';
 import { links } from '@/links';
 import { PetPair } from '../drawings/PetPair';
@@ -22,13 +22,12 @@ export function NoPets() {
 
 export function AddPetButton({ isFirst }: { isFirst: boolean }) {
   const { t } = useTranslation();
-  const { open } = useAllowance('pets');
   return (
     <ActionButton
       look={isFirst ? 'solid' : 'outline'}
       icon="add"
       label={t('pets.add')}
-      onPress={() => open(links.newPet)}
+      onPress={() => router.push(links.newPet)}
     />
   );
 }

@@ -6,6 +6,7 @@ import { petRef } from '@core/model/ledger';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useTimeZone } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
+import { useMayManage, useTierAllows } from '@/hooks/useTier';
 import { goToTab, links } from '@/links';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
@@ -46,6 +47,25 @@ export function PetRows({ file }: PetProps) {
   );
 }
 
+export function SharingRows({ file: { pet } }: PetProps) {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="share"
+        title={t('card.title')}
+        onPress={() => router.push(links.card(pet.id))}
+      />
+      <ListRow
+        icon="report"
+        title={t('report.title')}
+        value={useTierAllows('reports') ? null : t('pro.tier.pro')}
+        onPress={() => router.push(links.report(pet.id))}
+      />
+    </RowGroup>
+  );
+}
+
 export function ManagePetRows({ file: { pet } }: PetProps) {
   const { t } = useTranslation();
   const submit = useSubmit();
@@ -70,11 +90,13 @@ export function ManagePetRows({ file: { pet } }: PetProps) {
 
   return (
     <RowGroup>
-      <ListRow
-        icon="edit"
-        title={t('petForm.editTitle')}
-        onPress={() => router.push(links.editPet(pet.id))}
-      />
+      {useMayManage(pet.id) && (
+        <ListRow
+          icon="edit"
+          title={t('petForm.editTitle')}
+          onPress={() => router.push(links.editPet(pet.id))}
+        />
+      )}
       {!pet.archived && (
         <ListRow
           icon="archive"

@@ -5,7 +5,7 @@ import { mealNames } from '@core/feeding/meals';
 import { servingsIn } from '@core/feeding/portions';
 import type { Pet } from '@core/model/pet';
 import { useSubmit } from '@/hooks/useAttempt';
-import { useIsOwner } from '@/hooks/useClient';
+import { useMayManage } from '@/hooks/useTier';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { dataTones } from '@/theme/tokens';
@@ -24,7 +24,7 @@ interface Props {
 
 export function DailyAmount({ pet, dailyKcal, guide }: Props) {
   const { t } = useTranslation();
-  const isOwner = useIsOwner();
+  const mayManage = useMayManage(pet.id);
   const [first, ...others] = guide?.rations ?? [];
   if (!guide || !first) {
     return (
@@ -35,7 +35,7 @@ export function DailyAmount({ pet, dailyKcal, guide }: Props) {
         />
         <Notice
           icon="food"
-          text={isOwner ? t('plan.noFood', pet) : t('plan.noFoodForMember', pet)}
+          text={mayManage ? t('plan.noFood', pet) : t('plan.noFoodForMember', pet)}
         />
       </>
     );
@@ -72,7 +72,7 @@ export function DailyAmount({ pet, dailyKcal, guide }: Props) {
 export function MealSplit({ pet, guide }: Omit<Props, 'dailyKcal'>) {
   const { t } = useTranslation();
   const submit = useSubmit();
-  const isOwner = useIsOwner();
+  const mayManage = useMayManage(pet.id);
   if (!guide) return null;
   const amountsOf = (meal: number) =>
     guide.rations
@@ -80,7 +80,7 @@ export function MealSplit({ pet, guide }: Omit<Props, 'dailyKcal'>) {
       .join(' + ');
   return (
     <Section label={t('plan.mealsADay')}>
-      {isOwner && (
+      {mayManage && (
         <SegmentedSwitch
           label={t('plan.mealsADay')}
           options={[1, 2, 3, 4]}

@@ -18,6 +18,7 @@ import { SegmentedSwitch } from '../ui/Choices';
 import { Stat } from '../ui/Figures';
 import { Icon } from '../ui/Icon';
 import { Panel, Row, Section } from '../ui/Layout';
+import { Adapting } from './Adapting';
 
 const RATES_PCT = [0.5, 0.75, 1, 1.5, 2];
 
@@ -102,6 +103,7 @@ function Pace({ pet, terms, draft }: Omit<Props, 'goalKg'>) {
         ) : null}
         <AppText kind="caption">{t('plan.rateMeaning')}</AppText>
       </Panel>
+      <Adapting pet={pet} />
     </Section>
   );
 }

@@ -1,15 +1,17 @@
 // The one thing, if any, that a pet's plan needs from its household now.
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isNear } from '@core/coaching/goal';
 import { planOn } from '@core/coaching/planHistory';
 import { courseBackToGoal, driftOffer, hasOutgrownWeight } from '@core/coaching/standing';
 import { goalBasis } from '@core/rules/plans';
-import { useAllowance } from '@/hooks/useAllowance';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useIsOwner, useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
+import { useReadOnlyReason } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as format from '@/text/format';
+import { ReadOnlyMember, ReadOnlyPet } from '../pro/ReadOnly';
 import type { PetProps } from '../shell/withPet';
 import { Notice } from '../ui/Notice';
 import { WeighInDue } from './WeighInDue';
@@ -20,7 +22,7 @@ export function NextStep({ file }: PetProps) {
   const submit = useSubmit();
   const isOwner = useIsOwner();
   const now = useNow();
-  const assessments = useAllowance('assessments');
+  const readOnly = useReadOnlyReason(pet.id);
   const timeZone = useTimeZone();
   const plan = planOn(file, useToday(), timeZone);
   const offer = driftOffer(file);
@@ -36,6 +38,8 @@ export function NextStep({ file }: PetProps) {
       />
     );
   }
+  if (readOnly === 'member_read_only') return <ReadOnlyMember />;
+  if (readOnly) return <ReadOnlyPet pet={pet} />;
   if (!plan) return null;
   if (hasOutgrownWeight(file, plan, now)) return <WeighInDue pet={pet} />;
   const basis = goalBasis(file, now, timeZone);
@@ -69,7 +73,7 @@ export function NextStep({ file }: PetProps) {
   )
     return <Notice icon="goal" title={t('plan.reachedTitle')} text={t('plan.reached', pet)} />;
   if (plan.goalWeightKg !== null || plan.direction === 'grow') return null;
-  const check = () => assessments.open(links.assess(pet.id));
+  const check = () => router.push(links.assess(pet.id));
   return (
     <Notice
       icon="bodyCheck"

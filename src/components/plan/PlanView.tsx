@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { goalToReplan, isLargeChange } from '@core/coaching/standing';
 import { feedingGuide } from '@core/feeding/guide';
 import type { Plan } from '@core/model/plan';
-import { useIsOwner } from '@/hooks/useClient';
 import { useGoalDraft, type GoalDraft } from '@/hooks/useGoalDraft';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useMayManage } from '@/hooks/useTier';
 import { goToTab, links } from '@/links';
 import { Page } from '../shell/Page';
 import type { PetProps } from '../shell/withPet';
@@ -19,6 +19,9 @@ import { showToast } from '../ui/Toast';
 import { DailyAmount, MealSplit } from './DailyAmount';
 import { GoalPanel } from './GoalPanel';
 import { NextStep } from './NextStep';
+import { PlanNews } from './PlanNews';
+import { PlanVersions } from './PlanVersions';
+import { ReviewAdvice } from './ReviewAdvice';
 import { Working } from './Working';
 
 function SaveGoal({ draft }: { draft: GoalDraft }) {
@@ -39,14 +42,14 @@ function SaveGoal({ draft }: { draft: GoalDraft }) {
 export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
   const { t } = useTranslation();
   const { pet, foods } = file;
-  const isOwner = useIsOwner();
+  const mayManage = useMayManage(pet.id);
   const draft = useGoalDraft(file, plan);
   useLeaveGuard(!!draft?.terms);
   const terms = draft?.terms ?? plan;
   const guide = feedingGuide(terms.dailyKcal, foods, pet.mealsPerDay);
   const replanKg = draft && goalToReplan(terms, pet, draft.scored);
   const onward =
-    !guide && isOwner
+    !guide && mayManage
       ? { label: t('food.add'), onPress: () => router.push(links.food(pet.id)) }
       : { label: t('plan.toToday'), onPress: () => goToTab(links.today) };
 
@@ -60,6 +63,8 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
       {isLargeChange(plan) && (
         <Notice icon="vet" title={t('plan.vetFirstTitle')} text={t('plan.vetFirst', pet)} />
       )}
+      {!draft?.terms && <PlanNews file={file} />}
+      <ReviewAdvice file={file} />
       <NextStep file={file} />
       {draft && replanKg !== null && (
         <Notice
@@ -78,6 +83,7 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
         <Notice title={t('plan.growingTitle')} text={t('plan.growing', pet)} />
       )}
       <Working pet={pet} terms={terms} />
+      <PlanVersions file={file} />
       <Notice icon="vet" text={t('plan.vet', pet)}>
         {pet.species === 'cat' && terms.direction === 'lose' && (
           <AppText>{t('plan.catsMustEat', pet)}</AppText>

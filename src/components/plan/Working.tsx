@@ -18,7 +18,7 @@ export function Working({ pet, terms }: { pet: Pet; terms: PlanTerms }) {
   const base = format.kcal(Math.round(baseKcal));
 
   const steps = [
-    method === 'lastBudget'
+    method === 'lastBudget' || method === 'adjusted'
       ? { title: t('working.lastBudget'), value: base }
       : {
           title: t('working.resting', { weight: format.roughWeight(basisKg, units) }),

@@ -1,11 +1,7 @@
 // The settings that the whole household shares.
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { isPro } from '@core/tiers';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useIsOwner, useLedger } from '@/hooks/useClient';
-import { useNow } from '@/hooks/useClock';
-import { links } from '@/links';
 import { deviceTimeZone } from '@/services/locale';
 import { LeaveRow } from '../household/Members';
 import { confirm } from '../ui/Confirm';
@@ -18,7 +14,6 @@ export function HouseholdRows() {
   const submit = useSubmit();
   const isOwner = useIsOwner();
   const household = useLedger((ledger) => ledger.household);
-  const tier = isPro(household, useNow()) ? 'pro' : 'free';
   const here = deviceTimeZone();
 
   async function moveHere() {
@@ -30,11 +25,6 @@ export function HouseholdRows() {
 
   return (
     <RowGroup>
-      <ListRow
-        title={t('settings.tier')}
-        value={t(`pro.tier.${tier}`)}
-        onPress={() => router.push(links.paywall())}
-      />
       <ListRow
         title={t('settings.timeZone')}
         detail={t('settings.timeZoneHint')}

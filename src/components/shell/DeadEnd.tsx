@@ -1,12 +1,15 @@
 // A page for an address that leads nowhere this person can go, with the way home.
 import { useTranslation } from 'react-i18next';
 import { goToTab, links } from '@/links';
+import type { en } from '@/text/en';
 import { EmptyBowl } from '../drawings/EmptyBowl';
 import { ActionButton } from '../ui/Buttons';
 import { Empty } from '../ui/Placeholder';
 import { Page } from './Page';
 
-export function DeadEnd({ why }: { why: 'page' | 'pet' | 'record' | 'ownerOnly' | 'notYours' }) {
+type Why = Exclude<keyof (typeof en)['deadEnd'], 'home'>;
+
+export function DeadEnd({ why }: { why: Why }) {
   const { t } = useTranslation();
   return (
     <Page footer={<ActionButton label={t('deadEnd.home')} onPress={() => goToTab(links.pets)} />}>

@@ -110,6 +110,7 @@ export const usePageStyles = themedStyles((palette) => ({
   headerEnd: { gap: 0, marginVertical: -space.xs, marginRight: -space.md },
   content: { flexGrow: 1, padding: space.xl, paddingTop: space.lg },
   sections: { gap: space.xl },
+  cards: { gap: space.md },
   footer: {
     paddingHorizontal: space.xl,
     paddingVertical: space.md,

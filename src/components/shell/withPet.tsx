@@ -1,8 +1,9 @@
 // Gives a route under /pet/[id] its pet, or says why it cannot.
 import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import type { PetFile } from '@core/model/ledger';
 import { useIsOwner, useLedger } from '@/hooks/useClient';
+import { useReadOnlyReason } from '@/hooks/useTier';
 import { DeadEnd } from './DeadEnd';
 
 export interface PetProps {
@@ -14,7 +15,10 @@ export function withPet(Screen: ComponentType<PetProps>, { ownerOnly = false } =
     const { id } = useLocalSearchParams<{ id: string }>();
     const file = useLedger(({ files }) => Object.values(files).find(({ pet }) => pet.id === id));
     const isOwner = useIsOwner();
+    // As it was on opening, so that Pro ending does not pull a form away.
+    const [readOnly] = useState(useReadOnlyReason(id));
     if (!file) return <DeadEnd why="pet" />;
-    return ownerOnly && !isOwner ? <DeadEnd why="ownerOnly" /> : <Screen file={file} />;
+    const obstacle = ownerOnly && (isOwner ? readOnly : 'ownerOnly');
+    return obstacle ? <DeadEnd why={obstacle} /> : <Screen file={file} />;
   };
 }

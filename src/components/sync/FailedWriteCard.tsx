@@ -1,5 +1,4 @@
 // A write that the server turned down: what it was, why, and the choice to retry or discard it.
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { dayOf } from '@core/days';
 import { allowanceBehind } from '@core/rules/access';
@@ -7,9 +6,9 @@ import { petIdOf } from '@core/rules/scope';
 import type { FailedWrite } from '@/data/types';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useClient, useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
-import { links } from '@/links';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
+import { offerPro } from '../pro/offerPro';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
 import { Column, Panel, Row } from '../ui/Layout';
@@ -26,6 +25,7 @@ export function FailedWriteCard({ write, problem }: FailedWrite) {
     day: format.dayAndMonth(dayOf(at, timeZone)),
     time: format.time(at, timeZone),
   });
+  const retry = () => attempt(() => client.retry(write.writeId));
 
   return (
     <Panel>
@@ -38,15 +38,14 @@ export function FailedWriteCard({ write, problem }: FailedWrite) {
         <AppText>{describe.problem(problem)}</AppText>
       </Column>
       {allowance && (
-        <ActionButton label={t('pro.see')} onPress={() => router.push(links.paywall(allowance))} />
+        <ActionButton
+          label={t('pro.see')}
+          onPress={async () => (await offerPro(allowance)) && retry()}
+        />
       )}
       <Row>
         <Column fills>
-          <ActionButton
-            look="outline"
-            label={t('common.retry')}
-            onPress={() => attempt(() => client.retry(write.writeId))}
-          />
+          <ActionButton look="outline" label={t('common.retry')} onPress={retry} />
         </Column>
         <Column fills>
           <ActionButton

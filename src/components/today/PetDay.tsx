@@ -13,6 +13,7 @@ import { links } from '@/links';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { EntryRow } from '../log/EntryRow';
+import { PlanNews } from '../plan/PlanNews';
 import { WeighInDue } from '../plan/WeighInDue';
 import type { PetProps } from '../shell/withPet';
 import { FailedWriteCard } from '../sync/FailedWriteCard';
@@ -81,6 +82,7 @@ export const PetDay = memo(function PetDay({ file, day }: PetProps & { day: Day 
         {isKnown && <BudgetKey totals={totals} />}
         {isToday && <NextMealButton file={file} totals={totals} />}
       </Panel>
+      {isToday && <PlanNews file={file} />}
       {isToday && <FedTwice feeds={totals.feeds} />}
       <OverBudget totals={totals} />
       {isToday && hasOutgrownWeight(file, plan, now) && <WeighInDue pet={pet} />}

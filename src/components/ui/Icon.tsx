@@ -1,6 +1,8 @@
 // The app's icons by what they mean. Each is imported alone: Lucide's index holds them all.
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Award from 'lucide-react-native/icons/award';
+import Bell from 'lucide-react-native/icons/bell';
 import Bone from 'lucide-react-native/icons/bone';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
@@ -11,6 +13,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
 import Hand from 'lucide-react-native/icons/hand';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -22,6 +26,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -69,6 +74,11 @@ const GLYPHS = {
   weight: Weight,
   mail: Mail,
   to: ArrowRight,
+  milestone: Award,
+  report: FileText,
+  print: Printer,
+  download: Download,
+  reminder: Bell,
 };
 
 export type IconName = keyof typeof GLYPHS;

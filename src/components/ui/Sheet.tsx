@@ -58,6 +58,7 @@ export function Sheet({ title, onClose, isTall, children }: Props) {
 const useStyles = themedStyles((palette) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
   sheet: {
+    flexShrink: 1,
     alignSelf: 'center',
     width: '100%',
     maxWidth: size.column,

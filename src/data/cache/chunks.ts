@@ -6,10 +6,11 @@ import { feedEntry, weightEntry } from '@core/model/entry';
 import type { Instant } from '@core/model/fields';
 import { food } from '@core/model/food';
 import type { PetFile, PetFiles } from '@core/model/ledger';
+import { milestone } from '@core/model/milestone';
 import { assessment } from '@core/model/pet';
 import { plan } from '@core/model/plan';
 import { parseStored } from '../stored';
-import { columns, fromColumns, toColumns } from './columns';
+import { columns, firstRowOf, fromColumns, toColumns } from './columns';
 
 /** With the longest notes, still a fifth of the 2 MB that Android can read as one value. */
 const MAX_CHUNK_RECORDS = 200;
@@ -18,6 +19,7 @@ const SCHEMAS = {
   assessments: assessment,
   foods: food,
   plans: plan,
+  milestones: milestone,
   weights: weightEntry,
   feeds: feedEntry,
 };
@@ -86,8 +88,10 @@ export function readChunkInto(files: PetFiles, name: string, text: string | null
   const packed = text && checksum(text) === sum ? parseStored(columns, text) : null;
   if (!file || !list || !packed) return false;
 
-  const records = fromColumns(packed);
-  if (!dequal(SCHEMAS[list].safeParse(records[0]).data, records[0])) return false;
+  const first = SCHEMAS[list].safeParse(firstRowOf(packed)).data;
+  // A field that the model has gained since the chunk was stored takes its default.
+  const records = first ? fromColumns({ ...toColumns([first]), ...packed }) : [];
+  if (!first || !dequal(first, records[0])) return false;
   const held: unknown[] = file[list];
   held.push(...records);
   return true;

@@ -15,9 +15,12 @@ export function toColumns(rows: Row[]): Columns {
   );
 }
 
+export const firstRowOf = (packed: Columns): Row =>
+  Object.fromEntries(Object.entries(packed).map(([field, values]) => [field, values[0]]));
+
 export function fromColumns(packed: Columns): Row[] {
   const fields = Object.entries(packed);
-  const first = Object.fromEntries(fields.map(([field, values]) => [field, values[0]]));
+  const first = firstRowOf(packed);
   const length = Math.max(...fields.map(([, values]) => values.length));
   const rows = Array.from({ length }, (): Row => ({ ...first }));
   for (const [field, values] of fields) {

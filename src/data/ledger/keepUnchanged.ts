@@ -12,6 +12,7 @@ function keepFile(before: PetFile | undefined, after: PetFile): PetFile {
     assessments: keepIfEqual(before.assessments, after.assessments),
     foods: keepIfEqual(before.foods, after.foods),
     plans: keepIfEqual(before.plans, after.plans),
+    milestones: keepIfEqual(before.milestones, after.milestones),
     weights: keepIfEqual(before.weights, after.weights),
     feeds: keepIfEqual(before.feeds, after.feeds),
   });

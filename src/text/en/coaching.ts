@@ -105,7 +105,7 @@ export const coaching = {
     tooFast: 'Capped at {{rate}} a week. Losing any faster can damage a cat’s liver.',
     tooSlow: 'Kept at {{rate}} a week. Any slower, and a dog’s progress is too small to follow.',
     rateMeaning:
-      'The pace sets the date and what to expect on the scale. It does not change the daily amount.',
+      'The pace sets the date and what to expect on the scale. It does not change the amount that the plan starts with.',
     saveGoal: 'Save goal',
     saved: 'The new plan starts today.',
     toToday: 'Go to Today',
@@ -150,6 +150,7 @@ export const coaching = {
       maintenance: 'For daily life',
       growth: 'For growing',
       lastBudget: 'For holding the weight',
+      adjusted: 'For the pace on the scale',
     },
     why: {
       loss: 'Feeds the goal weight, not today’s',
@@ -157,6 +158,7 @@ export const coaching = {
       maintenance: 'By species, and whether neutered',
       growth: 'Falls as {{name}} grows up',
       lastBudget: 'Small steps keep the weight from bouncing back',
+      adjusted: 'A small step, until {{name}} is on pace',
     },
     breed: 'Some breeds burn more or less than most',
     floor: 'Raised to the safe minimum',

@@ -72,6 +72,14 @@ export const common = {
       title: 'This is for the owner',
       text: 'You can log food and weights. Ask the household’s owner to change the rest.',
     },
+    pet_read_only: {
+      title: 'This pet is read-only',
+      text: 'Free has room for 1 pet. The household’s owner chooses which, on the pet’s page.',
+    },
+    member_read_only: {
+      title: 'You can look but not log',
+      text: 'Free has room for 1 invited member. Ask the household’s owner about Pro.',
+    },
     notYours: {
       title: 'Someone else logged this',
       text: 'Only they or the household’s owner can change it.',

@@ -42,6 +42,12 @@ export const problems = {
     pet_limit: 'The household has no room for another pet.',
     assessment_limit: 'The household has used its free body checks.',
     member_limit: 'That household has no free place. Ask its owner to make room.',
+    pet_read_only: 'That pet is read-only, as the household has no room for it on Free.',
+    member_read_only:
+      'You can look but not log, as the household has more members than Free has room for.',
+    pro_only: 'This needs Tuckwell Pro.',
+    purchase_unconfirmed:
+      'The store has not confirmed that subscription. If you were charged, try Restore purchases in a few minutes.',
     not_found: 'That pet or person is no longer in your household.',
     bad_invite:
       'That code does not work. It may be mistyped, used or over 7 days old. Ask for a new one.',
@@ -83,6 +89,8 @@ export const problems = {
       assess: 'Body check',
       setGoal: 'New goal',
       correctDrift: 'Budget change',
+      seeMilestones: 'Celebration',
+      setActivePet: 'Active pet',
       remove: 'Deletion',
       saveProfile: 'Your settings',
       setTimeZone: 'Time zone',

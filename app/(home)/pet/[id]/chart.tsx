@@ -10,6 +10,7 @@ import { withPet } from '@/components/shell/withPet';
 import { useTimeZone } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 import { useFirstScreenful } from '@/hooks/useFirstScreenful';
+import { useMayLog } from '@/hooks/useTier';
 import { links } from '@/links';
 
 export default withPet(function Chart({ file }) {
@@ -24,7 +25,7 @@ export default withPet(function Chart({ file }) {
       isList
       title={t('chart.title', pet)}
       back={links.pet(pet.id)}
-      footer={!pet.archived && <LogWeightButton petId={pet.id} />}
+      footer={useMayLog(pet) && <LogWeightButton petId={pet.id} />}
     >
       <FlatList
         data={useFirstScreenful(newestFirst, 0)}

@@ -7,7 +7,7 @@ import { Page } from '@/components/shell/Page';
 import { withPet } from '@/components/shell/withPet';
 import { ActionButton } from '@/components/ui/Buttons';
 import { Empty } from '@/components/ui/Placeholder';
-import { useIsOwner } from '@/hooks/useClient';
+import { useMayManage } from '@/hooks/useTier';
 import { links } from '@/links';
 
 export default withPet(function Foods({ file: { pet, foods } }) {
@@ -17,7 +17,9 @@ export default withPet(function Foods({ file: { pet, foods } }) {
     <Page
       title={t('food.title')}
       back={links.pet(pet.id)}
-      footer={useIsOwner() && <ActionButton icon="add" label={t('food.add')} onPress={add} />}
+      footer={
+        useMayManage(pet.id) && <ActionButton icon="add" label={t('food.add')} onPress={add} />
+      }
     >
       {foods.length === 0 && (
         <Empty

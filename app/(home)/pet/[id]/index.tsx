@@ -1,10 +1,14 @@
 import { LogWeightButton } from '@/components/chart/LogWeightButton';
-import { ManagePetRows, PetRows } from '@/components/pets/PetRows';
+import { MilestoneList } from '@/components/milestones/MilestoneList';
+import { ManagePetRows, PetRows, SharingRows } from '@/components/pets/PetRows';
 import { WeightSummary } from '@/components/pets/WeightSummary';
 import { NextStep } from '@/components/plan/NextStep';
+import { PlanNews } from '@/components/plan/PlanNews';
+import { ReviewAdvice } from '@/components/plan/ReviewAdvice';
 import { Page } from '@/components/shell/Page';
 import { withPet } from '@/components/shell/withPet';
 import { useIsOwner } from '@/hooks/useClient';
+import { useMayLog } from '@/hooks/useTier';
 import { links } from '@/links';
 
 export default withPet(function PetDetail({ file }) {
@@ -13,12 +17,16 @@ export default withPet(function PetDetail({ file }) {
     <Page
       title={pet.name}
       back={links.pets}
-      footer={!pet.archived && <LogWeightButton petId={pet.id} />}
+      footer={useMayLog(pet) && <LogWeightButton petId={pet.id} />}
     >
       <WeightSummary file={file}>
+        <PlanNews file={file} />
+        <ReviewAdvice file={file} />
         <NextStep file={file} />
       </WeightSummary>
       <PetRows file={file} />
+      <MilestoneList file={file} />
+      <SharingRows file={file} />
       {useIsOwner() && <ManagePetRows file={file} />}
     </Page>
   );

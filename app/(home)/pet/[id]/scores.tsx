@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { dayOf } from '@core/days';
 import { ScoreScale } from '@/components/assessment/ScoreScale';
@@ -8,8 +9,8 @@ import { ActionButton } from '@/components/ui/Buttons';
 import { Section } from '@/components/ui/Layout';
 import { Empty } from '@/components/ui/Placeholder';
 import { ListRow, RowGroup } from '@/components/ui/Rows';
-import { useAllowance } from '@/hooks/useAllowance';
-import { useIsOwner, useTimeZone, useUnits } from '@/hooks/useClient';
+import { useTimeZone, useUnits } from '@/hooks/useClient';
+import { useMayManage } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
@@ -18,15 +19,17 @@ export default withPet(function Scores({ file: { pet, assessments } }) {
   const { t } = useTranslation();
   const units = useUnits();
   const timeZone = useTimeZone();
-  const { open } = useAllowance('assessments');
   const latest = assessments.at(-1);
   return (
     <Page
       title={t('assessment.title')}
       back={links.pet(pet.id)}
       footer={
-        useIsOwner() && (
-          <ActionButton label={t('assessment.start')} onPress={() => open(links.assess(pet.id))} />
+        useMayManage(pet.id) && (
+          <ActionButton
+            label={t('assessment.start')}
+            onPress={() => router.push(links.assess(pet.id))}
+          />
         )
       }
     >

@@ -1,0 +1,64 @@
+// Whether the weigh-ins show a course going too slowly or too fast, beyond what the scale could fake.
+import { calendarDaysBetween, daysBetween } from '../days';
+import type { WeightEntry } from '../model/entry';
+import type { PetFile } from '../model/ledger';
+import { roundTo } from '../numbers';
+import { weightBehind, withoutSpikes } from '../weights/checks';
+import type { Course } from './course';
+import { safeRates } from './pace';
+import { weeklyChange, type ScaleReading } from './weeklyChange';
+
+const SCALE_STEP_KG = 0.1;
+/** Older readings no longer move the fit. */
+const FITTED_DAYS = 182;
+/** How many standard errors a verdict needs. Too fast is the one that harms, so it needs fewer. */
+const SURE_BY = { slow: 1.5, fast: 1 };
+
+/** A course as one weigh-in found it. */
+export interface CheckUp {
+  file: PetFile;
+  course: Course;
+  weight: WeightEntry;
+  timeZone: string;
+}
+
+/** The course's readings over the `days` up to the weigh-in, from the last one before those days. */
+export function readingsOver(days: number, { file, course, weight }: CheckUp): ScaleReading[] {
+  const { weightId, startsAt } = course.first;
+  const start = weightBehind(file.weights, weightId, startsAt);
+  const readings = [
+    // The plan took this as the weight at its start, however much earlier it was read.
+    ...(start && start.at < startsAt ? [{ ...start, at: startsAt }] : []),
+    ...file.weights.filter(({ at }) => at >= startsAt && at <= weight.at),
+  ];
+  const before = readings.findLastIndex(({ at }) => daysBetween(at, weight.at) >= days);
+  return withoutSpikes(readings.slice(Math.max(0, before)));
+}
+
+export interface MeasuredPace {
+  /** Negative for a loss. */
+  weeklyChangePct: number;
+  /** Null if it is on pace, or too early to tell. */
+  verdict: 'slow' | 'fast' | null;
+}
+
+export function paceOf(checkUp: CheckUp, days = FITTED_DAYS): MeasuredPace | null {
+  const { file, course, weight, timeZone } = checkUp;
+  const readings = readingsOver(days, checkUp);
+  const change = weeklyChange(readings, course.versions);
+  if (!change || !readings[0]) return null;
+
+  const progressPct = course.direction === 'lose' ? -change.pct : change.pct;
+  const offByPct = {
+    slow: course.weeklyRatePct / 2 - progressPct,
+    fast: progressPct - safeRates(file.pet.species, course.direction).max,
+  };
+  const weeks = calendarDaysBetween(readings[0].at, weight.at, timeZone) / 7;
+  const isShown = (verdict: keyof typeof offByPct) =>
+    roundTo((offByPct[verdict] / 100) * weeks * weight.kg, 0.01) >= SCALE_STEP_KG &&
+    offByPct[verdict] >= SURE_BY[verdict] * change.doubtPct;
+  return {
+    weeklyChangePct: roundTo(change.pct, 0.01) || 0,
+    verdict: (['slow', 'fast'] as const).find(isShown) ?? null,
+  };
+}

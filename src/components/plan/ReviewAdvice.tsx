@@ -1,0 +1,32 @@
+// Why the plan that adapts has left the budget alone, or cannot mend the pace by itself.
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reviewAdvice } from '@core/coaching/dynamicPlan';
+import { useTimeZone } from '@/hooks/useClient';
+import { useTierAllows } from '@/hooks/useTier';
+import { describePace } from '@/text/describePlan';
+import * as format from '@/text/format';
+import type { PetProps } from '../shell/withPet';
+import { Notice } from '../ui/Notice';
+
+const ICONS = { overfed: 'meal', atFloor: 'info', stalled: 'vet', raisesFutile: 'vet' } as const;
+
+export function ReviewAdvice({ file }: PetProps) {
+  const { t } = useTranslation();
+  const [timeZone, adapts] = [useTimeZone(), useTierAllows('dynamicPlans')];
+  const advice = useMemo(() => adapts && reviewAdvice(file, timeZone), [adapts, file, timeZone]);
+  const plan = file.plans.at(-1);
+  if (!advice || !plan || file.pet.archived) return null;
+
+  const next = t(`review.${advice.outcome}.text`, {
+    eaten: format.kcal('eatenKcal' in advice ? advice.eatenKcal : null),
+    budget: format.kcal(plan.dailyKcal),
+  });
+  return (
+    <Notice
+      icon={ICONS[advice.outcome]}
+      title={t(`review.${advice.outcome}.title`)}
+      text={`${describePace(file.pet, plan, advice.weeklyChangePct)} ${next}`}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+// Why a plan changed, in one sentence.
+import { feedingGuide, fillsTheRest } from '@core/feeding/guide';
+import type { WeightUnit } from '@core/model/household';
+import type { PetFile } from '@core/model/ledger';
+import type { Pet } from '@core/model/pet';
+import type { Plan } from '@core/model/plan';
+import { roundTo } from '@core/numbers';
+import * as format from './format';
+import { t } from './i18n';
+
+export function describePace({ name }: Pet, plan: Plan, weeklyChangePct: number) {
+  const rate = roundTo(Math.abs(weeklyChangePct), 0.1);
+  const trend = rate === 0 ? 'steady' : weeklyChangePct < 0 ? 'losing' : 'gaining';
+  const direction = plan.direction === 'lose' ? 'lose' : 'gain';
+  const isAsAimed = trend === (direction === 'lose' ? 'losing' : 'gaining');
+  return t(`versions.aim.${isAsAimed ? 'same' : direction}`, {
+    pace: t(`versions.pace.${trend}`, { name, rate: format.percent(rate) }),
+    rate: format.percent(plan.weeklyRatePct ?? 0),
+  });
+}
+
+export function describeReason(pet: Pet, plan: Plan, unit: WeightUnit) {
+  if (plan.reason === 'adjustment')
+    return describePace(pet, plan, plan.review?.weeklyChangePct ?? 0);
+  return t(`versions.reason.${plan.reason}`, {
+    name: pet.name,
+    weight: format.weight(plan.startWeightKg, unit),
+    goal: format.roughWeight(plan.goalWeightKg ?? plan.startWeightKg, unit),
+  });
+}
+
+/**
+ * "144 g → 136 g" for the version in force. An earlier one may have been fed with another food,
+ * so it is told in kcal. Null if the budget did not change.
+ */
+export function describeChange({ pet, plans, foods }: PetFile, plan: Plan) {
+  const before = plans.findLast(({ version }) => version < plan.version);
+  if (!before || before.dailyKcal === plan.dailyKcal) return null;
+  const [from, to] = [before, plan].map(({ dailyKcal }) => {
+    const rations = feedingGuide(dailyKcal, foods, pet.mealsPerDay)?.rations;
+    const ration = rations?.find(({ food }) => fillsTheRest(food));
+    return ration && format.portion({ amount: ration.perDay, unit: ration.unit });
+  });
+  return plan === plans.at(-1) && from !== to
+    ? t('versions.change', { from, to })
+    : t('versions.change', {
+        from: format.kcal(before.dailyKcal),
+        to: format.kcal(plan.dailyKcal),
+      });
+}
+
+export const describeVersion = (file: PetFile, plan: Plan, unit: WeightUnit) =>
+  [describeReason(file.pet, plan, unit), describeChange(file, plan)].filter(Boolean).join(' ');

@@ -1,0 +1,3 @@
+export const sheet = {
+  sheet: { title: 'Feeding sheet' },
+};

@@ -23,6 +23,8 @@ export type FeedKind = z.infer<typeof feedKind>;
 
 const weightDetails = z.object({ ...logged, kind: z.literal('weight'), kg: weightKg });
 
+const kcal = z.int().min(ENTRY_KCAL.min).max(ENTRY_KCAL.max);
+
 /** Name and kcal are copied from the food, so that changing or deleting it leaves history alone. */
 const feedDetails = z.object({
   ...logged,
@@ -30,7 +32,9 @@ const feedDetails = z.object({
   foodId: id.nullable().default(null),
   foodName: text(MAX_CHARACTERS.foodName).nullable().default(null),
   portion: portion.nullable().default(null),
-  kcal: z.int().min(ENTRY_KCAL.min).max(ENTRY_KCAL.max),
+  /** What was eaten. With `uneatenKcal`, which was left in the bowl, it makes up the portion. */
+  kcal,
+  uneatenKcal: kcal.default(0),
   /** Which of the day's planned meals this was, from 1. Foods served together share it. */
   mealNumber: z.int().min(MEALS_PER_DAY.min).max(MEALS_PER_DAY.max).nullable().default(null),
 });
@@ -49,3 +53,6 @@ export const feedEntry = feedDetails.extend(authorship);
 export type FeedEntry = z.infer<typeof feedEntry>;
 
 export type Entry = WeightEntry | FeedEntry;
+
+export const servedKcal = (feed: Pick<FeedDetails, 'kcal' | 'uneatenKcal'>) =>
+  feed.kcal + feed.uneatenKcal;

@@ -35,6 +35,8 @@ export const foodDetails = z.object({
     })
     .nullable()
     .default(null),
+  /** Worked out from the label's analysis, as it gives no energy. */
+  energyIsEstimate: z.boolean().default(false),
   /** Whether the feeding guide serves this main food. */
   onMenu: z.boolean().default(true),
   /** A set amount a day, such as one can. The menu's one food without it fills the rest. */

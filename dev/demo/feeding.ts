@@ -38,7 +38,7 @@ function feeding(petDay: PetDay, time: string, given: Given): Feeding {
   const key = keyOf(petDay, time);
   const isMorning = time < '12:00';
   const isSwapped = happens(`day ${dayNumber} ${isMorning ? 'am' : 'pm'}`, CHANCE.swappedTurn);
-  const blank = { foodId: null, portion: null, mealNumber: null, note: null };
+  const blank = { foodId: null, portion: null, uneatenKcal: 0, mealNumber: null, note: null };
   const id = idOf(`${key} ${given.foodId ?? given.kind}`);
   return {
     by: isMorning === isSwapped ? 'member' : 'owner',

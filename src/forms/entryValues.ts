@@ -122,6 +122,7 @@ export function readHelping(values: EntryValues, context: EntryContext, take: Ta
     foodName: food?.name ?? null,
     portion: food ? portionOf(amount) : null,
     kcal,
+    uneatenKcal: 0,
   };
 }
 

@@ -6,6 +6,8 @@ import type { ProviderSignIn } from './providerSignIn';
 
 export interface Services {
   client: Client;
+  /** Hears of an error that the app has caught and cannot explain. */
+  reportError?: (error: unknown) => void;
   /** With none, there is no button for Apple or Google. */
   providerSignIn?: ProviderSignIn;
   /** Shown under the sign-in form, for an entry that has more ways in. */

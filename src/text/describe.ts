@@ -6,7 +6,6 @@ import { bandOf } from '@core/coaching/bodyCondition';
 import { dayOf, daysBetween, wholeMonthsBetween } from '@core/days';
 import type { EntryDetails } from '@core/model/entry';
 import type { Day } from '@core/model/fields';
-import type { FoodDetails } from '@core/model/food';
 import type { Household, WeightUnit } from '@core/model/household';
 import type { Pet } from '@core/model/pet';
 import type { TierName } from '@core/tiers';
@@ -30,14 +29,6 @@ export function age({ birthDate }: Pet, today: Day) {
 
 export const score = (value: number) =>
   t('assessment.scoreAndBand', { score: value, band: t(`assessment.band.${bandOf(value)}`) });
-
-export const energy = ({ kcalPer100g, serving }: Pick<FoodDetails, 'kcalPer100g' | 'serving'>) =>
-  joined(
-    serving &&
-      t('food.energyPer', { kcal: format.kcal(serving.kcal), basis: t(`units.${serving.unit}`) }),
-    kcalPer100g !== null &&
-      t('food.energyPer', { kcal: format.kcal(Math.round(kcalPer100g)), basis: t('units.100g') }),
-  );
 
 export const eaten = (eatenKcal: number | null, budgetKcal: number | null) =>
   budgetKcal === null

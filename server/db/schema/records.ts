@@ -88,6 +88,7 @@ export const foods = pgTable(
     kcalPer100g: doublePrecision(),
     servingUnit: text().$type<ServingUnit>(),
     servingKcal: doublePrecision(),
+    energyIsEstimate: boolean().notNull().default(false),
     onMenu: boolean().notNull(),
     fixedAmount: doublePrecision(),
     fixedUnit: text().$type<PortionUnit>(),
@@ -167,6 +168,7 @@ export const feeds = pgTable(
     portionAmount: doublePrecision(),
     portionUnit: text().$type<PortionUnit>(),
     kcal: integer().notNull(),
+    uneatenKcal: integer().notNull().default(0),
     mealNumber: smallint(),
   },
   (table) => [

@@ -11,7 +11,7 @@ import { useSubmit } from '@/hooks/useAttempt';
 import { useClient } from '@/hooks/useClient';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { goBack, links } from '@/links';
-import * as describe from '@/text/describe';
+import { describeEnergy } from '@/text/describeFood';
 import { ChoiceField } from '../fields/ChoiceField';
 import { TextField } from '../fields/TextField';
 import { FormPage } from '../shell/FormPage';
@@ -48,6 +48,7 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
         ...ids,
         ...answers,
         onMenu: answers.onMenu || !inPlan,
+        energyIsEstimate: false,
         fixedPerDay: food?.fixedPerDay ?? null,
       },
     }),
@@ -104,7 +105,7 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
         label={t('food.energy', { basis })}
         hint={
           understood
-            ? t('food.understood', { energy: describe.energy(understood) })
+            ? t('food.understood', { energy: describeEnergy(understood) })
             : t('food.energyHint')
         }
         unit={t('units.kcal')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Food, FoodKind } from '@core/model/food';
 import { useMayManage } from '@/hooks/useTier';
 import { links } from '@/links';
-import * as describe from '@/text/describe';
+import { describeEnergy } from '@/text/describeFood';
 import { Section } from '../ui/Layout';
 import { ListRow, RowGroup } from '../ui/Rows';
 
@@ -19,7 +19,7 @@ export function FoodGroup({ kind, foods }: { kind: FoodKind; foods: Food[] }) {
           <ListRow
             key={food.id}
             title={food.name}
-            detail={describe.energy(food)}
+            detail={describeEnergy(food)}
             value={kind === 'main' && food.onMenu ? t('food.inPlan') : null}
             onPress={mayManage && (() => router.push(links.food(food.petId, { foodId: food.id })))}
           />

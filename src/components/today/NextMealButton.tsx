@@ -37,6 +37,7 @@ export function NextMealButton({ file, totals }: PetProps & { totals: DayTotals 
       kind: 'meal',
       at: client.now(),
       mealNumber: number,
+      uneatenKcal: 0,
       note: null,
     } as const;
     const entries = helpings.map(({ food, portion, kcal }): FeedDetails => ({

@@ -3,6 +3,7 @@ import { clockTimeOf, daysBetween } from '../days';
 import type { FeedEntry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
+import type { Pet } from '../model/pet';
 import { roundTo, sum } from '../numbers';
 import type { DayTotals } from './dayTotals';
 import { feedingGuide, helpingOf, type Helping, type Ration } from './guide';
@@ -26,6 +27,14 @@ function mealNumberAt(at: Instant, mealsPerDay: number, timeZone: string) {
   return Object.values(SCHEDULES[mealsPerDay - 1] ?? {}).filter((from) => from <= time).length;
 }
 
+/** A meal logged by hand counts as the one in whose hours it falls. */
+export const givenMealNumbers = ({ mealsPerDay }: Pet, dayFeeds: FeedEntry[], timeZone: string) =>
+  new Set(
+    dayFeeds
+      .filter(({ kind }) => kind === 'meal')
+      .map((meal) => meal.mealNumber ?? mealNumberAt(meal.at, mealsPerDay, timeZone)),
+  );
+
 const LEAST_SHARE_OF_MEAL = 0.2;
 
 export interface NextMeal {
@@ -45,12 +54,10 @@ export function nextMeal(
 ): NextMeal | null {
   const guide = today.budgetKcal && feedingGuide(today.budgetKcal, foods, pet.mealsPerDay);
   const due = mealNumberAt(now, pet.mealsPerDay, timeZone);
-  const given = today.feeds
-    .filter(({ kind }) => kind === 'meal')
-    .map((meal) => meal.mealNumber ?? mealNumberAt(meal.at, pet.mealsPerDay, timeZone));
-  const following = Math.max(due, ...given.map((mealNumber) => mealNumber + 1));
+  const given = givenMealNumbers(pet, today.feeds, timeZone);
+  const following = Math.max(due, Math.max(0, ...given) + 1);
   // With every meal logged, food that is left was not given. Otherwise it may just not be logged.
-  const number = new Set(given).size >= pet.mealsPerDay ? pet.mealsPerDay : following;
+  const number = given.size >= pet.mealsPerDay ? pet.mealsPerDay : following;
   const name = mealNames(pet.mealsPerDay)[number - 1];
   if (!guide || !name) return null;
 

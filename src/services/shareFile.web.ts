@@ -1,0 +1,28 @@
+// Shares the file where the browser can, and downloads it otherwise.
+import type * as Native from './shareFile';
+import { FILE_TYPES, safeFileName } from './shareFileName';
+import { shareInBrowser } from './shareInBrowser';
+
+function download(uri: string, name: string) {
+  const link = document.createElement('a');
+  link.href = uri;
+  link.download = name;
+  link.click();
+}
+
+export const shareFile: typeof Native.shareFile = async (uri, fileName, type) => {
+  const name = safeFileName(fileName, type);
+  const content = await (await fetch(uri)).blob();
+  const files = [new File([content], name, { type: FILE_TYPES[type].mimeType })];
+  if (!('canShare' in navigator && navigator.canShare({ files }))) {
+    download(uri, name);
+    return;
+  }
+  try {
+    await shareInBrowser({ files });
+  } catch (error) {
+    // A browser opens its sheet only just after a tap, and some never do for files.
+    if (!(error instanceof DOMException && error.name === 'NotAllowedError')) throw error;
+    download(uri, name);
+  }
+};

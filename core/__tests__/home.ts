@@ -33,7 +33,7 @@ export function homeWith(details, kg, { timeZone = 'UTC', pro = false } = {}) {
         proActive: pro,
         proExpiresAt: null,
         assessmentsUsed: 0,
-        members: [{ userId: OWNER }, { userId: MEMBER }],
+        members: [OWNER, MEMBER].map((userId) => ({ userId, joinedAt: '2027-01-01' })),
         invites: [],
       },
       files: {},
@@ -69,6 +69,14 @@ export function homeWith(details, kg, { timeZone = 'UTC', pro = false } = {}) {
       home.send({ type: 'saveEntry', entry: { id: randomUUID(), petId, at: home.now, ...entry } })
         .entry,
     weigh: (weightKg) => home.log({ kind: 'weight', kg: weightKg }),
+    weighWeekly: (...kgs) =>
+      kgs.map((weightKg) => {
+        home.pass(7);
+        return home.weigh(weightKg);
+      }),
+    changeHousehold(changes) {
+      home.ledger = { ...home.ledger, household: { ...home.ledger.household, ...changes } };
+    },
     score: (vetScore) => home.send({ type: 'assess', petId, vetScore }),
     setGoal: (goalWeightKg, weeklyRatePct?) =>
       home.send({ type: 'setGoal', petId, goalWeightKg, weeklyRatePct }),

@@ -10,7 +10,7 @@ import { paceOf, type CheckUp, type MeasuredPace } from './measuredPace';
 import { goalDateFrom } from './pace';
 import type { PlanTerms } from './planTerms';
 
-export const REVIEW_DAYS = 7;
+const REVIEW_DAYS = 7;
 /** How many days of feeding, before the weigh-in's own, a review reads. */
 export const REVIEWED_FEED_DAYS = 14;
 

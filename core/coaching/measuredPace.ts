@@ -6,13 +6,11 @@ import { roundTo } from '../numbers';
 import { weightBehind, withoutSpikes } from '../weights/checks';
 import type { Course } from './course';
 import { safeRates } from './pace';
-import { weeklyChange, type ScaleReading } from './weeklyChange';
+import { weeklyChangePct, type ScaleReading } from './weeklyChange';
 
 const SCALE_STEP_KG = 0.1;
 /** Older readings no longer move the fit. */
 const FITTED_DAYS = 182;
-/** How many standard errors a verdict needs. Too fast is the one that harms, so it needs fewer. */
-const SURE_BY = { slow: 1.5, fast: 1 };
 
 /** A course as one weigh-in found it. */
 export interface CheckUp {
@@ -23,7 +21,7 @@ export interface CheckUp {
 }
 
 /** The course's readings over the `days` up to the weigh-in, from the last one before those days. */
-export function readingsOver(days: number, { file, course, weight }: CheckUp): ScaleReading[] {
+function readingsOver(days: number, { file, course, weight }: CheckUp): ScaleReading[] {
   const { weightId, startsAt } = course.first;
   const start = weightBehind(file.weights, weightId, startsAt);
   const readings = [
@@ -45,20 +43,19 @@ export interface MeasuredPace {
 export function paceOf(checkUp: CheckUp, days = FITTED_DAYS): MeasuredPace | null {
   const { file, course, weight, timeZone } = checkUp;
   const readings = readingsOver(days, checkUp);
-  const change = weeklyChange(readings, course.versions);
-  if (!change || !readings[0]) return null;
+  const changePct = weeklyChangePct(readings, course.versions);
+  if (changePct === null || !readings[0]) return null;
 
-  const progressPct = course.direction === 'lose' ? -change.pct : change.pct;
+  const progressPct = course.direction === 'lose' ? -changePct : changePct;
   const offByPct = {
     slow: course.weeklyRatePct / 2 - progressPct,
     fast: progressPct - safeRates(file.pet.species, course.direction).max,
   };
   const weeks = calendarDaysBetween(readings[0].at, weight.at, timeZone) / 7;
   const isShown = (verdict: keyof typeof offByPct) =>
-    roundTo((offByPct[verdict] / 100) * weeks * weight.kg, 0.01) >= SCALE_STEP_KG &&
-    offByPct[verdict] >= SURE_BY[verdict] * change.doubtPct;
+    roundTo((offByPct[verdict] / 100) * weeks * weight.kg, 0.01) >= SCALE_STEP_KG;
   return {
-    weeklyChangePct: roundTo(change.pct, 0.01) || 0,
+    weeklyChangePct: roundTo(changePct, 0.01) || 0,
     verdict: (['slow', 'fast'] as const).find(isShown) ?? null,
   };
 }

@@ -7,19 +7,12 @@ import type { Plan } from '../model/plan';
 export type ScaleReading = Pick<WeightEntry, 'at' | 'kg'>;
 type Budget = Pick<Plan, 'startsAt' | 'dailyKcal'>;
 
-export interface WeeklyChange {
-  /** In percent of body weight, at the newest reading. Negative for a loss. */
-  pct: number;
-  /** Its standard error, from how the readings scatter. Two readings show none. */
-  doubtPct: number;
-}
-
 const KCAL_PER_KG = 7400;
 
 // Variances, in percent squared. A reading is good to about 1.4%, and the true rate wanders by
-// about 0.05% a week. Nothing is assumed of the first rate, so two readings give their difference.
+// about 0.1% a week. Nothing is assumed of the first rate, so two readings give their difference.
 const READING_VARIANCE = 2;
-const WANDER_PER_WEEK = 0.0025;
+const WANDER_PER_WEEK = 0.01;
 const UNKNOWN = 1e9;
 
 interface Estimate {
@@ -46,18 +39,17 @@ function after(weeks: number, from: Estimate): Estimate {
   };
 }
 
-function withReading(expected: Estimate, kg: number) {
+function withReading(expected: Estimate, kg: number): Estimate {
   const { level, slope, levelVariance, covariance, slopeVariance } = expected;
   const miss = levelOf(kg) - level;
   const missVariance = levelVariance + READING_VARIANCE;
-  const estimate: Estimate = {
+  return {
     level: level + (miss * levelVariance) / missVariance,
     slope: slope + (miss * covariance) / missVariance,
     levelVariance: (levelVariance * READING_VARIANCE) / missVariance,
     covariance: (covariance * READING_VARIANCE) / missVariance,
     slopeVariance: slopeVariance - covariance ** 2 / missVariance,
   };
-  return { estimate, surprise: miss ** 2 / missVariance };
 }
 
 /** What to expect at the next reading, given what each change of budget meanwhile does to the rate. */
@@ -73,29 +65,25 @@ function expectedAt(next: ScaleReading, last: ScaleReading, from: Estimate, budg
   return expected;
 }
 
-/** Both lists run from oldest to newest. Null unless the readings span a day. */
-export function weeklyChange(readings: ScaleReading[], budgets: Budget[]): WeeklyChange | null {
+/**
+ * In percent of body weight at the newest reading, and negative for a loss. Both lists run from
+ * oldest to newest. Null unless the readings span a day.
+ */
+export function weeklyChangePct(readings: ScaleReading[], budgets: Budget[]): number | null {
   const [first, ...later] = readings;
   if (!first || daysBetween(first.at, later.at(-1)?.at ?? first.at) < 1) return null;
 
-  let estimate: Estimate = {
+  const start: Estimate = {
     level: levelOf(first.kg),
     slope: 0,
     levelVariance: READING_VARIANCE,
     covariance: 0,
     slopeVariance: UNKNOWN,
   };
-  let surprises = 0;
-  later.forEach((reading, index) => {
-    const expected = expectedAt(reading, later[index - 1] ?? first, estimate, budgets);
-    const update = withReading(expected, reading.kg);
-    estimate = update.estimate;
-    surprises += update.surprise;
-  });
-
-  const scatter = readings.length > 2 ? surprises / (readings.length - 2) : 0;
-  return {
-    pct: 100 * Math.expm1(estimate.slope / 100),
-    doubtPct: Math.sqrt(estimate.slopeVariance * scatter),
-  };
+  const { slope } = later.reduce(
+    (estimate, reading, index) =>
+      withReading(expectedAt(reading, later[index - 1] ?? first, estimate, budgets), reading.kg),
+    start,
+  );
+  return 100 * Math.expm1(slope / 100);
 }

@@ -3,23 +3,16 @@ import { dogOnADiet, homeWith, refusedWith, thrownBy } from '../../__tests__/hom
 import { goalBasis } from '../../rules/plans';
 import { adultScore, courseBackToGoal, driftOffer, goalToReplan, progressOf } from '../standing';
 
-function weighWeekly(home, ...kgs) {
-  return kgs.map((kg) => {
-    home.pass(7);
-    return home.weigh(kg);
-  });
-}
-
 test('a plan with a goal is fixed as the weight moves', () => {
   const home = dogOnADiet();
   const { plan } = home;
-  weighWeekly(home, 20.2, 19, 18);
+  home.weighWeekly(20.2, 19, 18);
   expect(home.plan).toBe(plan);
 });
 
 test('progress counts from the start of the diet, through a change of goal', () => {
   const home = dogOnADiet();
-  weighWeekly(home, 18.5);
+  home.weighWeekly(18.5);
   home.setGoal(17);
   expect(progressOf(home.file)).toEqual({ startKg: 20, currentKg: 18.5, goalKg: 17, share: 0.5 });
 });
@@ -27,7 +20,7 @@ test('progress counts from the start of the diet, through a change of goal', () 
 describe('reaching the goal', () => {
   test('after a loss gives the last budget and a tenth', () => {
     const home = dogOnADiet();
-    weighWeekly(home, 16.1, 16);
+    home.weighWeekly(16.1, 16);
     const held = { status: 'reached', direction: 'maintain', goalWeightKg: 16, dailyKcal: 615 };
     expect(home.plan).toMatchObject(held);
   });
@@ -35,13 +28,13 @@ describe('reaching the goal', () => {
   test('after a gain gives the maintenance formula', () => {
     const home = homeWith({ range: [25, 36] }, 20);
     home.score(2);
-    weighWeekly(home, 25.2);
+    home.weighWeekly(25.2);
     expect(home.plan).toMatchObject({ status: 'reached', dailyKcal: 1250 });
   });
 
   test('an ideal score after a diet brings no jump to the formula', () => {
     const home = dogOnADiet();
-    weighWeekly(home, 16.5);
+    home.weighWeekly(16.5);
     home.score(5);
     expect(home.plan).toMatchObject({ direction: 'maintain', dailyKcal: 615 });
   });
@@ -57,14 +50,14 @@ describe('reaching the goal', () => {
     ['deleted', (home, slip) => home.remove('weights', slip.id)],
   ])('is undone when the weight behind it is %s', (_, mend) => {
     const home = dogOnADiet();
-    mend(home, weighWeekly(home, 15.9)[0]);
+    mend(home, home.weighWeekly(15.9)[0]);
     expect(home.plan).toMatchObject({ reason: 'correction', direction: 'lose', dailyKcal: 560 });
     expect(progressOf(home.file).startKg).toBe(20);
   });
 
   test('stands when that weight is deleted but a later one bears it out', () => {
     const home = dogOnADiet();
-    home.remove('weights', weighWeekly(home, 16, 15.9, 16.2)[0].id);
+    home.remove('weights', home.weighWeekly(16, 15.9, 16.2)[0].id);
     expect(home.plan).toMatchObject({ status: 'reached', dailyKcal: 615 });
   });
 });
@@ -75,7 +68,7 @@ describe('drift', () => {
     [[15.5, 15.4, 15.3], 675],
   ])('readings of %j after the goal offer %s kcal, once', (kgs, dailyKcal) => {
     const home = dogOnADiet();
-    weighWeekly(home, 16, ...kgs);
+    home.weighWeekly(16, ...kgs);
     const offer = { type: 'correctDrift', petId: home.petId, planVersion: home.plan.version };
     home.send(offer);
     expect(home.plan).toMatchObject({ reason: 'drift', dailyKcal });
@@ -84,7 +77,7 @@ describe('drift', () => {
 
   test("the diet's own readings are not taken for regain", () => {
     const home = dogOnADiet();
-    weighWeekly(home, 19, 18, 17, 16, 16.1, 16, 16.1);
+    home.weighWeekly(19, 18, 17, 16, 16.1, 16, 16.1);
     expect(driftOffer(home.file)).toBeNull();
   });
 });
@@ -127,7 +120,7 @@ describe('a wobble of the scale', () => {
   test.each([29.9, 30.1])('to %s kg starts no diet or gain when the goal is saved again', (kg) => {
     const home = homeWith({ range: [25, 36], neutered: false }, 30);
     home.score(5);
-    weighWeekly(home, kg);
+    home.weighWeekly(kg);
     home.editPet({ neutered: true });
     home.setGoal(goalToReplan(home.plan, home.file.pet, adultScore(home.file, 'UTC')));
     expect(home.plan).toMatchObject({ direction: 'maintain', dailyKcal: 1435 });
@@ -135,7 +128,7 @@ describe('a wobble of the scale', () => {
 
   test('does not end a diet that is nearly there', () => {
     const home = dogOnADiet();
-    weighWeekly(home, 16.3);
+    home.weighWeekly(16.3);
     home.setGoal(16, 1.5);
     expect(home.plan).toMatchObject({ direction: 'lose', dailyKcal: 560 });
   });
@@ -156,7 +149,7 @@ describe('the weigh-in behind a score', () => {
   test('can be touched up months later without disturbing the plan', () => {
     const home = dogOnADiet();
     home.setGoal(18);
-    weighWeekly(home, 19, 18, 18.1);
+    home.weighWeekly(19, 18, 18.1);
     const { plan } = home;
     home.log({ ...home.file.weights[0], kg: 20.1 });
     expect(home.plan).toBe(plan);
@@ -174,26 +167,26 @@ describe('one wrong reading', () => {
   test('is forgotten once it has its right date', () => {
     const home = dogOnADiet();
     home.setGoal(17);
-    home.log({ ...weighWeekly(home, 8)[0], at: '2024-06-01T09:00:00Z' });
+    home.log({ ...home.weighWeekly(8)[0], at: '2024-06-01T09:00:00Z' });
     expect(home.plan).toMatchObject({ direction: 'lose', goalWeightKg: 17, dailyKcal: 585 });
   });
 
   test('is forgotten once the next shows it up', () => {
     const home = dogOnADiet();
-    weighWeekly(home, 15.8, 19.7);
+    home.weighWeekly(15.8, 19.7);
     expect(home.plan).toMatchObject({ direction: 'lose', dailyKcal: 560 });
   });
 
   test('is no drift', () => {
     const home = dogOnADiet();
-    weighWeekly(home, 16, 16, 16, 17.6);
+    home.weighWeekly(16, 16, 16, 17.6);
     expect(driftOffer(home.file)).toBeNull();
   });
 });
 
 test('a pet that overshoots keeps its goal, and is offered more food', () => {
   const home = dogOnADiet();
-  weighWeekly(home, 13.5, 13.2, 13, 13);
+  home.weighWeekly(13.5, 13.2, 13, 13);
   expect(driftOffer(home.file).drift).toBe('below');
   home.setGoal(16);
   expect(home.plan).toMatchObject({ direction: 'maintain', goalWeightKg: 16 });
@@ -201,10 +194,10 @@ test('a pet that overshoots keeps its goal, and is offered more food', () => {
 
 test('a short second diet ends without a jump to the formula', () => {
   const home = dogOnADiet();
-  weighWeekly(home, 16, 16.8);
+  home.weighWeekly(16, 16.8);
   home.setGoal(16);
   expect(home.plan.dailyKcal).toBe(560);
-  weighWeekly(home, 16.2);
+  home.weighWeekly(16.2);
   home.score(5);
   expect(home.plan.dailyKcal).toBe(615);
 });
@@ -221,8 +214,8 @@ test('a corrected breed offers the goal that it gives', () => {
 test('a pet that regains is offered the diet again', () => {
   const home = dogOnADiet();
   const offered = () => courseBackToGoal(goalBasis(home.file, home.now, 'UTC'));
-  weighWeekly(home, 16, 16.9);
+  home.weighWeekly(16, 16.9);
   expect(offered()).toBeNull();
-  weighWeekly(home, 17.5);
+  home.weighWeekly(17.5);
   expect(offered()).toMatchObject({ goalWeightKg: 16, dailyKcal: 560 });
 });

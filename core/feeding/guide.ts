@@ -1,13 +1,13 @@
 // Turns a day's budget into amounts of the pet's own foods, meal by meal.
 import type { Food, FoodDetails, Portion, PortionUnit } from '../model/food';
 import { clamp } from '../model/limits';
-import { roundTo, sum } from '../numbers';
-import { gramsIn, kcalIn, kcalPerUnit, SERVABLE_STEP, unitsOf } from './portions';
+import { mean, roundTo, sum } from '../numbers';
+import { gramsIn, kcalIn, SERVABLE_STEP, unitsOf } from './portions';
+import { ROUNDING_TOLERANCE, splitFixed, splitNear } from './servable';
 
 const TREAT_SHARE = 0.1;
-/** Rounding to a servable amount may move a day's food by no more than this share. */
-const ROUNDING_TOLERANCE = 0.05;
-const FINEST_STEP = 1 / 128;
+/** Fixed foods that leave more than this share of the meals unfilled are too little to live on. */
+const SHORTFALL_TOLERANCE = 0.1;
 
 export const isServed = ({ kind, onMenu }: FoodDetails) => kind === 'main' && onMenu;
 
@@ -17,22 +17,60 @@ export interface Ration {
   food: Food;
   unit: PortionUnit;
   perDay: number;
-  /** These add up to `perDay`, with any odd step in the earlier meals. */
+  /** These add up to `perDay`. One is 0 where the other foods make up that meal. */
   perMeal: number[];
 }
 
-function rationOf(food: Food, unit: PortionUnit, exact: number, meals: number): Ration {
-  // An eighth of a cup is a quarter of a small cat's day, so small amounts take finer steps.
-  const isFineEnough = (candidate: number) =>
-    exact >= candidate * meals &&
-    Math.abs(roundTo(exact, candidate) - exact) <= exact * ROUNDING_TOLERANCE;
-  let step = SERVABLE_STEP[unit];
-  while (exact > 0 && step > FINEST_STEP && !isFineEnough(step)) step /= 2;
-  const steps = roundTo(exact / step, 1);
-  const perMeal = Array.from({ length: meals }, (_, index) =>
-    roundTo(Math.ceil((steps - index) / meals) * step, step),
+const rationOf = (food: Food, unit: PortionUnit, perMeal: number[]): Ration => ({
+  food,
+  unit,
+  perDay: roundTo(sum(perMeal), 1e-12),
+  perMeal,
+});
+
+const kcalOf = (food: Food, amount: number, unit: PortionUnit) =>
+  kcalIn(food, { amount, unit }) ?? 0;
+
+const kcalByMeal = (rations: Ration[], meals: number) =>
+  Array.from({ length: meals }, (_, meal) =>
+    sum(rations.map(({ food, unit, perMeal }) => kcalOf(food, perMeal[meal] ?? 0, unit))),
   );
-  return { food, unit, perDay: roundTo(exact, step), perMeal };
+
+/** Nobody can judge less than a quarter of a can, so such meals are weighed where they can be. */
+function weighedIfTiny(food: Food, daily: Portion, meals: number): Portion {
+  const { amount, unit } = daily;
+  const isTiny = amount * (1 + ROUNDING_TOLERANCE) < SERVABLE_STEP[unit] * meals;
+  const grams = isTiny && unit !== 'cup' && unit !== 'g' && gramsIn(food, daily);
+  return grams ? { amount: roundTo(grams, 1), unit: 'g' } : daily;
+}
+
+/** Shares `kcal` among meals that already hold `held`, so that they come out as level as can be. */
+function topUps(held: number[], kcal: number) {
+  const rising = [...held].sort((a, b) => a - b);
+  const level = Math.min(
+    ...rising.map((_, index) => (kcal + sum(rising.slice(0, index + 1))) / (index + 1)),
+  );
+  return held.map((each) => Math.max(0, level - each));
+}
+
+function fillingRation(food: Food, fixedKcal: number[], allowedKcal: number): Ration {
+  const leftKcal = Math.max(0, allowedKcal - sum(fixedKcal));
+  const [usual] = unitsOf(food);
+  const daily = { amount: leftKcal / kcalOf(food, 1, usual), unit: usual };
+  const { unit } = leftKcal > 0 ? weighedIfTiny(food, daily, fixedKcal.length) : daily;
+  const amountOf = (kcal: number) => kcal / kcalOf(food, 1, unit);
+  const wanted = topUps(fixedKcal, leftKcal).map(amountOf);
+  return rationOf(food, unit, splitNear(wanted, unit, amountOf(allowedKcal * ROUNDING_TOLERANCE)));
+}
+
+function rationsFor(allowedKcal: number, foods: Food[], meals: number, maySkipMeals: boolean) {
+  const fixed = foods.filter(isServed).flatMap((food) => {
+    if (!food.fixedPerDay) return [];
+    const daily = maySkipMeals ? food.fixedPerDay : weighedIfTiny(food, food.fixedPerDay, meals);
+    return rationOf(food, daily.unit, splitFixed(daily, meals, maySkipMeals));
+  });
+  const filler = foods.find(fillsTheRest);
+  return filler ? [fillingRation(filler, kcalByMeal(fixed, meals), allowedKcal), ...fixed] : fixed;
 }
 
 export interface Helping {
@@ -42,8 +80,7 @@ export interface Helping {
 }
 
 export function helpingOf({ food, unit }: Ration, amount: number): Helping {
-  const portion = { amount, unit };
-  return { food, portion, kcal: roundTo(kcalIn(food, portion) ?? 0, 1) };
+  return { food, portion: { amount, unit }, kcal: roundTo(kcalOf(food, amount, unit), 1) };
 }
 
 export interface FeedingGuide {
@@ -53,27 +90,23 @@ export interface FeedingGuide {
   treatKcal: number;
   /** By how much the fixed foods alone pass what the budget leaves for meals. */
   overKcal: number;
+  /** By how much they fall short of it, if that is by much and no food fills the rest. */
+  shortKcal: number;
 }
 
 /** Null until the pet has a main food. */
 export function feedingGuide(dailyKcal: number, foods: Food[], meals: number): FeedingGuide | null {
-  const rations: Ration[] = [];
-  let leftKcal = dailyKcal * (1 - TREAT_SHARE);
-  for (const food of foods.filter(isServed)) {
-    if (!food.fixedPerDay) continue;
-    const { unit, amount } = food.fixedPerDay;
-    rations.push(rationOf(food, unit, amount, meals));
-    leftKcal -= amount * (kcalPerUnit(food, unit) ?? 0);
-  }
+  if (!foods.some(isServed)) return null;
+  const allowedKcal = dailyKcal * (1 - TREAT_SHARE);
+  // Half a can goes into two meals of four, unless that leaves the other two next to empty.
+  const easiest = rationsFor(allowedKcal, foods, meals, true);
+  const sizes = kcalByMeal(easiest, meals);
+  const isLopsided = Math.min(...sizes) < mean(sizes) / 2;
+  const rations = isLopsided ? rationsFor(allowedKcal, foods, meals, false) : easiest;
 
-  const filler = foods.find(fillsTheRest);
-  if (filler) {
-    const [unit] = unitsOf(filler);
-    const perUnit = kcalPerUnit(filler, unit);
-    if (perUnit) rations.unshift(rationOf(filler, unit, Math.max(0, leftKcal) / perUnit, meals));
-  }
-  if (rations.length === 0) return null;
-
+  const fixed = rations.filter(({ food }) => food.fixedPerDay);
+  const leftKcal = allowedKcal - sum(kcalByMeal(fixed, meals));
+  const isShort = !foods.some(fillsTheRest) && leftKcal > allowedKcal * SHORTFALL_TOLERANCE;
   const mealsKcal = sum(
     rations.flatMap((ration) => ration.perMeal.map((amount) => helpingOf(ration, amount).kcal)),
   );
@@ -82,6 +115,7 @@ export function feedingGuide(dailyKcal: number, foods: Food[], meals: number): F
     mealsKcal,
     treatKcal: clamp(dailyKcal - mealsKcal, { min: 0, max: roundTo(dailyKcal * TREAT_SHARE, 1) }),
     overKcal: Math.max(0, roundTo(-leftKcal, 1)),
+    shortKcal: isShort ? roundTo(leftKcal, 1) : 0,
   };
 }
 

@@ -1,8 +1,8 @@
 // Between an amount of a food and its energy. What the label does not give is null, never guessed.
 import type { FoodDetails, Portion, PortionUnit } from '../model/food';
-import { roundTo } from '../numbers';
+import { ROUNDING_TOLERANCE, splitNear } from './servable';
 
-type Label = Pick<FoodDetails, 'kcalPer100g' | 'serving'>;
+export type Label = Pick<FoodDetails, 'kcalPer100g' | 'serving'>;
 
 export function kcalPerUnit({ kcalPer100g, serving }: Label, unit: PortionUnit): number | null {
   if (unit === 'g') return kcalPer100g === null ? null : kcalPer100g / 100;
@@ -18,17 +18,26 @@ export function kcalIn(food: Label, { amount, unit }: Portion): number | null {
 export function gramsIn(food: Label, portion: Portion): number | null {
   if (portion.unit === 'g') return portion.amount;
   const kcal = kcalIn(food, portion);
-  return kcal && food.kcalPer100g ? (kcal / food.kcalPer100g) * 100 : null;
+  return kcal !== null && food.kcalPer100g ? (kcal / food.kcalPer100g) * 100 : null;
 }
 
-/** The units that this food can be measured in, the most useful first. */
-export function unitsOf(food: Label & Pick<FoodDetails, 'kind'>): [PortionUnit, ...PortionUnit[]] {
+type Served = Label &
+  Pick<FoodDetails, 'kind'> &
+  Partial<Pick<FoodDetails, 'serveIn' | 'fixedPerDay'>>;
+
+const isContainer = (unit: PortionUnit | undefined) => unit === 'can' || unit === 'pouch';
+
+/** The units that this food can be measured in, with the one to serve it in first. */
+export function unitsOf(food: Served): [PortionUnit, ...PortionUnit[]] {
   if (!food.serving) return ['g'];
-  if (food.kcalPer100g === null) return [food.serving.unit];
-  return food.kind === 'main' ? ['g', food.serving.unit] : [food.serving.unit, 'g'];
+  const { unit } = food.serving;
+  if (food.kcalPer100g === null) return [unit];
+  // A can holds what its label says. A cup holds what the person scooping makes of it.
+  const usual = food.kind === 'main' && !isContainer(unit) ? 'g' : unit;
+  return (food.fixedPerDay?.unit ?? food.serveIn ?? usual) === 'g' ? ['g', unit] : [unit, 'g'];
 }
 
-/** The smallest amount of each unit that a person can serve. */
+/** The smallest amount of each unit that a person can serve with ease. */
 export const SERVABLE_STEP: Record<PortionUnit, number> = {
   g: 1,
   cup: 1 / 8,
@@ -42,6 +51,7 @@ export function servingsIn(food: Label, portion: Portion): Portion | null {
   const kcal = kcalIn(food, portion);
   if (portion.unit !== 'g' || !kcal || !food.serving?.kcal) return null;
   const { unit } = food.serving;
-  const amount = roundTo(kcal / food.serving.kcal, SERVABLE_STEP[unit]);
-  return amount > 0 ? { amount, unit } : null;
+  const exact = kcal / food.serving.kcal;
+  const [amount] = splitNear([exact], unit, exact * ROUNDING_TOLERANCE);
+  return amount ? { amount, unit } : null;
 }

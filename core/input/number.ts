@@ -22,7 +22,10 @@ export const tidyText = (text: string) =>
     .trim()
     .toLowerCase();
 
-const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(2|3|4|8|16)$/;
+/** The fractions of a kitchen. Any other, such as 4/5, is likelier a slip for a decimal. */
+export const DENOMINATORS = [2, 3, 4, 6, 8, 12, 16];
+
+const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 
@@ -32,7 +35,8 @@ export function readNumber(typed: string, tiebreak: Tiebreak): number | null {
   const [, units = '0', above, below] = FRACTION.exec(text) ?? [];
   const fraction = Number(above) / Number(below);
   // 11/2 is likelier 1 1/2 with its space missing than five and a half.
-  if (above) return fraction < 1 ? Number(units) + fraction : null;
+  if (above)
+    return fraction < 1 && DENOMINATORS.includes(Number(below)) ? Number(units) + fraction : null;
 
   const asDecimal = DECIMAL.test(text) ? Number(text.replace(',', '.')) : null;
   const [, whole, separator, decimals = '0'] = GROUPED.exec(text) ?? [];

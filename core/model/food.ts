@@ -37,6 +37,8 @@ export const foodDetails = z.object({
     .default(null),
   /** Worked out from the label's analysis, as it gives no energy. */
   energyIsEstimate: z.boolean().default(false),
+  /** For a food known both by weight and by the serving, which to give. Null for the usual. */
+  serveIn: portionUnit.nullable().default(null),
   /** Whether the feeding guide serves this main food. */
   onMenu: z.boolean().default(true),
   /** A set amount a day, such as one can. The menu's one food without it fills the rest. */

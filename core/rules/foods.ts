@@ -3,19 +3,22 @@ import { invalid } from '../api/errors';
 import type { WriteOf } from '../api/writes';
 import { energyDoubt } from '../feeding/believable';
 import { fillsTheRest } from '../feeding/guide';
-import { kcalIn } from '../feeding/portions';
+import { kcalIn, kcalPerUnit } from '../feeding/portions';
 import type { FoodDetails } from '../model/food';
 import { refKey, type Change, type Ledger } from '../model/ledger';
 import { requireOwner } from './access';
 import { isOutdated, requireFile, type WriteContext } from './context';
 
 function requireUsableEnergy(food: FoodDetails) {
-  const { kcalPer100g, serving, fixedPerDay } = food;
+  const { kcalPer100g, serving, serveIn, fixedPerDay } = food;
   if (kcalPer100g === null && serving === null) {
     throw invalid('food.kcalPer100g', 'A food needs kcalPer100g or a serving');
   }
   if (fixedPerDay && kcalIn(food, fixedPerDay) === null) {
     throw invalid('food.fixedPerDay.unit', "The food's energy is not known in this unit");
+  }
+  if (serveIn && kcalPerUnit(food, serveIn) === null) {
+    throw invalid('food.serveIn', "The food's energy is not known in this unit");
   }
   if (kcalPer100g !== null && energyDoubt(kcalPer100g, '100g', food.kind)) {
     throw invalid('food.kcalPer100g', 'No such food has this energy. Is it in kJ, or per kg?');

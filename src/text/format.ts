@@ -1,9 +1,10 @@
 // The one place where numbers, weights, amounts and dates become text, in the device's locale.
+import { asFraction } from '@core/input/fraction';
 import type { Day, Instant } from '@core/model/fields';
 import type { Portion } from '@core/model/food';
 import type { WeightUnit } from '@core/model/household';
 import type { Bounds } from '@core/model/limits';
-import { roundTo } from '@core/numbers';
+import { floorTo, roundTo } from '@core/numbers';
 import { fromKg, shownChange, shownWeight } from '@core/units';
 import { locale } from '@/services/locale';
 import { t } from './i18n';
@@ -41,29 +42,42 @@ export function weightChange(beforeKg: number, afterKg: number, unit: WeightUnit
   return withUnit(`${change < 0 ? '−' : '+'}${number(Math.abs(change))}`, t(`units.${unit}`));
 }
 
-const EIGHTHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
+const SPOONS_IN_CUP = 16;
 
-/** A planned amount that falls between a cup's marks is counted in tablespoons. */
+/** A planned amount between a cup's marks takes tablespoons: alone, or on top from half a cup. */
 function measured({ amount, unit }: Portion) {
   const isSpooned =
-    unit === 'cup' && !Number.isInteger(amount * 8) && Number.isInteger(amount * 128);
-  return isSpooned ? ({ amount: amount * 16, unit: 'tbsp' } as const) : { amount, unit };
+    unit === 'cup' &&
+    !Number.isInteger(amount * 8) &&
+    Number.isInteger(roundTo(amount * 128, 1e-3));
+  if (!isSpooned) return { amount, unit, spoons: 0 };
+  const spoonsIn = (cups: number) => roundTo(cups * SPOONS_IN_CUP, 1 / 8);
+  if (amount < 1 / 2) return { amount: spoonsIn(amount), unit: 'tbsp', spoons: 0 } as const;
+  const cups = floorTo(amount, 1 / 4);
+  return { amount: cups, unit, spoons: spoonsIn(amount - cups) };
 }
 
-/** Servings come as the fractions on a measuring cup, where they are one. */
+const servings = (amount: number) => asFraction(amount) ?? number(amount);
+
+/** Servings come as the fractions of a kitchen, where they are one. */
 export function portionFigure(given: Portion) {
   const { amount, unit } = measured(given);
-  const fraction = unit !== 'g' && EIGHTHS[(amount % 1) * 8];
-  if (!fraction) return number(amount);
-  return `${amount >= 1 ? number(Math.floor(amount)) : ''}${fraction}`;
+  return unit === 'g' ? number(amount) : servings(amount);
 }
 
+/** All that follows the figure: "cans", or "cup and 1 tbsp". */
 export function portionUnit(given: Portion) {
-  const { amount, unit } = measured(given);
-  return amount > 1 ? t(`units.many.${unit}`) : t(`units.${unit}`);
+  const { amount, unit, spoons } = measured(given);
+  const name = amount > 1 || amount === 0 ? t(`units.many.${unit}`) : t(`units.${unit}`);
+  if (spoons === 0) return name;
+  return t('units.andMore', { unit: name, more: withUnit(servings(spoons), t('units.tbsp')) });
 }
 
 export const portion = (given: Portion) => withUnit(portionFigure(given), portionUnit(given));
+
+/** An amount for a field that counts in the portion's own unit, so that it reads back the same. */
+export const typedAmount = ({ amount, unit }: Portion) =>
+  (unit === 'g' ? null : asFraction(amount)) ?? typed(amount);
 
 /** A day has no time zone, so it is read and written in UTC. */
 function dayFormat(options: Intl.DateTimeFormatOptions) {

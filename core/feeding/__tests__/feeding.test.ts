@@ -6,16 +6,7 @@ import { dayTotals } from '../dayTotals';
 import { feedingGuide, gramsPerDay } from '../guide';
 import { nextMeal } from '../meals';
 import { gramsIn, kcalIn } from '../portions';
-
-const main = (label) => ({
-  kind: 'main',
-  onMenu: true,
-  kcalPer100g: null,
-  serving: null,
-  fixedPerDay: null,
-  ...label,
-});
-const byCup = (kcal) => main({ serving: { unit: 'cup', kcal } });
+import { byCup, main } from './foods';
 
 describe('the guide', () => {
   test('145 g in two meals is 73 and 72', () => {
@@ -25,7 +16,7 @@ describe('the guide', () => {
 
   test('a food known only by the cup is served in cups, with no grams made up', () => {
     const [ration] = feedingGuide(560, [byCup(300)], 2).rations;
-    expect(ration).toMatchObject({ unit: 'cup', perDay: 1.625, perMeal: [0.875, 0.75] });
+    expect(ration).toMatchObject({ unit: 'cup', perDay: 1.75, perMeal: [1, 0.75] });
     expect(gramsPerDay(560, [byCup(300)])).toBeNull();
   });
 

@@ -89,6 +89,7 @@ export const foods = pgTable(
     servingUnit: text().$type<ServingUnit>(),
     servingKcal: doublePrecision(),
     energyIsEstimate: boolean().notNull().default(false),
+    serveIn: text().$type<PortionUnit>(),
     onMenu: boolean().notNull(),
     fixedAmount: doublePrecision(),
     fixedUnit: text().$type<PortionUnit>(),

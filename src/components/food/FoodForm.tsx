@@ -49,6 +49,7 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
         ...answers,
         onMenu: answers.onMenu || !inPlan,
         energyIsEstimate: false,
+        serveIn: null,
         fixedPerDay: food?.fixedPerDay ?? null,
       },
     }),

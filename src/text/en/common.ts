@@ -39,6 +39,7 @@ export const common = {
     ...units,
     many: { ...units, cup: 'cups', can: 'cans', pouch: 'pouches', piece: 'pieces' },
     figure: '{{figure}}\u00a0{{unit}}',
+    andMore: '{{unit}} and {{more}}',
     percent: '{{figure}}%',
     range: '{{from}}–{{to}}',
     noChange: 'No change',

@@ -12,6 +12,7 @@ interface Icon {
   share: number;
   /** The corner radius of a page-coloured ground. Without it the picture is transparent. */
   groundRadius?: string;
+  isAllWhite?: boolean;
 }
 
 const ICONS: Icon[] = [
@@ -21,6 +22,8 @@ const ICONS: Icon[] = [
   // Android masks the splash with a circle too.
   { file: 'splash.png', pixels: 1024, share: 0.72 },
   { file: 'favicon.png', pixels: 96, share: 0.8, groundRadius: '20%' },
+  // Android's status bar takes only an icon's outline.
+  { file: 'notification-icon.png', pixels: 96, share: 0.96, isAllWhite: true },
 ];
 
 function pathMarkup(shape: Shape) {
@@ -30,14 +33,15 @@ function pathMarkup(shape: Shape) {
   return `<path ${attributes.join(' ')} />`;
 }
 
-function pageMarkup({ pixels, share, groundRadius }: Icon) {
+function pageMarkup({ pixels, share, groundRadius, isAllWhite }: Icon) {
   const side = pixels * share;
   const inset = (pixels - side) / 2;
   const ground = groundRadius
     ? `<rect width="100%" height="100%" rx="${groundRadius}" fill="${palettes.dark.page}" />`
     : '';
+  const filter = isAllWhite ? 'brightness(0) invert(1)' : 'none';
   return `<body style="margin: 0">
-    <svg width="${pixels}" height="${pixels}" display="block">
+    <svg width="${pixels}" height="${pixels}" display="block" style="filter: ${filter}">
       ${ground}
       <svg x="${inset}" y="${inset}" width="${side}" height="${side}"
         viewBox="0 0 ${mark.width} ${mark.height}">${mark.shapes.map(pathMarkup).join('')}</svg>

@@ -6,6 +6,7 @@ import { NamePrompt } from '@/components/signIn/NamePrompt';
 import { useClientState, useIsSignedIn } from '@/hooks/useClient';
 import { useHoldInviteLink, useResumeInvite } from '@/hooks/useHeldInvite';
 import { useMovedOutMessage } from '@/hooks/useMovedOutMessage';
+import { ReminderContext, useKeepReminders, useReminderTaps } from '@/hooks/useReminders';
 import { useSubscriptionWatch } from '@/hooks/useSubscriptionWatch';
 import { links } from '@/links';
 
@@ -18,6 +19,7 @@ function SignedIn() {
   useResumeInvite();
   useMovedOutMessage();
   useSubscriptionWatch();
+  useReminderTaps();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }}>
@@ -33,7 +35,14 @@ function SignedIn() {
 
 export default function HomeLayout() {
   const user = useClientState(({ ledger }) => ledger?.user);
+  // Here, so that it also clears the reminders of someone who is no longer signed in.
+  const reminders = useKeepReminders();
   if (!useIsSignedIn()) return <SignedOut />;
   if (!user) return <FirstPull />;
-  return user.displayName ? <SignedIn /> : <NamePrompt />;
+  if (!user.displayName) return <NamePrompt />;
+  return (
+    <ReminderContext value={reminders}>
+      <SignedIn />
+    </ReminderContext>
+  );
 }

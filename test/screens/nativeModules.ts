@@ -12,3 +12,4 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-notifications', () => jest.requireActual('./notifications').expoNotifications);

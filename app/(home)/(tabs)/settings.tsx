@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
+import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { AccountRows } from '@/components/settings/AccountRows';
 import { HouseholdRows } from '@/components/settings/HouseholdRows';
 import { ProfileRows } from '@/components/settings/ProfileRows';
@@ -15,6 +16,7 @@ export default function Settings() {
     <Page kind="tab" title={t('tabs.settings')}>
       <Section label={t('household.you')}>
         <ProfileRows />
+        <ReminderRow />
       </Section>
       <Section label={t('tabs.household')}>
         <HouseholdRows />

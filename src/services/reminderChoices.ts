@@ -1,0 +1,32 @@
+// Keeps each person's reminder choices on this device. They lapse when the person changes household.
+import { z } from 'zod';
+import type { User } from '@core/model/household';
+import { ALL_OFF, reminderChoices, type ReminderChoices } from '@core/reminders/choices';
+import { parseStored } from '@/data/stored';
+import { StorageFailure } from '@/data/types';
+import { storage } from './storage';
+
+export type Chooser = Pick<User, 'id' | 'householdId'>;
+
+const VERSION = 1;
+
+const stored = z.object({
+  version: z.literal(VERSION),
+  householdId: z.string(),
+  choices: reminderChoices,
+});
+
+const keyOf = (userId: string) => `tuckwell.reminders/${userId}`;
+
+export async function loadChoices({ id, householdId }: Chooser) {
+  const [text] = await storage.read([keyOf(id)]);
+  const found = parseStored(stored, text);
+  return found?.householdId === householdId ? found.choices : ALL_OFF;
+}
+
+export async function saveChoices({ id, householdId }: Chooser, choices: ReminderChoices) {
+  const text = JSON.stringify({ version: VERSION, householdId, choices });
+  await storage.write([[keyOf(id), text]]).catch((cause: unknown) => {
+    throw new StorageFailure({ cause });
+  });
+}

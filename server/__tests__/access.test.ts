@@ -12,12 +12,14 @@ const { server, stranger, person, family, rowsHolding } = await serverForFile({
     }),
 });
 
+const FOOD_NAME = 'Fed only here';
+
 /** A Pro household with something for every route to act on. */
 async function furnishedHome() {
   const { owner, member, petId } = await family();
   await server.grantPro(owner.householdId);
   const { cursor } = await owner.pull();
-  const [food, meal] = [foodBody(petId), feedBody(petId)];
+  const [food, meal] = [foodBody(petId), feedBody(petId, { foodName: FOOD_NAME })];
   await owner.ok('POST /foods', food);
   await owner.ok('POST /entries/batch', { writes: [meal, weightBody(petId, { kg: 4.5 })] });
   await owner.ok('POST /assessments', { ...stamp(), petId, steps: [2, 2, 2] });
@@ -29,6 +31,7 @@ async function furnishedHome() {
 }
 
 const day = (days) => fromNow({ days }).slice(0, 10);
+const theseDays = () => ({ query: `?from=${day(-1)}&to=${day(1)}` });
 
 // What each of the four gets: an error's code, or else what the call did to that household.
 const OPEN = ['nothing', 'nothing', 'nothing', 'nothing'];
@@ -58,9 +61,10 @@ const ROUTES = [
   ['POST /auth/callback', times(4, () => 'invalid'), () => ({ body: { state: '9.a' } })],
   ['DELETE /auth/session', signedIn('nothing', 'nothing', 'nothing')],
   ['GET /sync', READS, ({ cursor }) => ({ query: `?since=${cursor}` })],
-  ['GET /entries', READS, () => ({ query: `?from=${day(-1)}&to=${day(1)}` })],
+  ['GET /entries', READS, theseDays],
   ['GET /household', READS],
   ['GET /pets', READS],
+  ['GET /pets/:petId/intake', signedIn('pro_only', 'reads', 'reads'), theseDays],
   ['POST /pets', OWN_HOUSEHOLD, ({ petId }) => ({ body: petBody({ id: petId, name: 'Tofu' }) })],
   ['POST /foods', OWNERS_RECORD, ({ food }) => ({ body: { ...food, ...stamp() } })],
   [
@@ -144,8 +148,9 @@ async function outcomeOf(caller, { route, requestFor }, home) {
 
   if (String(await rowsHolding(owner.householdId)) !== String(before)) return 'changes';
   const error = reply.body.error ?? reply.body.refused?.[0]?.error;
-  const shows = (id) => JSON.stringify(reply.body).includes(id);
-  return error?.code ?? ([owner.householdId, owner.id, petId].some(shows) ? 'reads' : 'nothing');
+  const traces = [owner.householdId, owner.id, petId, FOOD_NAME];
+  const shows = (trace) => JSON.stringify(reply.body).includes(trace);
+  return error?.code ?? (traces.some(shows) ? 'reads' : 'nothing');
 }
 
 it('lists every route that the server has', () => {

@@ -1,12 +1,14 @@
 // The routes that read the caller's household.
 import { z } from 'zod';
+import { intake, period } from '@core/api/intake';
 import { feedHistory, feedSpan, syncPage, syncQuery } from '@core/api/sync';
+import { id } from '@core/model/fields';
 import { household } from '@core/model/household';
 import { pet } from '@core/model/pet';
 import { plan } from '@core/model/plan';
 import { callerOf } from '../http/bearer';
 import type { Routes } from '../http/schemas';
-import { readFeedHistory, readPets } from '../ledger/reads';
+import { readFeedHistory, readIntake, readPets } from '../ledger/reads';
 import { pull } from '../sync/pull';
 
 const petList = z.object({ pets: z.array(pet.extend({ plan: plan.nullable() })) });
@@ -33,5 +35,11 @@ export const readRoutes: Routes = (app, services, done) => {
   app.get('/pets', { schema: { response: { 200: petList } } }, async (request) => ({
     pets: await readPets(services, callerOf(request)),
   }));
+
+  app.get(
+    '/pets/:petId/intake',
+    { schema: { params: z.object({ petId: id }), querystring: period, response: { 200: intake } } },
+    (request) => readIntake(services, callerOf(request), request.params.petId, request.query),
+  );
   done();
 };

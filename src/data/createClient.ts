@@ -47,6 +47,8 @@ export function createClient(ports: Ports): Client {
     retry: (writeId) => changeQueue((replica) => replica.retry(writeId)),
     discard: (writeId) => changeQueue((replica) => replica.discard(writeId)),
     loadFeeds: (span) => askServer(({ sync }) => sync.loadFeeds(span)),
+    fetchIntake: (petId, period) =>
+      askServer(({ sync, backend }) => sync.sendAll().then(() => backend.intake(petId, period))),
     syncNow: () => askServer(({ sync }) => sync.sendAll().then(sync.pullNow)),
 
     requestSignInMail: (request) => ports.backend.requestSignInMail(request),

@@ -2,6 +2,7 @@
 import type { z } from 'zod';
 import { session } from '@core/api/auth';
 import { errorReply, Refusal, STATUS_BY_CODE } from '@core/api/errors';
+import { intake } from '@core/api/intake';
 import { newInvite } from '@core/api/invites';
 import { feedHistory, syncPage } from '@core/api/sync';
 import { batchReceipt, receipt, type Write } from '@core/api/writes';
@@ -121,6 +122,8 @@ function signedInBackend(apiUrl: string, token: string): SignedInBackend {
       const path = `/entries?from=${from}&to=${to}`;
       return request({ method: 'GET', path, timeoutMs: SLOW_TIMEOUT_MS }, feedHistory);
     },
+    intake: (petId, { from, to }) =>
+      request({ method: 'GET', path: `/pets/${petId}/intake?from=${from}&to=${to}` }, intake),
     write: (write) => request(callFor(write), receipt),
     writeEntries(writes) {
       const body = { writes: writes.map(({ type, ...write }) => write) };

@@ -7,7 +7,7 @@ import type { PurchaseVerifier } from '../../server/pro/purchases';
 import { copyOf, Database } from './database';
 import { withFaults } from './faults';
 import { acceptInvite, createInvite, deleteAccount, removeMember, revokeInvite } from './members';
-import { nextChange, readFeeds, readPage } from './reads';
+import { nextChange, readFeeds, readIntake, readPage } from './reads';
 import { createSession, openSession, writeMail, type Mail } from './signIn';
 import { storeSubscription } from './subscription';
 import { storeEntries, storeWrite } from './writes';
@@ -52,6 +52,7 @@ export function createMemoryBackend(options: Options = {}) {
         return copyOf(page);
       },
       feedHistory: route(readFeeds),
+      intake: route(readIntake),
       write: route(storeWrite),
       writeEntries: route(storeEntries),
       createInvite: route(createInvite),

@@ -1,8 +1,14 @@
 // Answers pulls, in pages, and requests for old feeding.
 import { parseOrRefuse } from '@core/api/errors';
+import { period, type Period } from '@core/api/intake';
 import { feedSpan, RECENT_FEED_DAYS, type FeedSpan, type SyncPage } from '@core/api/sync';
 import { addDays, dayBounds, dayOf } from '@core/days';
+import { during } from '@core/feeding/dayTotals';
 import type { Change } from '@core/model/ledger';
+import { intakeOf } from '@core/report/intake';
+import { periodBounds } from '@core/report/period';
+import { requireFeature } from '@core/rules/access';
+import { requireFile } from '@core/rules/context';
 import type { Clock } from '@/data/ports';
 import type { Database, HouseholdRow } from './database';
 
@@ -74,9 +80,13 @@ export function nextChange(db: Database, clock: Clock, ms: number, signal?: Abor
 
 export function readFeeds(db: Database, userId: string, span: FeedSpan) {
   const { revision, files, timeZone } = db.householdOf(userId);
-  const { from, to } = parseOrRefuse(feedSpan, span);
-  const { start } = dayBounds(from, timeZone);
-  const { end } = dayBounds(to, timeZone);
-  const feeds = Object.values(files).flatMap((file) => file.feeds);
-  return { revision, feeds: feeds.filter(({ at }) => at >= start && at < end) };
+  const bounds = periodBounds(parseOrRefuse(feedSpan, span), timeZone);
+  return { revision, feeds: Object.values(files).flatMap((file) => during(file.feeds, bounds)) };
+}
+
+export function readIntake(db: Database, userId: string, petId: string, asked: Period) {
+  const ledger = db.ledgerOf(userId);
+  const days = parseOrRefuse(period, asked);
+  requireFeature(ledger.household, 'reports', db.now());
+  return intakeOf(requireFile(ledger, petId).feeds, days, ledger.household.timeZone);
 }

@@ -1,5 +1,5 @@
 // The weight chart's geometry, in points from its top left corner. It knows nothing of drawing.
-import { addMonths, dayBounds } from '../days';
+import { addMonths, dayBounds, daysBetween } from '../days';
 import type { WeightEntry } from '../model/entry';
 import type { Day, Instant } from '../model/fields';
 import type { WeightUnit } from '../model/household';
@@ -114,6 +114,20 @@ export function chartGeometry(input: ChartInput): ChartGeometry | null {
     from,
     to,
   };
+}
+
+/** The least room between two dates under the plot. */
+const DATE_POINTS = 145;
+
+/** The first and last reading's times, and evenly between them as many as there is room for. */
+export function timeTicks({ plot, from, to }: ChartGeometry): { at: Instant; x: number }[] {
+  const width = plot.right - plot.left;
+  const gaps = Math.max(1, Math.floor(Math.min(width / DATE_POINTS, daysBetween(from, to))));
+  const gapMs = (Date.parse(to) - Date.parse(from)) / gaps;
+  return Array.from({ length: gaps + 1 }, (_, index) => ({
+    at: new Date(Date.parse(from) + Math.round(index * gapMs)).toISOString(),
+    x: plot.left + (index * width) / gaps,
+  }));
 }
 
 const coordinates = (x: number, y: number) => `${x.toFixed(1)} ${y.toFixed(1)}`;

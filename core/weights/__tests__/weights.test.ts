@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { addDays } from '../../days';
-import { chartGeometry, firstInRange, nearestPoint } from '../chart';
+import { chartGeometry, firstInRange, nearestPoint, timeTicks } from '../chart';
 import { isUnlikelyFor, surprisingJump } from '../checks';
 import { trendKgAt } from '../trend';
 
@@ -62,6 +62,21 @@ describe('the chart', () => {
     expect(chart.goalY).toBe(chart.yTicks[1].y);
     expect(chart.band).toEqual({ top: chart.yTicks[2].y, bottom: 200 });
     expect(nearestPoint(chart.points, 170)).toMatchObject({ x: 150, weight: { kg: 19 } });
+  });
+
+  test('has dates between its ends only where there is room, and never one day twice', () => {
+    const wide = { plot: { ...plot, right: 600 } };
+    const daysOf = (chart) => timeTicks(chart).map(({ at, x }) => `${at.slice(5, 10)} at ${x}`);
+    const weights = weekly(5, 5, 5, 5, 5);
+    const narrow = draw(weights, { plot: { ...plot, right: 260 } });
+    expect(daysOf(narrow)).toEqual(['11-06 at 0', '12-04 at 260']);
+    expect(daysOf(draw(weights, wide)).slice(1, -1)).toEqual([
+      '11-13 at 150',
+      '11-20 at 300',
+      '11-27 at 450',
+    ]);
+    const nextDay = { ...weights[1], at: '2026-11-07T09:00:00.000Z' };
+    expect(daysOf(draw([weights[0], nextDay], wide))).toEqual(['11-06 at 0', '11-07 at 600']);
   });
 
   test('a range starts at its date, and earlier readings still feed its trend', () => {

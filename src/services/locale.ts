@@ -12,11 +12,14 @@ const decimalMark: DecimalMark = (1.5).toLocaleString(languageTag).includes(',')
 const weightUnit: WeightUnit = isAmerican ? 'lb' : 'kg';
 /** Expo counts from Sunday as 1. */
 const fromSunday: number = firstWeekday ?? (isAmerican ? 1 : 2);
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+const paper: 'letter' | 'a4' = LETTER_REGIONS.includes(regionCode ?? '') ? 'letter' : 'a4';
 
 export const locale = {
   tag: languageTag,
   decimalMark,
   weightUnit,
+  paper,
   uses24hourClock,
   /** 1 for Monday up to 7 for Sunday. */
   firstWeekday: fromSunday - 1 || 7,

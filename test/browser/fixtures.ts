@@ -89,6 +89,16 @@ export const test = base.extend({
     await provide({ ...ann, petId });
   },
 
+  /** Another dog like Biscuit, once Ann has Pro. */
+  async addPet({ ann, time }, provide) {
+    await provide(async (name) => {
+      const petId = randomUUID();
+      for (const intent of biscuitOnADiet(petId, time.now().toISOString(), name))
+        await ann.send(intent);
+      return petId;
+    });
+  },
+
   /** A member of Ann's household. */
   async sam({ person, ann }, provide) {
     const sam = await person('Sam');

@@ -48,6 +48,14 @@ export function phoneOn(page: Page) {
       await phone.type('Months', months);
     },
 
+    /** From Today. */
+    async logWeight(weight) {
+      await phone.tap('Log');
+      await phone.choose('Weight');
+      await phone.type('Weight', weight);
+      await phone.tap('Save');
+    },
+
     async answerBodyCheck(answers) {
       for (const [index, answer] of answers.entries()) {
         await phone.sees(`${index + 1} of 3`);

@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { write } from '@core/api/writes';
 import { ServicesContext } from '@/services/services';
+import { createStore } from '../../dev/billing/store';
 import { createMemoryBackend } from '../memoryBackend';
 import { biscuitOnADiet } from '../support/biscuit';
 import { createDevice } from '../support/device';
@@ -20,9 +21,10 @@ export const choose = (name) => tap(name, 'radio');
 export const type = (label, text) => fire(screen.getByLabelText(label), 'changeText', text);
 export const sees = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 
-export function createWorld() {
+export function createWorld({ hasBilling = false } = {}) {
   jest.useFakeTimers({ now: Date.parse('2027-03-09T08:00:00Z') });
-  const backend = createMemoryBackend();
+  const store = createStore();
+  const backend = createMemoryBackend({ purchaseVerifier: store.verifier });
   const device = createDevice(backend);
   const services = { client: device.client };
   const petId = randomUUID();
@@ -39,6 +41,7 @@ export function createWorld() {
   return {
     backend,
     device,
+    store,
     petId,
     open,
     get file() {
@@ -55,6 +58,7 @@ export function createWorld() {
           .as(session.token)
           .write(write.parse({ writeId: randomUUID(), editedAt: device.client.now(), ...intent }));
       }
+      if (hasBilling) services.billing = store.billingFor(session.user.id);
       await device.startAs(session);
       await open(url);
     },

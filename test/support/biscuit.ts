@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 
 const body = { species: 'dog', sex: 'male', neutered: true, activity: 'normal' };
 
-export const biscuitOnADiet = (petId: string, at: string) => [
+export const biscuitOnADiet = (petId: string, at: string, name = 'Biscuit') => [
   {
     type: 'savePet',
-    pet: { id: petId, name: 'Biscuit', customMinKg: 16, customMaxKg: 18, ...body },
+    pet: { id: petId, name, customMinKg: 16, customMaxKg: 18, ...body },
   },
   { type: 'saveEntry', entry: { id: randomUUID(), petId, at, kind: 'weight', kg: 20 } },
   { type: 'assess', petId, steps: [3, 3, 2] },

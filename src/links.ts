@@ -37,8 +37,9 @@ export const links = {
   foods: (id: string) => `/pet/${id}/foods`,
   food: (id: string, query: { foodId?: string; kind?: FoodKind } = {}) =>
     withQuery(`/pet/${id}/food`, query),
-  log: (query: { petId?: string; kind?: EntryKind; entryId?: string; day?: Day } = {}) =>
-    withQuery('/log', query),
+  log: (
+    query: { petId?: string; kind?: EntryKind; foodId?: string; entryId?: string; day?: Day } = {},
+  ) => withQuery('/log', query),
 };
 
 /** After a reload or a deep link there is nothing behind the screen, so go to its parent. */

@@ -15,6 +15,7 @@ export default function Log() {
     petId?: string;
     entryId?: string;
     kind?: string;
+    foodId?: string;
     day?: string;
   }>();
   const ledger = useLedger((whole) => whole);
@@ -35,6 +36,7 @@ export default function Log() {
       choices={entry || file.pet.archived ? [file] : active}
       entry={entry}
       kind={ENTRY_KINDS.find((kind) => kind === params.kind) ?? 'meal'}
+      foodId={params.foodId}
       day={day.safeParse(params.day).data}
     />
   );

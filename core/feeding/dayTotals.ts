@@ -1,14 +1,17 @@
 // One pet's day: what it was given, against the budget that it had.
 import { planOn } from '../coaching/planHistory';
 import { dayBounds, dayOf, type DayBounds } from '../days';
-import type { Entry, FeedEntry, FeedKind } from '../model/entry';
-import type { Day } from '../model/fields';
+import { servedKcal, type Entry, type FeedEntry, type FeedKind } from '../model/entry';
+import type { Day, Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
 import { sum } from '../numbers';
 
-export const during = <Item extends Pick<Entry, 'at'>>(items: Item[], { start, end }: DayBounds) =>
-  items.filter(({ at }) => at >= start && at < end);
+/** Of items in order of time. It looks from the newest back, so years before the day cost nothing. */
+export function during<Item extends Pick<Entry, 'at'>>(items: Item[], { start, end }: DayBounds) {
+  const firstFrom = (time: Instant) => items.findLastIndex(({ at }) => at < time) + 1;
+  return items.slice(firstFrom(start), firstFrom(end));
+}
 
 const totalKcal = (feeds: FeedEntry[]) => sum(feeds.map(({ kcal }) => kcal));
 
@@ -18,6 +21,8 @@ export interface DayTotals {
   feeds: FeedEntry[];
   eatenKcal: number;
   kcalByKind: Record<FeedKind, number>;
+  /** Eaten or not. */
+  servedMealsKcal: number;
   /** Null before the pet's first weight. */
   budgetKcal: number | null;
   /** Negative when over budget. */
@@ -37,6 +42,7 @@ export function dayTotals(file: PetFile, day: Day, timeZone: string): DayTotals 
     feeds,
     eatenKcal,
     kcalByKind: { meal: ofKind('meal'), treat: ofKind('treat'), supplement: ofKind('supplement') },
+    servedMealsKcal: sum(feeds.filter(({ kind }) => kind === 'meal').map(servedKcal)),
     budgetKcal,
     leftKcal: budgetKcal === null ? null : budgetKcal - eatenKcal,
   };

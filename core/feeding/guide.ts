@@ -5,7 +5,7 @@ import { mean, roundTo, sum } from '../numbers';
 import { gramsIn, kcalIn, SERVABLE_STEP, unitsOf } from './portions';
 import { ROUNDING_TOLERANCE, splitFixed, splitNear } from './servable';
 
-const TREAT_SHARE = 0.1;
+export const TREAT_SHARE = 0.1;
 /** Fixed foods that leave more than this share of the meals unfilled are too little to live on. */
 const SHORTFALL_TOLERANCE = 0.1;
 

@@ -1,5 +1,5 @@
 // The day's planned meals: their names, and which one comes next.
-import { clockTimeOf, daysBetween } from '../days';
+import { clockTimeOf } from '../days';
 import type { FeedEntry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
@@ -64,7 +64,7 @@ export function nextMeal(
   const plannedAmount = (ration: Ration) => ration.perMeal[number - 1] ?? 0;
   const planned = guide.rations.map((ration) => helpingOf(ration, plannedAmount(ration)));
   // After a larger meal than planned, the next is no more than remains of the day's food.
-  const share = (guide.mealsKcal - today.kcalByKind.meal) / sum(planned.map(({ kcal }) => kcal));
+  const share = (guide.mealsKcal - today.servedMealsKcal) / sum(planned.map(({ kcal }) => kcal));
   if (share < LEAST_SHARE_OF_MEAL) return null;
   const cut = (ration: Ration) => {
     const amount = roundTo(plannedAmount(ration) * share, SERVABLE_STEP[ration.unit]);
@@ -72,23 +72,4 @@ export function nextMeal(
   };
   const helpings = (share >= 1 ? planned : guide.rations.map(cut)).filter(({ kcal }) => kcal > 0);
   return helpings.length > 0 ? { number, name, helpings, isDue: following === due } : null;
-}
-
-const JUST_GIVEN_HOURS = 2;
-
-const isMealAround = (at: Instant) => (feed: FeedEntry) =>
-  feed.kind === 'meal' && Math.abs(daysBetween(feed.at, at)) * 24 < JUST_GIVEN_HOURS;
-
-/** A meal so close to `at` that another then is probably the same one twice. */
-export const mealJustGiven = ({ feeds }: PetFile, at: Instant) => feeds.findLast(isMealAround(at));
-
-/** Two meals close together that different people logged. */
-export function doubledMeal(feeds: FeedEntry[]) {
-  for (const first of feeds.filter(({ kind }) => kind === 'meal')) {
-    const second = feeds
-      .filter(isMealAround(first.at))
-      .find(({ userId }) => userId !== first.userId);
-    if (second) return [first, second];
-  }
-  return null;
 }

@@ -7,36 +7,62 @@ import { readNumber, splitFigure, tidyText, type Reading } from './number';
 import { unitNamed } from './unitWords';
 
 export type WeightFault =
-  | { reason: 'empty' | 'unreadable' | 'outOfRange' }
+  | { reason: 'empty' | 'unreadable' | 'badOunces' | 'outOfRange' }
   | { reason: 'looksLikeGrams'; likelyKg: number };
 
-const POUNDS_AND_OUNCES = /^(\d+) ?(?:lbs?|pounds?)\.?,? ?([\d.,]+) ?(?:oz|ounces?)?\.?$/;
+const POUNDS_AND_OUNCES = /^([\d.,]*) ?(?:lbs?|pounds?)\.?,? ?([\d.,]*\d) ?(?:oz|ounces?)?\.?$/;
+
+/** Anyone who can hold a pet on a bathroom scale, with the pet or without. */
+const PERSON_KG = { min: 20, max: 350 };
 
 const isMass = (unit: string | undefined): unit is keyof typeof KG_PER =>
   unit !== undefined && unit in KG_PER;
 
-function kgIn(text: string, usualUnit: keyof typeof KG_PER): number | null {
-  const [, pounds, ouncesText] = POUNDS_AND_OUNCES.exec(text) ?? [];
+function kgIn(typed: string, usualUnit: keyof typeof KG_PER): Reading<number, WeightFault> {
+  const text = tidyText(typed);
+  if (!text) return { fault: { reason: 'empty' } };
+  const [, poundsText, ouncesText] = POUNDS_AND_OUNCES.exec(text) ?? [];
   if (ouncesText) {
-    const ounces = readNumber(ouncesText, 'decimal');
-    if (ounces !== null && ounces < 16) return Number(pounds) * KG_PER.lb + ounces * KG_PER.oz;
+    const [pounds, ounces] = [Number(poundsText), readNumber(ouncesText, 'decimal')];
+    return Number.isInteger(pounds) && ounces !== null && (ounces < 16 || pounds === 0)
+      ? { value: pounds * KG_PER.lb + ounces * KG_PER.oz }
+      : { fault: { reason: 'badOunces' } };
   }
   const [figure, word] = splitFigure(text);
   const unit = word ? unitNamed(word) : usualUnit;
   const amount = readNumber(figure, unit === 'g' ? 'thousands' : 'decimal');
-  return amount !== null && isMass(unit) ? amount * KG_PER[unit] : null;
+  return amount !== null && isMass(unit)
+    ? { value: amount * KG_PER[unit] }
+    : { fault: { reason: 'unreadable' } };
+}
+
+function petKg(exactKg: number) {
+  const kg = roundTo(exactKg, KG_PER.g);
+  return within(kg, WEIGHT_KG) ? kg : null;
 }
 
 export function readWeight(typed: string, unit: WeightUnit): Reading<number, WeightFault> {
-  const text = tidyText(typed);
-  if (!text) return { fault: { reason: 'empty' } };
-  const exactKg = kgIn(text, unit);
-  if (exactKg === null) return { fault: { reason: 'unreadable' } };
-  const kg = roundTo(exactKg, KG_PER.g);
-  if (within(kg, WEIGHT_KG)) return { value: kg };
+  const reading = kgIn(typed, unit);
+  if (reading.fault) return reading;
+  const kg = petKg(reading.value);
+  if (kg) return { value: kg };
 
-  const likelyKg = roundTo(kgIn(text, 'g') ?? 0, KG_PER.g);
-  return within(likelyKg, WEIGHT_KG)
-    ? { fault: { reason: 'looksLikeGrams', likelyKg } }
-    : { fault: { reason: 'outOfRange' } };
+  const asGrams = kgIn(typed, 'g');
+  const likelyKg = !asGrams.fault && petKg(asGrams.value);
+  return { fault: likelyKg ? { reason: 'looksLikeGrams', likelyKg } : { reason: 'outOfRange' } };
+}
+
+export function readPersonWeight(typed: string, unit: WeightUnit): Reading<number, WeightFault> {
+  const reading = kgIn(typed, unit);
+  const isOutOfRange = !reading.fault && !within(reading.value, PERSON_KG);
+  return isOutOfRange ? { fault: { reason: 'outOfRange' } } : reading;
+}
+
+/** A pet's weight, from a person's with it in their arms and without. */
+export function heldWeight(
+  togetherKg: number,
+  aloneKg: number,
+): Reading<number, 'notHeavier' | 'outOfRange'> {
+  const kg = petKg(togetherKg - aloneKg);
+  return kg ? { value: kg } : { fault: togetherKg > aloneKg ? 'outOfRange' : 'notHeavier' };
 }

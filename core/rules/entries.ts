@@ -1,6 +1,6 @@
 // Logging and editing a weigh-in or a feed.
 import { invalid } from '../api/errors';
-import type { WriteOf } from '../api/writes';
+import type { Intent, WriteOf } from '../api/writes';
 import { DAY_MS } from '../days';
 import type { Entry, EntryDetails } from '../model/entry';
 import { refKey, type Change, type Ledger } from '../model/ledger';
@@ -9,6 +9,9 @@ import { isOutdated, requireFile, type WriteContext } from './context';
 
 export const entryRef = ({ kind, petId, id }: EntryDetails) =>
   ({ collection: kind === 'weight' ? 'weights' : 'feeds', petId, id }) as const;
+
+export const toSave = (entry: EntryDetails): Intent => ({ type: 'saveEntry', entry });
+export const toRemove = (entry: EntryDetails): Intent => ({ type: 'remove', ref: entryRef(entry) });
 
 export function saveEntry(
   ledger: Ledger,

@@ -1,9 +1,17 @@
 // Between an entry and what its form holds.
 import { clockTimeOf, dayOf, instantAt } from '@core/days';
 import { dayTotals } from '@core/feeding/dayTotals';
+import { usualExtra } from '@core/feeding/extras';
+import { eatenShareOf, splitByShare } from '@core/feeding/leftovers';
 import { nextMeal } from '@core/feeding/meals';
 import { kcalIn, unitsOf } from '@core/feeding/portions';
-import type { Entry, EntryDetails, EntryKind, FeedEntry } from '@core/model/entry';
+import {
+  servedKcal,
+  type Entry,
+  type EntryDetails,
+  type EntryKind,
+  type FeedEntry,
+} from '@core/model/entry';
 import { day, type Day, type Instant } from '@core/model/fields';
 import type { Food, FoodKind, PortionUnit } from '@core/model/food';
 import type { WeightUnit } from '@core/model/household';
@@ -24,6 +32,7 @@ export interface EntryValues {
   foodId: string;
   unit: PortionUnit;
   amount: string;
+  eatenShare: number;
   weight: string;
   day: string;
   time: string;
@@ -45,9 +54,10 @@ export const foodKindFor = (kind: EntryKind): FoodKind =>
   kind === 'meal' || kind === 'weight' ? 'main' : kind;
 
 /** An entry's food as it was when logged, so that editing the amount keeps the energy it had. */
-function foodAsLogged({ id, foodId, foodName, kind, portion, kcal }: FeedEntry): FoodChoice | null {
+function foodAsLogged(entry: FeedEntry): FoodChoice | null {
+  const { id, foodId, foodName, kind, portion } = entry;
   if (!portion) return null;
-  const perUnit = kcal / portion.amount;
+  const perUnit = servedKcal(entry) / portion.amount;
   return {
     id: foodId ?? id,
     name: foodName ?? t(`log.kind.${kind}`),
@@ -63,11 +73,11 @@ export function foodChoices({ file, entry }: EntryContext, kind: EntryKind): Foo
   if (!logged || !entry.portion) return saved;
   const current = saved.find(({ id }) => id === logged.id);
   const isUnchanged =
-    current && Math.abs((kcalIn(current, entry.portion) ?? -1) - entry.kcal) <= 0.5;
+    current && Math.abs((kcalIn(current, entry.portion) ?? -1) - servedKcal(entry)) <= 0.5;
   return isUnchanged ? saved : [logged, ...saved.filter((food) => food !== current)];
 }
 
-/** The food and amount to start from: the next planned meal, or one of a treat. */
+/** The food and amount to start from: the next planned meal, or a treat's usual amount. */
 export function usualHelping(context: EntryContext, kind: EntryKind, foodId?: string) {
   const { file, timeZone, openedAt } = context;
   const today = dayTotals(file, dayOf(openedAt, timeZone), timeZone);
@@ -76,31 +86,39 @@ export function usualHelping(context: EntryContext, kind: EntryKind, foodId?: st
     foodId ?? file.foods.find((food) => food.kind === foodKindFor(kind) && food.onMenu)?.id;
   const food = foodChoices(context, kind).find(({ id }) => id === wantedId);
   if (!food) return { foodId: NO_FOOD, unit: 'g', amount: '' } as const;
-  const [unit] = unitsOf(food);
-  const single = kind !== 'meal' && unit !== 'g' ? { amount: 1, unit } : undefined;
-  const portion = planned?.find((helping) => helping.food.id === food.id)?.portion ?? single;
+  const saved = kind !== 'meal' && file.foods.find(({ id }) => id === food.id);
+  const usual = saved ? usualExtra(file, saved) : planned?.find((one) => one.food.id === food.id);
   return {
     foodId: food.id,
-    unit: portion?.unit ?? unit,
-    amount: portion ? format.typed(portion.amount) : '',
+    unit: usual?.portion.unit ?? unitsOf(food)[0],
+    amount: usual ? format.typedAmount(usual.portion) : '',
   };
 }
 
 const helpingLogged = (entry: FeedEntry) => ({
   foodId: foodAsLogged(entry)?.id ?? NO_FOOD,
   unit: entry.portion?.unit ?? 'g',
-  amount: format.typed(entry.portion?.amount ?? entry.kcal),
+  amount: entry.portion ? format.typedAmount(entry.portion) : format.typed(servedKcal(entry)),
 });
 
-export function entryValues(context: EntryContext, kind: EntryKind, onDay?: Day): EntryValues {
+/** What a link to the form asks for. */
+export interface EntryWish {
+  kind: EntryKind;
+  foodId: string | undefined;
+  day: Day | undefined;
+}
+
+export function entryValues(context: EntryContext, wish: EntryWish): EntryValues {
   const { file, entry, units, timeZone, openedAt } = context;
   const at = entry?.at ?? openedAt;
+  const feed = entry?.kind === 'weight' ? undefined : entry;
   return {
-    kind: entry?.kind ?? kind,
+    kind: entry?.kind ?? wish.kind,
     petId: file.pet.id,
-    ...(entry && entry.kind !== 'weight' ? helpingLogged(entry) : usualHelping(context, kind)),
+    ...(feed ? helpingLogged(feed) : usualHelping(context, wish.kind, wish.foodId)),
+    eatenShare: feed ? eatenShareOf(feed) : 1,
     weight: entry?.kind === 'weight' ? typedWeight(entry.kg, units) : '',
-    day: onDay ?? dayOf(at, timeZone),
+    day: wish.day ?? dayOf(at, timeZone),
     time: clockTimeOf(at, timeZone),
     note: entry?.note ?? '',
   };
@@ -121,8 +139,7 @@ export function readHelping(values: EntryValues, context: EntryContext, take: Ta
     foodId: food?.id ?? null,
     foodName: food?.name ?? null,
     portion: food ? portionOf(amount) : null,
-    kcal,
-    uneatenKcal: 0,
+    ...splitByShare(kcal, values.kind === 'meal' ? values.eatenShare : 1),
   };
 }
 

@@ -1,11 +1,9 @@
 // The log form's state: what it is filled with, what is asked before saving, and leaving it.
 import { useRef, useState } from 'react';
-import { mealJustGiven } from '@core/feeding/meals';
 import type { Entry, EntryDetails, EntryKind } from '@core/model/entry';
-import type { Day } from '@core/model/fields';
 import { findEntry, type PetFile } from '@core/model/ledger';
 import { useSubmit } from '@/hooks/useAttempt';
-import { useClient, useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
+import { useClient, useTimeZone, useUnits } from '@/hooks/useClient';
 import { useFeedQuestions } from '@/hooks/useFeedQuestions';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { goBack, links } from '@/links';
@@ -15,25 +13,24 @@ import {
   usualHelping,
   type EntryContext,
   type EntryValues,
+  type EntryWish,
 } from './entryValues';
 import { useTextForm } from './useTextForm';
 import { acceptsJump } from './weightQuestions';
 
-export interface EntryStart {
+export interface EntryStart extends EntryWish {
   file: PetFile;
   /** The pets that the entry could be for. */
   choices: PetFile[];
   entry: Entry | undefined;
-  kind: EntryKind;
-  day: Day | undefined;
 }
 
 type Helping = Pick<EntryValues, 'foodId' | 'unit' | 'amount'>;
 
-export function useEntryForm({ file, choices, entry, kind, day }: EntryStart) {
+export function useEntryForm({ file, choices, entry, ...wish }: EntryStart) {
   const client = useClient();
   const submit = useSubmit();
-  const [units, timeZone, ownId] = [useUnits(), useTimeZone(), useLedger(({ user }) => user.id)];
+  const [units, timeZone] = [useUnits(), useTimeZone()];
   // One id for the life of the form, so that however often Save is tapped there is one entry.
   const [{ newId, openedAt }] = useState(() => ({ newId: client.newId(), openedAt: client.now() }));
   const fileOf = (petId: string) => choices.find(({ pet }) => pet.id === petId) ?? file;
@@ -44,12 +41,12 @@ export function useEntryForm({ file, choices, entry, kind, day }: EntryStart) {
     timeZone,
     openedAt,
   });
-  const [initial] = useState(() => entryValues(contextFor(file.pet.id), kind, day));
+  const [initial] = useState(() => entryValues(contextFor(file.pet.id), wish));
   const { form, values, isDirty, errorCount, submitWith } = useTextForm(initial, (typed, take) =>
     readEntry(typed, contextFor(typed.petId), client.now(), take),
   );
   const context = contextFor(values.petId);
-  const { acceptsMealAfter, acceptsAmount } = useFeedQuestions(context.file);
+  const { acceptsMeal, acceptsAmount } = useFeedQuestions();
   const leave = useLeaveGuard(isDirty);
   const close = () => leave(() => goBack(links.today));
   /** By pet and kind, so that a look at another kind loses nothing. */
@@ -72,10 +69,9 @@ export function useEntryForm({ file, choices, entry, kind, day }: EntryStart) {
         acceptsJump(context.file, details, units)
       );
     }
-    // One person may well log a meal's foods one by one.
-    const recent = !entry && details.kind === 'meal' && mealJustGiven(context.file, details.at);
-    if (recent && recent.userId !== ownId && !(await acceptsMealAfter(recent))) return false;
-    return acceptsAmount(details.kcal);
+    const isNewMeal = !entry && details.kind === 'meal';
+    if (isNewMeal && !(await acceptsMeal(context.file, details))) return false;
+    return acceptsAmount(context.file, details.kcal);
   }
 
   const save = submitWith(async (answers) => {

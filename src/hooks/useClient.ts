@@ -19,6 +19,7 @@ export const useLedger = <Slice>(select: (ledger: Ledger) => Slice) =>
   });
 
 export const useIsSignedIn = () => useClientState(({ session }) => session === 'signedIn');
+export const useOwnId = () => useLedger(({ user }) => user.id);
 export const useUnits = () => useLedger(({ user }) => user.units);
 export const useTimeZone = () => useLedger(({ household }) => household.timeZone);
 export const useIsOwner = () => useLedger(isOwner);

@@ -2,24 +2,26 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Entry } from '@core/model/entry';
-import { entryRef } from '@core/rules/entries';
+import { toRemove, toSave } from '@core/rules/entries';
 import { confirm } from '@/components/ui/Confirm';
 import { showToast } from '@/components/ui/Toast';
 import { links } from '@/links';
 import { useSubmit } from './useAttempt';
-import { useClient, useLedger } from './useClient';
+import { useClient, useOwnId } from './useClient';
 import { useNames } from './useNames';
 
 export function useEntryActions() {
   const { t } = useTranslation();
   const client = useClient();
   const submit = useSubmit();
-  const [ownId, nameOf] = [useLedger(({ user }) => user.id), useNames()];
+  const [ownId, nameOf] = [useOwnId(), useNames()];
 
-  async function remove(entry: Entry) {
+  /** Entries that one person logged. */
+  async function remove(entry: Entry, ...others: Entry[]) {
+    const entries = [entry, ...others];
     // A delete is final, so Undo logs the same thing anew, which one can do only in one's own name.
     const isOwn = entry.userId === ownId;
-    const undo = () => submit({ type: 'saveEntry', entry: { ...entry, id: client.newId() } });
+    const undo = () => submit(...entries.map((one) => toSave({ ...one, id: client.newId() })));
     const question = {
       title: t('log.deleteTitle'),
       body: t('log.deleteBody', { who: nameOf(entry.userId) }),
@@ -27,7 +29,7 @@ export function useEntryActions() {
       isDestructive: true,
     };
     if (!isOwn && !(await confirm(question))) return false;
-    const isRemoved = await submit({ type: 'remove', ref: entryRef(entry) });
+    const isRemoved = await submit(...entries.map(toRemove));
     if (isRemoved) showToast(t('log.deleted'), isOwn ? undo : undefined);
     return isRemoved;
   }

@@ -4,8 +4,10 @@ import type { Write } from '@core/api/writes';
 import { findBreed } from '@core/breeds/breeds';
 import { bandOf } from '@core/coaching/bodyCondition';
 import { dayOf, daysBetween, wholeMonthsBetween } from '@core/days';
-import type { EntryDetails } from '@core/model/entry';
-import type { Day } from '@core/model/fields';
+import { eatenShareOf } from '@core/feeding/leftovers';
+import { asFraction } from '@core/input/fraction';
+import type { EntryDetails, FeedDetails } from '@core/model/entry';
+import type { Day, Instant } from '@core/model/fields';
 import type { Household, WeightUnit } from '@core/model/household';
 import type { Pet } from '@core/model/pet';
 import type { TierName } from '@core/tiers';
@@ -40,6 +42,16 @@ export const eaten = (eatenKcal: number | null, budgetKcal: number | null) =>
 export const entryTitle = (entry: EntryDetails) =>
   (entry.kind !== 'weight' && entry.foodName) || t(`log.kind.${entry.kind}`);
 
+/** "72 g · Ate ½" */
+export function helping(feed: FeedDetails) {
+  const share = eatenShareOf(feed);
+  const eatenPart = asFraction(share) ?? format.percent(Math.round(share * 100));
+  return joined(
+    feed.portion && format.portion(feed.portion),
+    share < 1 && (share > 0 ? t('leftSome.ate', { share: eatenPart }) : t('leftSome.ateNone')),
+  );
+}
+
 export const entryFigure = (entry: EntryDetails, unit: WeightUnit) =>
   entry.kind === 'weight' ? format.weight(entry.kg, unit) : format.kcal(entry.kcal);
 
@@ -57,6 +69,12 @@ const nearDay = (value: Day, today: Day) =>
 export const day = (value: Day, today: Day) =>
   nearDay(value, today) ??
   (value.slice(0, 4) === today.slice(0, 4) ? format.dayAndMonth(value) : format.date(value));
+
+/** The time, with its day unless that is today. */
+export function moment(at: Instant, today: Day, timeZone: string) {
+  const [itsDay, time] = [dayOf(at, timeZone), format.time(at, timeZone)];
+  return itsDay === today ? time : t('days.at', { day: day(itsDay, today), time });
+}
 
 /** When Pro runs out or ran out. Null if it has no such date. */
 export function proTerm({ proExpiresAt, timeZone }: Household, tier: TierName) {

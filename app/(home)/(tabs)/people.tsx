@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { InviteButton } from '@/components/household/InviteButton';
 import { LeaveRow, Members } from '@/components/household/Members';
 import { PendingInvites } from '@/components/household/PendingInvites';
+import { FeedingSheetRow } from '@/components/sheet/FeedingSheetRow';
 import { Page } from '@/components/shell/Page';
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Layout';
@@ -18,6 +19,7 @@ export default function Household() {
       <AppText>{isOwner ? t('household.ownerIntro') : t('household.memberIntro')}</AppText>
       <Members />
       <PendingInvites />
+      <FeedingSheetRow />
       <Section label={t('household.another')}>
         <RowGroup>
           <ListRow

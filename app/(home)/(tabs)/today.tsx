@@ -7,9 +7,12 @@ import { ReadOnlyMember } from '@/components/pro/ReadOnly';
 import { Page } from '@/components/shell/Page';
 import { UnsentNotice } from '@/components/sync/UnsentNotice';
 import { DayArrows, WeekDays } from '@/components/today/DayPicker';
+import { DayRail } from '@/components/today/DayRail';
+import { FeedAllButton } from '@/components/today/FeedAllButton';
 import { FeedsGate } from '@/components/today/FeedsGate';
 import { PetDay } from '@/components/today/PetDay';
 import { ActionButton } from '@/components/ui/Buttons';
+import { Column, Row } from '@/components/ui/Layout';
 import { useIsOwner } from '@/hooks/useClient';
 import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { useShownDay } from '@/hooks/useShownDay';
@@ -19,7 +22,8 @@ import * as describe from '@/text/describe';
 
 export default function Today() {
   const { t } = useTranslation();
-  const files = useFirstScreenful(usePetsWithPlace(), 3);
+  const all = usePetsWithPlace();
+  const files = useFirstScreenful(all, 3);
   const readOnlyFiles = usePetsWithPlace(false);
   const [isOwner, mayLog] = [useIsOwner(), !useIsReadOnlyMember()];
   const shown = useShownDay();
@@ -34,23 +38,32 @@ export default function Today() {
     );
   }
   const log = () => router.push(links.log({ day: day === today ? undefined : day }));
+  const actions = (
+    <Row>
+      <Column fills>
+        <ActionButton look="outline" icon="add" label={t('log.open')} onPress={log} />
+      </Column>
+      {day === today && <FeedAllButton files={all} />}
+    </Row>
+  );
   return (
     <Page
       kind="tab"
       title={describe.day(day, today)}
       headerEnd={<DayArrows {...shown} />}
-      footer={
-        mayLog && <ActionButton look="outline" icon="add" label={t('log.open')} onPress={log} />
-      }
+      footer={mayLog && actions}
     >
       <WeekDays {...shown} />
       <UnsentNotice />
       <ActivePetChoice />
       <ReadOnlyMember />
       <FeedsGate day={day}>
-        {files.map((file) => (
-          <PetDay key={file.pet.id} file={file} day={day} />
-        ))}
+        <Column gap="md">
+          {files.map((file) => (
+            <PetDay key={file.pet.id} file={file} day={day} isCompact={files.length > 1} />
+          ))}
+        </Column>
+        <DayRail files={files} day={day} />
       </FeedsGate>
       <PetLinks label={t('readOnly.tag')} files={readOnlyFiles} />
     </Page>

@@ -56,7 +56,7 @@ describe('a weight', () => {
     ['4 5', 'unreadable'],
     ['4/5', 'unreadable'],
     ['2 stone', 'unreadable'],
-    ['10 lb 20 oz', 'unreadable'],
+    ['10 lb 20 oz', 'badOunces'],
     ['0.29', 'outOfRange'],
     ['121', 'outOfRange'],
     ['4350 kg', 'outOfRange'],

@@ -18,37 +18,37 @@ export interface TextProps extends InputProps, Labels {
   isLarge?: boolean;
 }
 
-export function UnderlinedInput({
-  label,
-  hint,
-  error,
-  unit,
-  trailing,
-  isLarge,
-  ...input
-}: TextProps) {
+type BareProps = InputProps & Pick<TextProps, 'unit' | 'isLarge'> & { error?: boolean };
+
+/** For a row that is labelled as a whole. */
+export function BareInput({ unit, isLarge, ...input }: BareProps) {
   const styles = useStyles();
-  const palette = usePalette();
+  return (
+    <>
+      <TextInput
+        dense
+        aria-invalid={input.error}
+        keyboardAppearance="dark"
+        underlineColor="transparent"
+        selectionColor={usePalette().outline}
+        style={[styles.frame, isLarge && styles.largeFrame]}
+        contentStyle={[styles.text, isLarge && styles.largeText]}
+        {...input}
+      />
+      {unit ? (
+        <AppText kind={isLarge ? 'heading' : 'figure'} tone="inkQuiet">
+          {unit}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
+export function UnderlinedInput({ label, hint, error, trailing, ...input }: TextProps) {
   return (
     <Labelled label={label} hint={hint} error={error}>
       <Row gap="md">
-        <TextInput
-          dense
-          aria-label={label}
-          aria-invalid={!!error}
-          error={!!error}
-          keyboardAppearance="dark"
-          underlineColor="transparent"
-          selectionColor={palette.outline}
-          style={[styles.frame, isLarge && styles.largeFrame]}
-          contentStyle={[styles.text, isLarge && styles.largeText]}
-          {...input}
-        />
-        {unit ? (
-          <AppText kind={isLarge ? 'heading' : 'figure'} tone="inkQuiet">
-            {unit}
-          </AppText>
-        ) : null}
+        <BareInput aria-label={label} error={!!error} {...input} />
         {trailing}
       </Row>
     </Labelled>

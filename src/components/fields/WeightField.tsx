@@ -1,36 +1,44 @@
-// A weight in the person's unit. A figure that looks like grams is offered back as a weight.
+// A pet's weight, read off the scale or found by holding it. A figure that looks like grams is
+// offered back as a weight.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readWeight } from '@core/input/weight';
-import type { WeightUnit } from '@core/model/household';
 import { typedWeight } from '@/forms/readers';
-import { useField, type Bound } from '@/forms/useField';
+import { useField } from '@/forms/useField';
 import * as format from '@/text/format';
 import { ActionButton } from '../ui/Buttons';
 import { Column } from '../ui/Layout';
-import { TextField, type TextProps } from './TextField';
+import { HoldAndSubtract } from './HoldAndSubtract';
+import { ScaleField, type ScaleProps } from './ScaleField';
 
-type Props<Values extends object> = Omit<TextProps, 'unit'> &
-  Bound<Values, string> & { unit: WeightUnit };
-
-export function WeightField<Values extends object>({ unit, ...field }: Props<Values>) {
+export function WeightField<Values extends object>(props: ScaleProps<Values>) {
   const { t } = useTranslation();
-  const { value, onChange, error } = useField<Values>(field);
+  const { unit } = props;
+  const { value, onChange, error } = useField<Values>(props);
+  const [isHolding, setHolding] = useState(false);
   const { fault } = readWeight(value, unit);
+  const fill = (kg: number) => onChange(typedWeight(kg, unit));
   return (
-    <Column gap="sm">
-      <TextField
-        inputMode="decimal"
-        unit={field.trailing ? undefined : t(`units.${unit}`)}
-        {...field}
-      />
+    <Column gap="md">
+      <ScaleField {...props} />
       {error && fault?.reason === 'looksLikeGrams' ? (
         <ActionButton
           look="outline"
           label={t('fields.use')}
           figure={format.weight(fault.likelyKg, unit)}
-          onPress={() => onChange(typedWeight(fault.likelyKg, unit))}
+          onPress={() => fill(fault.likelyKg)}
         />
-      ) : null}
+      ) : (
+        <ActionButton
+          look="outline"
+          icon="weight"
+          label={t('weighing.title')}
+          onPress={() => setHolding(true)}
+        />
+      )}
+      {isHolding && (
+        <HoldAndSubtract unit={unit} onWeight={fill} onClose={() => setHolding(false)} />
+      )}
     </Column>
   );
 }

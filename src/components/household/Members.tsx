@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { dayOf } from '@core/days';
 import type { Member } from '@core/model/household';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useClient, useIsOwner, useLedger, useTimeZone } from '@/hooks/useClient';
+import { useClient, useIsOwner, useLedger, useOwnId, useTimeZone } from '@/hooks/useClient';
 import { useIsReadOnlyMember } from '@/hooks/useTier';
 import { useUnsentWarning } from '@/hooks/useUnsentWarning';
 import * as describe from '@/text/describe';
@@ -81,7 +81,7 @@ export function LeaveRow() {
   const { t } = useTranslation();
   const client = useClient();
   const [attempt] = useAttempt();
-  const ownId = useLedger(({ user }) => user.id);
+  const ownId = useOwnId();
   const unsent = useUnsentWarning();
 
   async function leave() {

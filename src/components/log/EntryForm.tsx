@@ -13,6 +13,7 @@ import { FormPage } from '../shell/FormPage';
 import { ActionButton } from '../ui/Buttons';
 import { SegmentedSwitch } from '../ui/Choices';
 import { Column, Row } from '../ui/Layout';
+import { EatenShare } from './EatenShare';
 import { HelpingFields } from './HelpingFields';
 
 export function EntryForm(start: EntryStart) {
@@ -55,7 +56,6 @@ export function EntryForm(start: EntryStart) {
           form={form}
           name="weight"
           label={t('log.kind.weight')}
-          hint={t('log.weighingTip')}
           unit={context.units}
           isLarge
           autoFocus={!entry}
@@ -66,8 +66,16 @@ export function EntryForm(start: EntryStart) {
           form={form}
           values={values}
           context={context}
+          autoFocus={start.foodId !== undefined}
           onFood={fillUsual}
           onDone={save}
+        />
+      )}
+      {entry && values.kind === 'meal' && (
+        <EatenShare
+          label={t('leftSome.eaten')}
+          value={values.eatenShare}
+          onChange={(share) => form.setValue('eatenShare', share, { shouldDirty: true })}
         />
       )}
       <Row gap="lg" align="flex-start">

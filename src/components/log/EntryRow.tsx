@@ -18,20 +18,21 @@ import { Dot } from '../ui/Figures';
 import { Column, Row } from '../ui/Layout';
 import { SwipeRow } from '../ui/SwipeRow';
 
-export const EntryRow = memo(function EntryRow({
-  entry,
-  showsDay,
-}: {
+interface Props {
   entry: Entry;
   showsDay?: boolean;
-}) {
+  /** For a rail that several pets share. */
+  petName?: string;
+}
+
+export const EntryRow = memo(function EntryRow({ entry, showsDay, petName }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [units, timeZone, nameOf] = [useUnits(), useTimeZone(), useNames()];
   const mayChange = useLedger((ledger) => mayChangeEntry(ledger, entry));
   const readOnly = useReadOnlyReason(entry.petId);
   const { edit, remove } = useEntryActions();
-  const portion = entry.kind !== 'weight' && entry.portion && format.portion(entry.portion);
+  const portion = entry.kind !== 'weight' && describe.helping(entry);
 
   const row = (
     <Row gap="md" testID="entry" style={styles.row}>
@@ -44,7 +45,9 @@ export const EntryRow = memo(function EntryRow({
       </View>
       <Column fills style={styles.words}>
         <AppText kind="rowTitle" numberOfLines={2}>
-          {showsDay ? format.date(dayOf(entry.at, timeZone)) : describe.entryTitle(entry)}
+          {showsDay
+            ? format.date(dayOf(entry.at, timeZone))
+            : describe.joined(petName, describe.entryTitle(entry))}
         </AppText>
         <AppText kind="caption" numberOfLines={3}>
           {describe.joined(portion, nameOf(entry.userId), entry.note)}

@@ -26,11 +26,12 @@ interface Props {
   form: Form<EntryValues>;
   values: EntryValues;
   context: EntryContext;
+  autoFocus: boolean;
   onFood: (foodId: string) => void;
   onDone: () => unknown;
 }
 
-export function HelpingFields({ form, values, context, onFood, onDone }: Props) {
+export function HelpingFields({ form, values, context, autoFocus, onFood, onDone }: Props) {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
   const foods = foodChoices(context, values.kind);
@@ -90,6 +91,7 @@ export function HelpingFields({ form, values, context, onFood, onDone }: Props) 
         }
         inputMode="decimal"
         isLarge
+        autoFocus={autoFocus}
         selectTextOnFocus
         onSubmitEditing={onDone}
       />

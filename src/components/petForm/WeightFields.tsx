@@ -12,6 +12,7 @@ import type { Form } from '@/forms/useField';
 import { useUnits } from '@/hooks/useClient';
 import * as format from '@/text/format';
 import { Labelled } from '../fields/Labelled';
+import { TextField } from '../fields/TextField';
 import { WeightField } from '../fields/WeightField';
 import { UnitSwitch } from '../settings/UnitSwitch';
 import { ChoiceChips } from '../ui/Choices';
@@ -41,7 +42,6 @@ export function CurrentWeightField({ form, storedKg }: Props & { storedKg: numbe
       form={form}
       name="weight"
       label={t('petForm.weight')}
-      hint={t('log.weighingTip')}
       unit={units}
       trailing={<UnitSwitch onChange={convertShownWeights} />}
     />
@@ -85,7 +85,13 @@ export function RangeFields({
       <Row gap="xl" align="flex-start">
         {(['lightest', 'heaviest'] as const).map((name) => (
           <Column key={name} fills>
-            <WeightField form={form} name={name} label={t(`petForm.${name}`)} unit={units} />
+            <TextField
+              form={form}
+              name={name}
+              label={t(`petForm.${name}`)}
+              unit={t(`units.${units}`)}
+              inputMode="decimal"
+            />
           </Column>
         ))}
       </Row>

@@ -8,6 +8,7 @@ import { useGoalDraft, type GoalDraft } from '@/hooks/useGoalDraft';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMayManage } from '@/hooks/useTier';
 import { goToTab, links } from '@/links';
+import { FeedingSheetRow } from '../sheet/FeedingSheetRow';
 import { Page } from '../shell/Page';
 import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
@@ -83,6 +84,7 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
         <Notice title={t('plan.growingTitle')} text={t('plan.growing', pet)} />
       )}
       <Working pet={pet} terms={terms} />
+      {guide && <FeedingSheetRow />}
       <PlanVersions file={file} />
       <Notice icon="vet" text={t('plan.vet', pet)}>
         {pet.species === 'cat' && terms.direction === 'lose' && (

@@ -8,7 +8,8 @@ import { usePalette } from '@/theme/usePalette';
 import { AppText } from '../ui/AppText';
 import { Ring } from '../ui/Ring';
 
-export function BudgetRing({ totals: { eatenKcal, budgetKcal, leftKcal } }: { totals: DayTotals }) {
+export function BudgetRing({ totals, isCompact }: { totals: DayTotals; isCompact: boolean }) {
+  const { eatenKcal, budgetKcal, leftKcal } = totals;
   const { t } = useTranslation();
   const palette = usePalette();
   const isOver = leftKcal !== null && leftKcal < 0;
@@ -17,14 +18,18 @@ export function BudgetRing({ totals: { eatenKcal, budgetKcal, leftKcal } }: { to
   return (
     <View accessible role="img" aria-label={`${figure} ${words}`}>
       <Ring
-        size={96}
-        thickness={6}
+        size={isCompact ? 76 : 96}
+        thickness={isCompact ? 4 : 6}
         share={budgetKcal ? Math.min(1, eatenKcal / budgetKcal) : 0}
         color={palette[isOver ? 'alert' : dataTones.meal]}
         trackColor={palette.hairline}
       />
       <View style={styles.middle}>
-        <AppText kind="figureLarge" tone={isOver ? 'alert' : 'ink'} maxFontSizeMultiplier={1.2}>
+        <AppText
+          kind={isCompact ? 'rowTitle' : 'figureLarge'}
+          tone={isOver ? 'alert' : 'ink'}
+          maxFontSizeMultiplier={1.2}
+        >
           {figure}
         </AppText>
         <AppText kind="caption" maxFontSizeMultiplier={1.2}>

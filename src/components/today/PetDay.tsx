@@ -1,22 +1,22 @@
-// One pet's day: its budget, who fed it last, its next meal, and what was logged.
+// One pet's day: its budget, who fed it last, what is left, and what to give next.
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { hasOutgrownWeight } from '@core/coaching/standing';
-import { dayOf } from '@core/days';
-import { dayTotals, during } from '@core/feeding/dayTotals';
+import { dayTotals, type DayTotals } from '@core/feeding/dayTotals';
+import { nextMeal } from '@core/feeding/meals';
 import type { Day } from '@core/model/fields';
-import { useClientState, useTimeZone } from '@/hooks/useClient';
+import { useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
 import { useNames } from '@/hooks/useNames';
+import { useMayLog } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
-import * as format from '@/text/format';
-import { EntryRow } from '../log/EntryRow';
+import { space } from '@/theme/tokens';
 import { PlanNews } from '../plan/PlanNews';
 import { WeighInDue } from '../plan/WeighInDue';
 import type { PetProps } from '../shell/withPet';
-import { FailedWriteCard } from '../sync/FailedWriteCard';
 import { PendingTag } from '../sync/PendingTag';
 import { AppText } from '../ui/AppText';
 import { Column, Panel, Row } from '../ui/Layout';
@@ -24,17 +24,18 @@ import { Tappable } from '../ui/Tappable';
 import { BudgetBar, BudgetKey } from './BudgetBar';
 import { BudgetRing } from './BudgetRing';
 import { FedTwice } from './FedTwice';
-import { NextMealButton } from './NextMealButton';
+import { LeftSomeButton } from './LeftSomeButton';
+import { NextMealButton, NoNextMeal } from './NextMealButton';
 import { OverBudget } from './OverBudget';
+import { TreatButton } from './TreatButton';
+import { TreatsOver, WhatIsLeft } from './WhatIsLeft';
 
 function LastFed({ file }: PetProps) {
   const { t } = useTranslation();
   const [timeZone, today, nameOf] = [useTimeZone(), useToday(), useNames()];
   const meal = file.feeds.findLast(({ kind }) => kind === 'meal');
   if (!meal) return <AppText kind="caption">{t('today.neverFed')}</AppText>;
-  const day = dayOf(meal.at, timeZone);
-  const time = format.time(meal.at, timeZone);
-  const when = day === today ? time : t('days.at', { day: describe.day(day, today), time });
+  const when = describe.moment(meal.at, today, timeZone);
   return (
     <AppText kind="caption" tone="inkSoft">
       {t('today.lastFed', { when, who: nameOf(meal.userId) })}
@@ -42,33 +43,44 @@ function LastFed({ file }: PetProps) {
   );
 }
 
-export const PetDay = memo(function PetDay({ file, day }: PetProps & { day: Day }) {
-  const { t } = useTranslation();
+function WhatNext({ file, totals }: PetProps & { totals: DayTotals }) {
+  const meal = nextMeal(file, totals, useNow(), useTimeZone());
+  return (
+    <>
+      <WhatIsLeft file={file} totals={totals} meal={meal} />
+      {meal ? <NextMealButton file={file} meal={meal} /> : <NoNextMeal file={file} />}
+      <Row spread wraps style={styles.extras}>
+        <TreatButton file={file} totals={totals} />
+        <LeftSomeButton file={file} />
+      </Row>
+    </>
+  );
+}
+
+interface Props extends PetProps {
+  day: Day;
+  /** One of several pets takes less room. */
+  isCompact: boolean;
+}
+
+export const PetDay = memo(function PetDay({ file, day, isCompact }: Props) {
   const { pet } = file;
   const [timeZone, now, isToday] = [useTimeZone(), useNow(), useToday() === day];
+  const mayFeed = useMayLog(pet) && isToday;
   const totals = dayTotals(file, day, timeZone);
-  const { bounds, plan } = totals;
-  const entries = [...totals.feeds, ...during(file.weights, bounds)].sort((a, b) =>
-    a.at < b.at ? 1 : -1,
-  );
   // A past day with no logs is unknown, not a fast.
   const isKnown = isToday || totals.feeds.length > 0;
-  const refused = useClientState(({ failed }) =>
-    failed.filter(
-      ({ write }) =>
-        write.type === 'saveEntry' &&
-        write.entry.petId === pet.id &&
-        during([write.entry], bounds).length > 0,
-    ),
-  );
 
   return (
     <Column gap="sm" role="group" aria-label={pet.name}>
       <Panel>
         <Tappable onPress={() => router.push(links.pet(pet.id))}>
           <Row gap="lg">
-            <BudgetRing totals={isKnown ? totals : { ...totals, leftKcal: null }} />
-            <Column fills gap="xs">
+            <BudgetRing
+              totals={isKnown ? totals : { ...totals, leftKcal: null }}
+              isCompact={isCompact}
+            />
+            <Column fills gap={isCompact ? undefined : 'xs'}>
               <AppText kind="heading">{pet.name}</AppText>
               <AppText kind="figure">
                 {describe.eaten(isKnown ? totals.eatenKcal : null, totals.budgetKcal)}
@@ -79,26 +91,19 @@ export const PetDay = memo(function PetDay({ file, day }: PetProps & { day: Day 
           </Row>
         </Tappable>
         {isKnown && <BudgetBar totals={totals} />}
-        {isKnown && <BudgetKey totals={totals} />}
-        {isToday && <NextMealButton file={file} totals={totals} />}
+        {isKnown && !isCompact && <BudgetKey totals={totals} />}
+        <TreatsOver totals={totals} />
+        {mayFeed && <WhatNext file={file} totals={totals} />}
       </Panel>
       {isToday && <PlanNews file={file} />}
-      {isToday && <FedTwice feeds={totals.feeds} />}
+      <FedTwice pet={pet} totals={totals} />
       <OverBudget totals={totals} />
-      {isToday && hasOutgrownWeight(file, plan, now) && <WeighInDue pet={pet} />}
-      {refused.map((item) => (
-        <FailedWriteCard key={item.write.writeId} {...item} />
-      ))}
-      <Column>
-        {entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} />
-        ))}
-        {entries.length === 0 && (
-          <AppText kind="caption" centred>
-            {isToday ? t('today.nothingYet') : t('today.nothing')}
-          </AppText>
-        )}
-      </Column>
+      {mayFeed && hasOutgrownWeight(file, totals.plan, now) && <WeighInDue pet={pet} />}
     </Column>
   );
+});
+
+const styles = StyleSheet.create({
+  // Their words line up with the card's, while their targets reach into its padding.
+  extras: { marginTop: -space.sm, marginHorizontal: -space.md, marginBottom: -space.md },
 });

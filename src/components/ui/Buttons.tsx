@@ -1,5 +1,6 @@
 // Buttons are ink, never a hue. Each must have a label, shown or spoken.
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { corner, size, space, type Tone } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/usePalette';
@@ -25,16 +26,19 @@ interface Props extends Action {
   icon?: IconName | ReactElement;
   /** An amount after the label, kept out of capitals so that its unit reads right. */
   figure?: string;
+  /** A small second line. */
+  note?: string;
   isBusy?: boolean;
 }
 
-export function ActionButton({ label, look = 'solid', icon, figure, isBusy, ...rest }: Props) {
+export function ActionButton(props: Props) {
+  const { label, look = 'solid', icon, figure, note, isBusy, ...rest } = props;
   const styles = useStyles();
   const tone = TONES[look];
   const color = usePalette()[tone];
   return (
     <Tappable
-      aria-label={figure ? `${label} · ${figure}` : label}
+      aria-label={[label, figure, note].filter(Boolean).join(' · ')}
       aria-busy={isBusy}
       style={[styles.button, styles[look]]}
       {...rest}
@@ -46,10 +50,17 @@ export function ActionButton({ label, look = 'solid', icon, figure, isBusy, ...r
       ) : (
         icon
       )}
-      <AppText kind="button" tone={tone} centred>
-        {label}
-      </AppText>
-      {figure ? <AppText kind="rowTitle" tone={tone}>{`·  ${figure}`}</AppText> : null}
+      <View style={styles.words}>
+        <AppText kind="button" tone={tone} centred>
+          {label}
+        </AppText>
+        {figure ? <AppText kind="rowTitle" tone={tone} centred>{`·  ${figure}`}</AppText> : null}
+        {note ? (
+          <AppText kind="caption" tone={tone} centred style={styles.note}>
+            {note}
+          </AppText>
+        ) : null}
+      </View>
     </Tappable>
   );
 }
@@ -73,6 +84,15 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: space.sm,
     borderRadius: corner.medium,
   },
+  words: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.sm,
+  },
+  note: { width: '100%' },
   solid: { backgroundColor: palette.ink },
   outline: { borderWidth: 1, borderColor: palette.outline },
   quiet: { minHeight: size.touch },

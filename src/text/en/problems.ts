@@ -9,6 +9,7 @@ export const problems = {
     weight: {
       empty: 'Enter a weight.',
       unreadable: 'Enter a weight as a number, like {{example}}.',
+      badOunces: 'With ounces, enter whole pounds, and fewer than 16 ounces.',
       outOfRange: 'Enter a weight within {{range}}.',
       looksLikeGrams: 'That is more than any cat or dog weighs. Was it in grams?',
     },

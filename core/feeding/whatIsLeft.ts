@@ -1,0 +1,67 @@
+// What remains of a day's budget, in the pet's own foods. Amounts are rounded down.
+import type { Food, PortionUnit } from '../model/food';
+import type { PetFile } from '../model/ledger';
+import { floorTo, roundTo, sum } from '../numbers';
+import type { DayTotals } from './dayTotals';
+import { feedingGuide, fillsTheRest, TREAT_SHARE, type Helping } from './guide';
+import { kcalPerUnit, SERVABLE_STEP, unitsOf } from './portions';
+
+export type Amount = Pick<Helping, 'food' | 'portion'>;
+
+/** Negative once treats have passed their tenth of the budget. */
+export const treatRoomKcal = ({ budgetKcal, kcalByKind }: DayTotals) =>
+  budgetKcal === null ? null : roundTo(budgetKcal * TREAT_SHARE, 1) - kcalByKind.treat;
+
+function amountWithin(kcal: number, food: Food, unit: PortionUnit, step: number): Amount | null {
+  const amount = floorTo(kcal / (kcalPerUnit(food, unit) || Infinity), step);
+  return amount > 0 ? { food, portion: { amount, unit } } : null;
+}
+
+/** The treat given last, or else the first that there is room for. */
+function treatWithin(kcal: number, { foods, feeds }: PetFile) {
+  const lastId = feeds.findLast(({ kind, foodId }) => kind === 'treat' && foodId)?.foodId;
+  const fitting = foods.flatMap((food) => {
+    const [unit] = unitsOf(food);
+    const step = unit === 'piece' ? 1 : SERVABLE_STEP[unit];
+    return (food.kind === 'treat' && amountWithin(kcal, food, unit, step)) || [];
+  });
+  return fitting.find(({ food }) => food.id === lastId) ?? fitting[0] ?? null;
+}
+
+export interface WhatIsLeft {
+  /** Together these use all of it. */
+  mains: Amount[];
+  /** What fits within the treats' tenth, beside any meals still to come. */
+  treat: Amount | null;
+}
+
+/** `nextMealNumber` is null once no more meals are to come. */
+export function whatIsLeft(
+  file: PetFile,
+  totals: DayTotals,
+  nextMealNumber: number | null,
+): WhatIsLeft {
+  const { budgetKcal, servedMealsKcal } = totals;
+  const leftKcal = totals.leftKcal ?? 0;
+  const guide = budgetKcal ? feedingGuide(budgetKcal, file.foods, file.pet.mealsPerDay) : null;
+  const toCome = (guide?.rations ?? []).map(({ food, unit, perMeal }) => {
+    const amount = nextMealNumber ? sum(perMeal.slice(nextMealNumber - 1)) : 0;
+    return { food, portion: { amount, unit }, kcal: amount * (kcalPerUnit(food, unit) ?? 0) };
+  });
+
+  // The food that fills the day takes up the slack. With none, the last on the menu does.
+  const filler = toCome.find(({ food }) => fillsTheRest(food)) ?? toCome.at(-1);
+  const fixed = toCome.filter((helping) => helping !== filler && helping.kcal > 0);
+  const fixedKcal = sum(fixed.map(({ kcal }) => kcal));
+  const [kept, slackKcal] = fixedKcal <= leftKcal ? [fixed, leftKcal - fixedKcal] : [[], leftKcal];
+  const rest =
+    filler &&
+    amountWithin(slackKcal, filler.food, filler.portion.unit, SERVABLE_STEP[filler.portion.unit]);
+
+  const unserved = Math.max(0, (guide?.mealsKcal ?? 0) - servedMealsKcal);
+  const mealsKcal = Math.min(unserved, sum(toCome.map(({ kcal }) => kcal)));
+  return {
+    mains: rest ? [rest, ...kept] : kept,
+    treat: treatWithin(Math.min(treatRoomKcal(totals) ?? 0, leftKcal - mealsKcal), file),
+  };
+}

@@ -1,0 +1,30 @@
+// Feeds, in one tap, every pet whose meal is due. One that has just eaten is left out.
+import { useTranslation } from 'react-i18next';
+import { dueMeal } from '@core/feeding/sittings';
+import type { PetFile } from '@core/model/ledger';
+import { useTimeZone } from '@/hooks/useClient';
+import { useNow } from '@/hooks/useClock';
+import { useFeeding } from '@/hooks/useFeeding';
+import { ActionButton } from '../ui/Buttons';
+import { Column } from '../ui/Layout';
+
+export function FeedAllButton({ files }: { files: PetFile[] }) {
+  const { t } = useTranslation();
+  const [now, timeZone] = [useNow(), useTimeZone()];
+  const { entriesFor, log } = useFeeding();
+  const meals = files.flatMap((file) => dueMeal(file, now, timeZone) ?? []);
+  const count = meals.length;
+  if (count < 2) return null;
+
+  const feed = () =>
+    log(
+      meals.flatMap(({ helpings, number }) => entriesFor(helpings, number)),
+      t('today.fedAll', { count }),
+    );
+  const label = count < files.length ? t('today.feedDue', { count }) : t('today.feedAll');
+  return (
+    <Column fills>
+      <ActionButton label={label} onPress={feed} />
+    </Column>
+  );
+}

@@ -1,0 +1,39 @@
+// What remains of the budget in real things, and a word when treats have passed their tenth.
+import { useTranslation } from 'react-i18next';
+import type { DayTotals } from '@core/feeding/dayTotals';
+import type { NextMeal } from '@core/feeding/meals';
+import { treatRoomKcal, whatIsLeft, type Amount } from '@core/feeding/whatIsLeft';
+import * as format from '@/text/format';
+import { dataTones } from '@/theme/tokens';
+import type { PetProps } from '../shell/withPet';
+import { AppText } from '../ui/AppText';
+
+interface Props extends PetProps {
+  totals: DayTotals;
+  meal: NextMeal | null;
+}
+
+export function WhatIsLeft({ file, totals, meal }: Props) {
+  const { t } = useTranslation();
+  // Before anything is given, the plan's own amounts say it better.
+  if (totals.feeds.length === 0) return null;
+  const left = whatIsLeft(file, totals, meal?.number ?? null);
+  const worded = ({ food, portion }: Amount) =>
+    t('left.amountOf', { amount: format.portion(portion), name: food.name });
+  const [mains, treat] = [left.mains.map(worded).join(' + '), left.treat && worded(left.treat)];
+  if (!mains && !treat) return null;
+  const form = !treat ? 'mains' : !mains ? 'treat' : meal ? 'orMealsAndTreat' : 'orTreat';
+  return <AppText>{t(`left.${form}`, { mains, treat })}</AppText>;
+}
+
+export function TreatsOver({ totals }: Pick<Props, 'totals'>) {
+  const { t } = useTranslation();
+  const overKcal = -(treatRoomKcal(totals) ?? 0);
+  return (
+    overKcal > 0 && (
+      <AppText tone={dataTones.treat}>
+        {t('left.treatsOver', { kcal: format.kcal(overKcal) })}
+      </AppText>
+    )
+  );
+}

@@ -1,8 +1,14 @@
 // The production entry: the app with its real services.
 import '@expo/metro-runtime';
+import { crashReporter } from '@/services/crash/deviceReporter';
 import { startApp } from '@/startApp';
 import { apiUrl } from '@/services/apiUrl';
 import { createBrowserSignIn } from '@/services/browserSignIn';
 import { createDeviceClient } from '@/services/deviceClient';
 
-startApp({ client: createDeviceClient(apiUrl()), providerSignIn: createBrowserSignIn(apiUrl()) });
+startApp({
+  client: createDeviceClient(apiUrl(), crashReporter),
+  reportError: crashReporter.reportError,
+  noteRoute: crashReporter.noteRoute,
+  providerSignIn: createBrowserSignIn(apiUrl()),
+});

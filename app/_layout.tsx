@@ -2,9 +2,14 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { AppBoundary } from '@/components/shell/AppBoundary';
+import { BrokenScreen } from '@/components/shell/BrokenScreen';
 import { Providers } from '@/components/shell/Providers';
+import { RouteTrail } from '@/components/shell/RouteTrail';
 import { useClient, useClientState } from '@/hooks/useClient';
 import { fontFiles } from '@/theme/fonts';
+
+export const unstable_settings = { screenErrorBoundary: BrokenScreen };
 
 export default function RootLayout() {
   const client = useClient();
@@ -24,7 +29,10 @@ export default function RootLayout() {
   if (!isReady) return null;
   return (
     <Providers>
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      <RouteTrail />
+      <AppBoundary>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      </AppBoundary>
     </Providers>
   );
 }

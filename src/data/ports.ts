@@ -1,4 +1,6 @@
 // What the client is handed, so that it runs alike on a phone, in a browser and in a test.
+import type { ErrorCode } from '@core/api/errors';
+import type { Write } from '@core/api/writes';
 import type { Backend } from '@/services/backend';
 
 export type Cancel = () => void;
@@ -38,6 +40,14 @@ export const systemClock: Clock = {
   },
 };
 
+/** Holds nothing that anyone typed. */
+export interface SyncFailure {
+  call: 'pull' | 'feedHistory' | 'writeEntries' | Write['type'];
+  reason: ErrorCode | `status_${number}` | 'unreadable' | 'no_answer';
+  /** The dotted path, in our own schema, of the value at fault. */
+  field?: string;
+}
+
 export interface Ports {
   backend: Backend;
   storage: KeyValueStorage;
@@ -49,4 +59,5 @@ export interface Ports {
   random: () => number;
   /** Hears of faults that the client carries on from, such as a cache that cannot be saved. */
   reportError: (error: unknown) => void;
+  reportSyncFailure: (failure: SyncFailure) => void;
 }

@@ -5,13 +5,14 @@ import { createClient } from '@/data/createClient';
 import { systemClock } from '@/data/ports';
 import type { Client } from '@/data/types';
 import { createConnectivity } from './connectivity';
+import type { CrashReporter } from './crash/reporter';
 import { createHttpBackend } from './httpBackend';
 import { storage } from './storage';
 import { tokenVault } from './tokenVault';
 
 export function createDeviceClient(
   apiUrl: string,
-  reportError: (error: unknown) => void = console.warn,
+  { reportError, reportSyncFailure }: CrashReporter,
 ): Client {
   const baseUrl = apiUrl.replace(/\/+$/, '');
   return createClient({
@@ -24,5 +25,6 @@ export function createDeviceClient(
     newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
     random: Math.random,
     reportError,
+    reportSyncFailure,
   });
 }

@@ -2,12 +2,14 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { Client } from '@/data/types';
 import type { Billing } from './billing';
+import type { CrashReporter } from './crash/reporter';
 import type { ProviderSignIn } from './providerSignIn';
 
 export interface Services {
   client: Client;
   /** Hears of an error that the app has caught and cannot explain. */
-  reportError?: (error: unknown) => void;
+  reportError?: CrashReporter['reportError'];
+  noteRoute?: CrashReporter['noteRoute'];
   /** With none, there is no button for Apple or Google. */
   providerSignIn?: ProviderSignIn;
   /** Shown under the sign-in form, for an entry that has more ways in. */

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@core/api/auth';
 import { createClient } from '@/data/createClient';
-import { systemClock, type Clock, type KeyValueStorage } from '@/data/ports';
+import { systemClock, type Clock, type KeyValueStorage, type SyncFailure } from '@/data/ports';
 import { CREDENTIALS_KEY } from '@/data/stored';
 import type { Backend } from '@/services/backend';
 import { withFaults } from '../memoryBackend/faults';
@@ -80,6 +80,7 @@ export function createDevice(backend: Backend, options: DeviceOptions = {}) {
   const network = withFaults(backend);
   const listeners = new Set<() => void>();
   const errors: unknown[] = [];
+  const syncFailures: SyncFailure[] = [];
   let clockErrorMs = 0;
 
   function launch() {
@@ -103,6 +104,7 @@ export function createDevice(backend: Backend, options: DeviceOptions = {}) {
       newId,
       random,
       reportError: (error) => errors.push(error),
+      reportSyncFailure: (failure) => syncFailures.push(failure),
     });
     return { process, client };
   }
@@ -126,6 +128,7 @@ export function createDevice(backend: Backend, options: DeviceOptions = {}) {
     network,
     /** What the client has reported. */
     errors,
+    syncFailures,
     goOffline: () => setOnline(false),
     goOnline: () => setOnline(true),
     setClockError(ms: number) {

@@ -9,6 +9,7 @@ import type { Context } from '../context';
 import type { Replica } from '../replica';
 import { queuePrefix } from '../stored';
 import { oneAtATime } from '../tasks';
+import { reportingFailures } from './failures';
 import { createPullStep } from './pullStep';
 import { createRetryLoop } from './retryLoop';
 import { createSendStep } from './sendStep';
@@ -17,11 +18,12 @@ export type Sync = ReturnType<typeof startSync>;
 
 export function startSync(
   context: Context,
-  backend: SignedInBackend,
+  server: SignedInBackend,
   replica: Replica,
   onRefusal: (refused: Refusal) => void,
 ) {
   const { store, show, serverClock, reportError } = context;
+  const backend = reportingFailures(server, context.reportSyncFailure);
   const inTurn = oneAtATime();
   let isStopped = false;
 

@@ -9,6 +9,7 @@ import { roundTo } from '../numbers';
 import { differsBy, weightBehind, withoutSpikes } from '../weights/checks';
 import { latestCourse, runningCourse, type Course } from './course';
 import { GOAL_STEP_KG, idealBandKg } from './goal';
+import { paceOf } from './measuredPace';
 import { WORTH_REPLANNING } from './review';
 import { adultScore } from './standing';
 
@@ -109,6 +110,14 @@ export function amendedMilestones(file: PetFile): Milestone[] {
     const isSame = witness.id === milestone.weightId && witness.at === milestone.reachedAt;
     return isSame ? [] : { ...milestone, weightId: witness.id, reachedAt: witness.at };
   });
+}
+
+/** Whether the newest milestone came faster than is safe, and so must not be cheered on. */
+export function cameTooFast(file: PetFile, timeZone: string) {
+  const [course, weight] = [latestCourse(file.plans), file.weights.at(-1)];
+  const pace = course && weight && paceOf({ file, course, weight, timeZone });
+  // With no pace at all, it came within a day.
+  return !pace || pace.verdict === 'fast';
 }
 
 /** Nobody is shown a celebration from before they joined. */

@@ -1,4 +1,5 @@
 // Why a plan changed, in one sentence.
+import { daysBetween } from '@core/days';
 import { feedingGuide, fillsTheRest } from '@core/feeding/guide';
 import type { WeightUnit } from '@core/model/household';
 import type { PetFile } from '@core/model/ledger';
@@ -36,6 +37,8 @@ export function describeReason(pet: Pet, plan: Plan, unit: WeightUnit) {
 export function describeChange({ pet, plans, foods }: PetFile, plan: Plan) {
   const before = plans.findLast(({ version }) => version < plan.version);
   if (!before || before.dailyKcal === plan.dailyKcal) return null;
+  // Nobody fed by the estimate that lasted from adding the pet to checking its body.
+  if (before.version === 1 && daysBetween(before.startsAt, plan.startsAt) < 1) return null;
   const [from, to] = [before, plan].map(({ dailyKcal }) => {
     const rations = feedingGuide(dailyKcal, foods, pet.mealsPerDay)?.rations;
     const ration = rations?.find(({ food }) => fillsTheRest(food));

@@ -11,6 +11,8 @@ async function tapsIn({ page }, act) {
   return page.evaluate(() => window.taps);
 }
 
+const feedsOn = ({ entries }) => entries.filter({ hasText: 'kcal' });
+
 const saveFood = ({ send, petId }, food) =>
   send({ type: 'saveFood', food: { id: randomUUID(), petId, ...food } });
 
@@ -59,7 +61,7 @@ test('one tap logs wet and dry, and what was left corrects them together or apar
   await phone.tap(/^Feed breakfast · 52\sg \+ ½\scan/);
   await phone.tap('Left some');
   await phone.page.getByLabel('The whole meal').getByRole('radio', { name: 'None' }).click();
-  await expect(phone.entries).toHaveText([/Not eaten/, /Not eaten/]);
+  await expect(feedsOn(phone)).toHaveText([/Not eaten/, /Not eaten/]);
 
   await phone.tap('Left some');
   await phone.page
@@ -87,11 +89,11 @@ test('one tap feeds every pet that is due, and one Undo takes it all back', asyn
   for (const name of ['Rex', 'Pip']) await addPet(name);
   const phone = await phoneOf(ann);
   await phone.tap('Feed all');
-  await expect(phone.entries).toHaveCount(3);
+  await expect(feedsOn(phone)).toHaveCount(3);
   await phone.tap('Undo');
   await ann.log({ petId: ann.petId, kind: 'meal', kcal: 250 });
   await phone.tap('Feed 2 due');
-  await expect(phone.entries).toHaveText([/Rex|Pip/, /Rex|Pip/, /Biscuit/]);
+  await expect(feedsOn(phone)).toHaveText([/Rex|Pip/, /Rex|Pip/, /Biscuit/]);
 });
 
 test('a breakfast logged by two people offline is kept twice, flagged, and mended in a tap', async ({
@@ -105,9 +107,9 @@ test('a breakfast logged by two people offline is kept twice, flagged, and mende
   for (const phone of [sams, anns]) await phone.tap(/^Feed breakfast/);
   await sams.page.context().setOffline(false);
   await anns.sees('Fed twice?');
-  await expect(anns.entries).toHaveCount(4);
+  await expect(feedsOn(anns)).toHaveCount(4);
   await sams.tap('Remove mine');
-  await expect(anns.entries).toHaveText([/You/, /You/]);
+  await expect(feedsOn(anns)).toHaveText([/You/, /You/]);
   await anns.seesNo('Fed twice?');
 });
 

@@ -9,14 +9,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/Rows';
 import { useIsOwner } from '@/hooks/useClient';
+import { useIsReadOnlyMember } from '@/hooks/useTier';
 import { links } from '@/links';
 
 export default function Household() {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
+  const memberIntro = useIsReadOnlyMember() ? t('readOnly.member') : t('household.memberIntro');
   return (
     <Page kind="tab" title={t('tabs.household')} footer={isOwner && <InviteButton />}>
-      <AppText>{isOwner ? t('household.ownerIntro') : t('household.memberIntro')}</AppText>
+      <AppText>{isOwner ? t('household.ownerIntro') : memberIntro}</AppText>
       <Members />
       <PendingInvites />
       <FeedingSheetRow />

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { dogOnADiet, homeWith, MEMBER } from '../../__tests__/home';
-import { heldMilestones, marksAhead, uncelebratedBy } from '../milestones';
+import { cameTooFast, heldMilestones, marksAhead, uncelebratedBy } from '../milestones';
 
 const held = (home) => heldMilestones(home.file).map(({ type }) => type);
 const see = (home, ...types) => home.send({ type: 'seeMilestones', petId: home.petId, types });
@@ -50,6 +50,17 @@ test('the ideal band does not count for a pet that began inside it', () => {
   home.setGoal(17);
   home.weighWeekly(18, 17);
   expect(held(home)).toEqual(['first5pct', 'halfway', 'goal']);
+});
+
+test.each([
+  [0, true],
+  [7, true],
+  [28, false],
+])('5%% lost in %s days is too fast: %s', (days, isTooFast) => {
+  const home = dogOnADiet();
+  home.pass(days);
+  home.weigh(19);
+  expect(cameTooFast(home.file, 'UTC')).toBe(isTooFast);
 });
 
 test('a weight that is not the newest earns none', () => {

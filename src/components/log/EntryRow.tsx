@@ -32,6 +32,7 @@ export const EntryRow = memo(function EntryRow({ entry, showsDay, petName }: Pro
   const mayChange = useLedger((ledger) => mayChangeEntry(ledger, entry));
   const readOnly = useReadOnlyReason(entry.petId);
   const { edit, remove } = useEntryActions();
+  const what = describe.entryTitle(entry);
   const portion = entry.kind !== 'weight' && describe.helping(entry);
 
   const row = (
@@ -45,12 +46,10 @@ export const EntryRow = memo(function EntryRow({ entry, showsDay, petName }: Pro
       </View>
       <Column fills style={styles.words}>
         <AppText kind="rowTitle" numberOfLines={2}>
-          {showsDay
-            ? format.date(dayOf(entry.at, timeZone))
-            : describe.joined(petName, describe.entryTitle(entry))}
+          {showsDay ? format.date(dayOf(entry.at, timeZone)) : (petName ?? what)}
         </AppText>
         <AppText kind="caption" numberOfLines={3}>
-          {describe.joined(portion, nameOf(entry.userId), entry.note)}
+          {describe.joined(petName && what, portion, nameOf(entry.userId), entry.note)}
         </AppText>
       </Column>
       <AppText kind="figure">{describe.entryFigure(entry, units)}</AppText>

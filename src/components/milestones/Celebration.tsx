@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { uncelebratedBy } from '@core/coaching/milestones';
+import { cameTooFast, uncelebratedBy } from '@core/coaching/milestones';
 import type { Ledger } from '@core/model/ledger';
 import type { Milestone } from '@core/model/milestone';
 import { useSubmit } from '@/hooks/useAttempt';
-import { useLedger, useUnits } from '@/hooks/useClient';
+import { useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
 import { links } from '@/links';
 import * as format from '@/text/format';
 import { dataTones, size, space } from '@/theme/tokens';
@@ -26,8 +26,10 @@ function uncelebrated({ user, household, files }: Ledger) {
   return self ? atHome.flatMap((file) => uncelebratedBy(file, self)) : [];
 }
 
-function News({ file: { pet, plans, weights }, milestone }: PetProps & { milestone: Milestone }) {
+function News({ file, milestone }: PetProps & { milestone: Milestone }) {
   const { t } = useTranslation();
+  const { pet, plans, weights } = file;
+  const isTooFast = cameTooFast(file, useTimeZone());
   const units = useUnits();
   const start = plans.find(({ version }) => version === milestone.planVersion);
   const weight = weights.findLast(({ id }) => id === milestone.weightId);
@@ -49,7 +51,7 @@ function News({ file: { pet, plans, weights }, milestone }: PetProps & { milesto
           })}
         </AppText>
       )}
-      <AppText centred>{t(`milestones.next.${milestone.type}`)}</AppText>
+      <AppText centred>{t(`milestones.next.${isTooFast ? 'tooFast' : milestone.type}`)}</AppText>
     </Column>
   );
 }

@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isNear } from '@core/coaching/goal';
-import { planOn } from '@core/coaching/planHistory';
+import { planNews, planOn } from '@core/coaching/planHistory';
 import { courseBackToGoal, driftOffer, hasOutgrownWeight } from '@core/coaching/standing';
 import { goalBasis } from '@core/rules/plans';
 import { useSubmit } from '@/hooks/useAttempt';
@@ -67,6 +67,7 @@ export function NextStep({ file }: PetProps) {
   }
   if (
     plan.status === 'reached' &&
+    !planNews(file, now) &&
     plan.goalWeightKg &&
     basis &&
     isNear(plan.goalWeightKg, basis.weight.kg)

@@ -84,13 +84,13 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
         <Notice title={t('plan.growingTitle')} text={t('plan.growing', pet)} />
       )}
       <Working pet={pet} terms={terms} />
-      {guide && <FeedingSheetRow />}
-      <PlanVersions file={file} />
       <Notice icon="vet" text={t('plan.vet', pet)}>
         {pet.species === 'cat' && terms.direction === 'lose' && (
           <AppText>{t('plan.catsMustEat', pet)}</AppText>
         )}
       </Notice>
+      {guide && <FeedingSheetRow />}
+      <PlanVersions file={file} />
       <Disclaimer />
     </Page>
   );

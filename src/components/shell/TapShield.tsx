@@ -1,5 +1,5 @@
-// Takes no taps for a moment after its screen appears. Every screen's main button is in the same
-// place, so the second half of a double tap would press the next one.
+// Takes no taps for a moment after it appears, since the second half of a double tap would press
+// whatever has come up under the finger.
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -15,7 +15,7 @@ function Flag({ pet, sittings }: { pet: Pet; sittings: Sitting[] }) {
   const { remove } = useEntryActions();
   const own = sittings.findLast(([{ userId }]) => userId === ownId);
   const [first, second] = sittings.map(
-    ([{ userId, at }]) => `${nameOf(userId)}, ${format.time(at, timeZone)}`,
+    ([{ userId, at }]) => `${nameOf(userId)} (${format.time(at, timeZone)})`,
   );
   return (
     <Notice

@@ -12,6 +12,7 @@ import { useLedger, useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
 import * as describe from '@/text/describe';
 import { EatenShare } from '../log/EatenShare';
+import { TapShield } from '../shell/TapShield';
 import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
@@ -42,24 +43,28 @@ function LeftSomeSheet({ file: { pet }, sitting, onClose }: Props) {
   return (
     <Sheet title={t('leftSome.title')} onClose={onClose}>
       <ScrollView>
-        <Column gap="lg">
-          <AppText>{t('leftSome.question', { name: pet.name, when })}</AppText>
-          <EatenShare
-            label={sitting.length > 1 ? t('leftSome.wholeMeal') : t('leftSome.eaten')}
-            value={isEven ? eatenShareOf(first) : null}
-            onChange={correctAll}
-          />
-          {sitting.length > 1 &&
-            sitting.map((feed) => (
-              <EatenShare
-                key={feed.id}
-                label={describe.entryTitle(feed)}
-                value={eatenShareOf(feed)}
-                onChange={(share) => correct([feed], share)}
-              />
-            ))}
-          {pet.species === 'cat' && <AppText kind="caption">{t('plan.catsMustEat', pet)}</AppText>}
-        </Column>
+        <TapShield>
+          <Column gap="lg">
+            <AppText>{t('leftSome.question', { name: pet.name, when })}</AppText>
+            <EatenShare
+              label={sitting.length > 1 ? t('leftSome.wholeMeal') : t('leftSome.eaten')}
+              value={isEven ? eatenShareOf(first) : null}
+              onChange={correctAll}
+            />
+            {sitting.length > 1 &&
+              sitting.map((feed) => (
+                <EatenShare
+                  key={feed.id}
+                  label={describe.entryTitle(feed)}
+                  value={eatenShareOf(feed)}
+                  onChange={(share) => correct([feed], share)}
+                />
+              ))}
+            {pet.species === 'cat' && (
+              <AppText kind="caption">{t('plan.catsMustEat', pet)}</AppText>
+            )}
+          </Column>
+        </TapShield>
       </ScrollView>
       {sitting.length > 1 && <ActionButton label={t('leftSome.done')} onPress={onClose} />}
     </Sheet>

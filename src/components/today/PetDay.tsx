@@ -43,11 +43,15 @@ function LastFed({ file }: PetProps) {
   );
 }
 
-function WhatNext({ file, totals }: PetProps & { totals: DayTotals }) {
+function WhatNext({
+  file,
+  totals,
+  isCompact,
+}: PetProps & { totals: DayTotals; isCompact: boolean }) {
   const meal = nextMeal(file, totals, useNow(), useTimeZone());
   return (
     <>
-      <WhatIsLeft file={file} totals={totals} meal={meal} />
+      <WhatIsLeft file={file} totals={totals} meal={meal} isCompact={isCompact} />
       {meal ? <NextMealButton file={file} meal={meal} /> : <NoNextMeal file={file} />}
       <Row spread wraps style={styles.extras}>
         <TreatButton file={file} totals={totals} />
@@ -81,7 +85,9 @@ export const PetDay = memo(function PetDay({ file, day, isCompact }: Props) {
               isCompact={isCompact}
             />
             <Column fills gap={isCompact ? undefined : 'xs'}>
-              <AppText kind="heading">{pet.name}</AppText>
+              <AppText kind="heading" numberOfLines={isCompact ? 1 : undefined}>
+                {pet.name}
+              </AppText>
               <AppText kind="figure">
                 {describe.eaten(isKnown ? totals.eatenKcal : null, totals.budgetKcal)}
               </AppText>
@@ -92,8 +98,8 @@ export const PetDay = memo(function PetDay({ file, day, isCompact }: Props) {
         </Tappable>
         {isKnown && <BudgetBar totals={totals} />}
         {isKnown && !isCompact && <BudgetKey totals={totals} />}
-        <TreatsOver totals={totals} />
-        {mayFeed && <WhatNext file={file} totals={totals} />}
+        <TreatsOver totals={totals} isCompact={isCompact} />
+        {mayFeed && <WhatNext file={file} totals={totals} isCompact={isCompact} />}
       </Panel>
       {isToday && <PlanNews file={file} />}
       <FedTwice pet={pet} totals={totals} />

@@ -14,10 +14,12 @@ import { links } from '@/links';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { dataTones } from '@/theme/tokens';
+import { TapShield } from '../shell/TapShield';
 import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
 import { Dot } from '../ui/Figures';
+import { Column } from '../ui/Layout';
 import { ListRow, RowGroup } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
 
@@ -59,6 +61,9 @@ function TreatSheet({ file, totals, onClose }: Props & { onClose: () => void }) 
     );
   }
 
+  const saved = KINDS.flatMap((kind) =>
+    foods.filter((food) => food.kind === kind).map((food) => rowFor(food, kind)),
+  );
   return (
     <Sheet title={t('treats.title', pet)} onClose={onClose}>
       {Number.isFinite(room) && (
@@ -67,22 +72,25 @@ function TreatSheet({ file, totals, onClose }: Props & { onClose: () => void }) 
         </AppText>
       )}
       <ScrollView>
-        <RowGroup>
-          {KINDS.flatMap((kind) =>
-            foods.filter((food) => food.kind === kind).map((food) => rowFor(food, kind)),
-          )}
-          <ListRow
-            title={t('log.justKcal')}
-            detail={t('treats.other')}
-            onPress={() => goTo(links.log({ petId: pet.id, kind: 'treat', foodId: NO_FOOD }))}
-          />
-          {useIsOwner() && (
-            <ListRow
-              title={t('log.addFood.treat')}
-              onPress={() => goTo(links.food(pet.id, { kind: 'treat' }))}
-            />
-          )}
-        </RowGroup>
+        <TapShield>
+          <Column gap="md">
+            {saved.length > 0 && <RowGroup>{saved}</RowGroup>}
+            <RowGroup>
+              <ListRow
+                icon="edit"
+                title={t('log.justKcal')}
+                onPress={() => goTo(links.log({ petId: pet.id, kind: 'treat', foodId: NO_FOOD }))}
+              />
+              {useIsOwner() && (
+                <ListRow
+                  icon="add"
+                  title={t('log.addFood.treat')}
+                  onPress={() => goTo(links.food(pet.id, { kind: 'treat' }))}
+                />
+              )}
+            </RowGroup>
+          </Column>
+        </TapShield>
       </ScrollView>
     </Sheet>
   );

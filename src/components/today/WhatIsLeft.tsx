@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DayTotals } from '@core/feeding/dayTotals';
 import type { NextMeal } from '@core/feeding/meals';
 import { treatRoomKcal, whatIsLeft, type Amount } from '@core/feeding/whatIsLeft';
+import { sum } from '@core/numbers';
 import * as format from '@/text/format';
 import { dataTones } from '@/theme/tokens';
 import type { PetProps } from '../shell/withPet';
@@ -11,9 +12,10 @@ import { AppText } from '../ui/AppText';
 interface Props extends PetProps {
   totals: DayTotals;
   meal: NextMeal | null;
+  isCompact: boolean;
 }
 
-export function WhatIsLeft({ file, totals, meal }: Props) {
+export function WhatIsLeft({ file, totals, meal, isCompact }: Props) {
   const { t } = useTranslation();
   // Before anything is given, the plan's own amounts say it better.
   if (totals.feeds.length === 0) return null;
@@ -22,16 +24,22 @@ export function WhatIsLeft({ file, totals, meal }: Props) {
     t('left.amountOf', { amount: format.portion(portion), name: food.name });
   const [mains, treat] = [left.mains.map(worded).join(' + '), left.treat && worded(left.treat)];
   if (!mains && !treat) return null;
-  const form = !treat ? 'mains' : !mains ? 'treat' : meal ? 'orMealsAndTreat' : 'orTreat';
-  return <AppText>{t(`left.${form}`, { mains, treat })}</AppText>;
+  const overKcal = sum(meal?.helpings.map(({ kcal }) => kcal) ?? []) - (totals.leftKcal ?? 0);
+  const withTreat = !mains ? 'treat' : meal ? 'orMealsAndTreat' : 'orTreat';
+  const form = treat ? withTreat : overKcal > 0 ? 'mealOver' : 'mains';
+  return (
+    <AppText kind={isCompact ? 'caption' : 'prose'} tone="inkSoft">
+      {t(`left.${form}`, { mains, treat, over: format.kcal(overKcal) })}
+    </AppText>
+  );
 }
 
-export function TreatsOver({ totals }: Pick<Props, 'totals'>) {
+export function TreatsOver({ totals, isCompact }: Pick<Props, 'totals' | 'isCompact'>) {
   const { t } = useTranslation();
   const overKcal = -(treatRoomKcal(totals) ?? 0);
   return (
     overKcal > 0 && (
-      <AppText tone={dataTones.treat}>
+      <AppText kind={isCompact ? 'caption' : 'prose'} tone={dataTones.treat}>
         {t('left.treatsOver', { kcal: format.kcal(overKcal) })}
       </AppText>
     )

@@ -42,6 +42,7 @@ export const feeding = {
     treat: 'There is room for {{treat}}.',
     orTreat: 'Left today: {{mains}}, or {{treat}}.',
     orMealsAndTreat: 'Left today: {{mains}}, or meals as planned and {{treat}}.',
+    mealOver: 'Left today: {{mains}}. A full meal goes {{over}} over.',
     treatsOver: 'Treats are {{kcal}} past their 10% of the day.',
   },
   treats: {
@@ -51,7 +52,6 @@ export const feeding = {
     measure: 'Enter an amount',
     given_one: 'Given once today',
     given_other: 'Given {{count}} times today',
-    other: 'For anything else',
   },
   leftSome: {
     title: 'Left some',

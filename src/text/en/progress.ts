@@ -63,6 +63,7 @@ export const progress = {
       halfway: 'Every measured meal has counted. Keep it steady.',
       idealBand: 'That is a healthy weight. The plan carries on to the goal.',
       goal: 'Well done, both of you. The plan now holds this weight, with new portions.',
+      tooFast: 'That came faster than is safe. Check the weight, and if it is right, ask your vet.',
     },
     at: 'at {{weight}}',
     share: 'Share the news',

@@ -11,14 +11,14 @@ export const path = (props: Parameters<typeof attributes>[0]) =>
 /** Line work alone, as colour is kept for data. */
 const LINE_INKS = { ...inks, teal: inks.ink, hairline: inks.card };
 
-export const drawing = ({ width, height, lineWidth, shapes }: Artwork, size: number) =>
-  html`<svg aria-hidden="true" width="${size}" height="${size}" viewBox="0 0 ${width} ${height}">
+export const drawing = ({ width, height, lineWidth, shapes }: Artwork) =>
+  html`<svg aria-hidden="true" viewBox="0 0 ${width} ${height}">
     ${shapes.map((shape) => path(pathProps(shape, lineWidth, LINE_INKS)))}
   </svg>`;
 
 export const masthead = (kind: string, dates: string) =>
   html`<header class="masthead">
-    ${drawing(mark, 26)}
+    ${drawing(mark)}
     <p class="large">${t('common.appName')}</p>
     <p class="label">${kind}</p>
     <p class="figure">${dates}</p>

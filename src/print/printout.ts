@@ -39,6 +39,7 @@ const SHARED_STYLES = `
   main .small { font-size: 10px; color: ${inks.inkSoft} }
   main .masthead { display: flex; align-items: center; gap: 8px; padding-bottom: 8px;
     border-bottom: 2px solid ${inks.ink} }
+  main .masthead svg { width: 26px; height: 26px }
   main .masthead .large { flex: 1; font-size: 19px }
   main .masthead .label { font-size: 11px; color: ${inks.ink} }
   main .masthead .figure { margin-left: 8px; font-size: 13px }

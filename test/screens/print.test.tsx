@@ -43,3 +43,10 @@ test('a report becomes a PDF with its fonts inside, and a failure can be tried a
     ['file:///made.pdf', 'Biscuit, vet report, Mar 9, 2027', 'pdf'],
   ]);
 });
+
+test('the feeding sheet takes the same path, with no need of Pro', async () => {
+  await createWorld().openAsAnn('/feeding-sheet');
+  await tap('Share or print PDF');
+  expect(printToFileAsync.mock.lastCall[0].html).toMatch(/Biscuit.*Kibble.*72.*72/s);
+  expect(shareFile.mock.calls).toEqual([['file:///made.pdf', 'Feeding sheet, Mar 9, 2027', 'pdf']]);
+});

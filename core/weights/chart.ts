@@ -117,7 +117,7 @@ export function chartGeometry(input: ChartInput): ChartGeometry | null {
 }
 
 /** The least room between two dates under the plot. */
-const DATE_POINTS = 145;
+const DATE_POINTS = 156;
 
 /** The first and last reading's times, and evenly between them as many as there is room for. */
 export function timeTicks({ plot, from, to }: ChartGeometry): { at: Instant; x: number }[] {

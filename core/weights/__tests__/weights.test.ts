@@ -65,18 +65,18 @@ describe('the chart', () => {
   });
 
   test('has dates between its ends only where there is room, and never one day twice', () => {
-    const wide = { plot: { ...plot, right: 600 } };
+    const wide = { plot: { ...plot, right: 640 } };
     const daysOf = (chart) => timeTicks(chart).map(({ at, x }) => `${at.slice(5, 10)} at ${x}`);
     const weights = weekly(5, 5, 5, 5, 5);
     const narrow = draw(weights, { plot: { ...plot, right: 260 } });
     expect(daysOf(narrow)).toEqual(['11-06 at 0', '12-04 at 260']);
     expect(daysOf(draw(weights, wide)).slice(1, -1)).toEqual([
-      '11-13 at 150',
-      '11-20 at 300',
-      '11-27 at 450',
+      '11-13 at 160',
+      '11-20 at 320',
+      '11-27 at 480',
     ]);
     const nextDay = { ...weights[1], at: '2026-11-07T09:00:00.000Z' };
-    expect(daysOf(draw([weights[0], nextDay], wide))).toEqual(['11-06 at 0', '11-07 at 600']);
+    expect(daysOf(draw([weights[0], nextDay], wide))).toEqual(['11-06 at 0', '11-07 at 640']);
   });
 
   test('a range starts at its date, and earlier readings still feed its trend', () => {

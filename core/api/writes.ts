@@ -22,7 +22,8 @@ const writeOf = <Type extends string, Shape extends z.ZodRawShape>(type: Type, s
 
 export const writes = {
   savePet: writeOf('savePet', { pet: petDetails }),
-  saveFood: writeOf('saveFood', { food: foodDetails }),
+  /** `correctsPast` says that the energy was mistyped, so what was logged by it is put right. */
+  saveFood: writeOf('saveFood', { food: foodDetails, correctsPast: z.boolean().optional() }),
   saveEntry: writeOf('saveEntry', { entry: entryDetails }),
   /** Carries the three answers or a vet's score, never both. The write's id is the assessment's. */
   assess: writeOf('assess', { petId: id, steps: steps.optional(), vetScore: score.optional() }),

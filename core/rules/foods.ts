@@ -2,6 +2,7 @@
 import { invalid } from '../api/errors';
 import type { WriteOf } from '../api/writes';
 import { energyDoubt } from '../feeding/believable';
+import { correctedFeeds } from '../feeding/correction';
 import { fillsTheRest } from '../feeding/guide';
 import { kcalIn, kcalPerUnit } from '../feeding/portions';
 import type { FoodDetails } from '../model/food';
@@ -35,7 +36,7 @@ export function saveFood(
 ): Change[] {
   const { food, editedAt } = write;
   requireOwner(ledger);
-  const { foods } = requireFile(ledger, food.petId);
+  const { foods, feeds } = requireFile(ledger, food.petId);
   requireUsableEnergy(food);
 
   const existing = foods.find(({ id }) => id === food.id);
@@ -46,7 +47,10 @@ export function saveFood(
   const displaced = fillsTheRest(food)
     ? foods.filter((other) => other.id !== food.id && fillsTheRest(other))
     : [];
-  return [{ ...food, editedAt }, ...displaced.map((other) => ({ ...other, onMenu: false }))].map(
-    (record) => ({ collection: 'foods', record }),
-  );
+  const saved = [{ ...food, editedAt }, ...displaced.map((other) => ({ ...other, onMenu: false }))];
+  const corrected = write.correctsPast && existing ? correctedFeeds(feeds, existing, food) : [];
+  return [
+    ...saved.map((record): Change => ({ collection: 'foods', record })),
+    ...corrected.map((record): Change => ({ collection: 'feeds', record })),
+  ];
 }

@@ -15,6 +15,8 @@ export interface WriteScope {
   plannedPetId: string | null;
   /** That pet's feeds are read from this time on. */
   feedsFrom?: Instant;
+  /** That pet's feeds of this food are read, however old. */
+  fedFoodId?: string;
 }
 
 const scopeOfRecord = (target: RecordRef): WriteScope => ({
@@ -32,8 +34,11 @@ export function scopeOf(write: Write): WriteScope {
   switch (write.type) {
     case 'savePet':
       return scopeOfRecord(petRef(write.pet.id));
-    case 'saveFood':
-      return scopeOfRecord({ collection: 'foods', petId: write.food.petId, id: write.food.id });
+    case 'saveFood': {
+      const { petId, id } = write.food;
+      const fedFoodId = write.correctsPast ? id : undefined;
+      return { ...scopeOfRecord({ collection: 'foods', petId, id }), fedFoodId };
+    }
     case 'saveEntry':
       return { ...scopeOfRecord(entryRef(write.entry)), feedsFrom: reviewedFeedsFrom(write) };
     case 'remove':

@@ -18,6 +18,7 @@ export const commitWrites = (services: Services, seen: Caller, writes: Write[]) 
       targets: scopes.flatMap(({ target }) => target ?? []),
       plannedPetIds: [...new Set(scopes.flatMap(({ plannedPetId }) => plannedPetId ?? []))],
       feedsFrom: scopes.flatMap(({ feedsFrom }) => feedsFrom ?? []).sort()[0],
+      fedFoodIds: scopes.flatMap(({ fedFoodId }) => fedFoodId ?? []),
       writeIds: writes.map(({ writeId }) => writeId),
     });
 

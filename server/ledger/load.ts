@@ -18,6 +18,8 @@ interface Wanted {
   plannedPetIds?: string[];
   /** From when to load those pets' feeds too. */
   feedsFrom?: Instant;
+  /** Foods of those pets whose feeds to load, however old. */
+  fedFoodIds?: string[];
   /** Writes to look for among those already applied. */
   writeIds?: string[];
 }
@@ -43,6 +45,9 @@ const selectLedger = prepared((db) => {
   const { pets, assessments, foods, plans, milestones, weights, feeds } = tables;
   const { tombstones, appliedWrites } = tables;
   const isRecent = gte(feeds.at, sql.placeholder('feedsFrom'));
+  const foodIds = sql`${sql.placeholder('fedFoodIds')}::uuid[]`;
+  // The first test is made once, and spares every other write a walk through years of feeds.
+  const isOfFood = sql`cardinality(${foodIds}) > 0 and ${feeds.foodId} = any(${foodIds})`;
   const isAskedFor = sql`${appliedWrites.writeId} = any(${sql.placeholder('writeIds')})`;
   return db
     .select({
@@ -54,6 +59,7 @@ const selectLedger = prepared((db) => {
       weights: listOf(weights, ofPlannedPets(weights)),
       feeds: listOf(feeds, targeted(feeds)),
       recentFeeds: listOf(feeds, and(ofPlannedPets(feeds), isRecent)),
+      feedsOfFoods: listOf(feeds, and(ofPlannedPets(feeds), isOfFood)),
       tombstones: listOf(tombstones, targeted(tombstones)),
       applied: listOf(appliedWrites, and(inHousehold(appliedWrites), isAskedFor)),
     })
@@ -66,7 +72,13 @@ const selectLedger = prepared((db) => {
 export async function loadLedger(
   db: Database,
   { user, household }: Caller,
-  { targets = [], plannedPetIds = [], feedsFrom = 'infinity', writeIds = [] }: Wanted = {},
+  {
+    targets = [],
+    plannedPetIds = [],
+    feedsFrom = 'infinity',
+    fedFoodIds = [],
+    writeIds = [],
+  }: Wanted = {},
 ) {
   const lists = await selectLedger(db)
     .execute({
@@ -75,6 +87,7 @@ export async function loadLedger(
       targetIds: targets.map(({ id }) => id),
       plannedPetIds,
       feedsFrom,
+      fedFoodIds,
       writeIds,
     })
     .then(onlyRow);
@@ -82,6 +95,7 @@ export async function loadLedger(
     ...collections.pets.read(lists.pets),
     ...petRecordsIn(lists),
     ...collections.feeds.read(lists.recentFeeds),
+    ...collections.feeds.read(lists.feedsOfFoods),
   ];
   const ledger: Ledger = { user, household, files: applyChanges({}, changesOf(records)) };
   return {

@@ -25,7 +25,7 @@ type Served = Label &
   Pick<FoodDetails, 'kind'> &
   Partial<Pick<FoodDetails, 'serveIn' | 'fixedPerDay'>>;
 
-const isContainer = (unit: PortionUnit | undefined) => unit === 'can' || unit === 'pouch';
+export const isContainer = (unit: PortionUnit | undefined) => unit === 'can' || unit === 'pouch';
 
 /** The units that this food can be measured in, with the one to serve it in first. */
 export function unitsOf(food: Served): [PortionUnit, ...PortionUnit[]] {

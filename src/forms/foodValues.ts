@@ -1,50 +1,116 @@
-// Between a food and what its form holds.
-import { gramsIn } from '@core/feeding/portions';
-import type { Energy, EnergyBasis } from '@core/input/energy';
-import type { Food, FoodKind } from '@core/model/food';
+// Between a food, with its place on the menu, and what its form holds.
+import { fillsTheRest } from '@core/feeding/guide';
+import { placeOf, placesFor, type MenuPlace } from '@core/feeding/menu';
+import { unitsOf, type Label } from '@core/feeding/portions';
+import type { FoodDetails, FoodKind, PortionUnit } from '@core/model/food';
 import { MAX_CHARACTERS } from '@core/model/limits';
-import { roundTo } from '@core/numbers';
+import type { Species } from '@core/model/pet';
 import * as format from '@/text/format';
 import { t } from '@/text/i18n';
-import { amountIn, energyIn, textIn } from './readers';
+import { blankLabel, labelValues, readLabel, type LabelValues } from './labelValues';
+import { amountIn, required, textIn } from './readers';
+import type { Form } from './useField';
 import type { Take } from './useTextForm';
 
-export interface FoodValues {
-  kind: FoodKind;
+/** A field for each unit, so that 85 g a day can never turn into 85 pouches. */
+type DailyAmounts = Record<`${PortionUnit}ADay`, string>;
+
+const NO_AMOUNTS: DailyAmounts = {
+  gADay: '',
+  cupADay: '',
+  canADay: '',
+  pouchADay: '',
+  pieceADay: '',
+};
+
+export interface FoodValues extends LabelValues, DailyAmounts {
   name: string;
-  kcal: string;
-  basis: EnergyBasis;
-  servingGrams: string;
-  onMenu: boolean;
+  /** Null until the owner chooses. */
+  place: MenuPlace | null;
 }
 
-export const isByServing = (basis: EnergyBasis) => basis !== '100g' && basis !== 'kg';
+export interface FoodFields {
+  form: Form<FoodValues>;
+  values: FoodValues;
+}
 
-export const usualBasis = (kind: FoodKind): EnergyBasis => (kind === 'main' ? '100g' : 'piece');
+/** For a value that a tap sets, so that leaving asks before it is lost. */
+export const CHOSEN = { shouldDirty: true };
 
-export function foodValues(food: Food | undefined, kind: FoodKind): FoodValues {
-  if (!food)
-    return { kind, name: '', kcal: '', basis: usualBasis(kind), servingGrams: '', onMenu: true };
-  const grams = food.serving && gramsIn(food, { amount: 1, unit: food.serving.unit });
+export interface FoodContext {
+  ids: Pick<FoodDetails, 'id' | 'petId'>;
+  species: Species;
+  /** The food being edited, or another pet's that is being copied. */
+  source: FoodDetails | undefined;
+  /** This pet's other foods. */
+  others: FoodDetails[];
+}
+
+export const blankFood = (kind: FoodKind): FoodValues => ({
+  ...blankLabel(kind),
+  ...NO_AMOUNTS,
+  name: '',
+  place: null,
+});
+
+/** Its name and label. How much of it another pet gets says nothing about this one. */
+export const copiedFood = (food: FoodDetails): FoodValues => ({
+  ...blankFood(food.kind),
+  ...labelValues(food),
+  name: food.name,
+});
+
+export function foodValues(food: FoodDetails): FoodValues {
+  const { kind, fixedPerDay } = food;
   return {
-    kind: food.kind,
-    name: food.name,
-    kcal: format.typed(food.serving?.kcal ?? food.kcalPer100g ?? 0),
-    basis: food.serving?.unit ?? '100g',
-    servingGrams: grams ? format.typed(roundTo(grams, 0.1)) : '',
-    onMenu: food.onMenu,
+    ...copiedFood(food),
+    ...(fixedPerDay && { [`${fixedPerDay.unit}ADay`]: format.typedAmount(fixedPerDay) }),
+    place: kind === 'main' ? placeOf(food) : null,
   };
 }
 
-export function readLabel(values: FoodValues, take: Take<FoodValues>): Energy | undefined {
-  const { kind, basis } = values;
-  const isWeighed = isByServing(basis) && values.servingGrams.trim() !== '';
-  const servingGrams = isWeighed ? take('servingGrams', amountIn(values.servingGrams, 'g')) : null;
-  return take('kcal', energyIn(values.kcal, { kind, basis, servingGrams: servingGrams ?? null }));
+/** What the form asks about the menu. `fixedUnit` is that of the amount to set, if there is one. */
+export function menuQuestion(values: FoodValues, label: Label, others: FoodDetails[]) {
+  const { places, usual } = placesFor(label, others);
+  const place = places.find((each) => each === values.place) ?? usual;
+  const filler = others.find(fillsTheRest);
+  const fixed = place === 'fixed' ? { ...values, ...label } : place === 'topsUp' && filler;
+  return { places, place, filler, fixedUnit: fixed ? unitsOf(fixed)[0] : null };
 }
 
-export function readFood(values: FoodValues, take: Take<FoodValues>) {
-  const name = take('name', textIn(values.name, MAX_CHARACTERS.foodName, t('food.noName')));
-  const energy = readLabel(values, take);
-  return name && energy ? { name, kind: values.kind, onMenu: values.onMenu, ...energy } : undefined;
+export interface FoodEdit {
+  food: FoodDetails;
+  /** The food that filled the day until now, with the amount that it is set to. */
+  toppedUp: FoodDetails | null;
+}
+
+/** All but the name's check, so that a day can be previewed before the food has one. */
+export function readUnnamed(
+  values: FoodValues,
+  context: FoodContext,
+  take: Take<FoodValues>,
+): FoodEdit | undefined {
+  const { kind, name } = values;
+  const energy = readLabel(values, context, take);
+  if (!energy) return undefined;
+  const serveIn = unitsOf({ ...energy, kind }).find((unit) => unit === values.serveIn) ?? null;
+  const details = { ...context.ids, ...energy, name: name.trim(), kind, serveIn };
+  const food = { ...details, onMenu: true, fixedPerDay: null };
+  if (kind !== 'main') return { food, toppedUp: null };
+
+  const { place, filler, fixedUnit: unit } = menuQuestion(values, energy, context.others);
+  if (!take('place', required(place, t('fields.chooseOne')))) return undefined;
+  if (!unit) return { food: { ...food, onMenu: place !== 'off' }, toppedUp: null };
+
+  const amount = take(`${unit}ADay`, amountIn(values[`${unit}ADay`], unit));
+  if (!amount) return undefined;
+  const fixedPerDay = { amount, unit };
+  return place === 'topsUp' && filler
+    ? { food, toppedUp: { ...filler, fixedPerDay } }
+    : { food: { ...food, fixedPerDay }, toppedUp: null };
+}
+
+export function readFood(values: FoodValues, context: FoodContext, take: Take<FoodValues>) {
+  take('name', textIn(values.name, MAX_CHARACTERS.foodName, t('food.noName')));
+  return readUnnamed(values, context, take);
 }

@@ -1,6 +1,5 @@
 // Core's readers of typed text, with each fault put into words.
 import { readAmount, type AmountUnit } from '@core/input/amount';
-import { readEnergy, type Energy, type EnergyLine } from '@core/input/energy';
 import type { Reading } from '@core/input/number';
 import { readWeight } from '@core/input/weight';
 import { characterCount, text } from '@core/model/fields';
@@ -61,12 +60,4 @@ export function amountIn(typed: string, unit: AmountUnit): Worded<number> {
       max: format.number(max),
     }),
   };
-}
-
-export function energyIn(typed: string, line: EnergyLine): Worded<Energy> {
-  const reading = readEnergy(typed, line, locale.decimalMark);
-  const { fault } = reading;
-  if (!fault) return reading;
-  const kcal = format.kcal('likelyKcal' in fault ? fault.likelyKcal : null);
-  return { fault: t(`fields.energy.${fault.reason}`, { basis: t(`units.${line.basis}`), kcal }) };
 }

@@ -77,6 +77,15 @@ test('an 85 lb Labrador fed by the cup gets cups, then grams once a cup is weigh
   await phone.tap('Back');
   await phone.tap(/^Plan/);
   await expect(phone.hero).toHaveText('211 g a day');
+
+  await phone.tap('Change or add foods');
+  await phone.tap(/^Kibble/);
+  await phone.choose('cups');
+  await phone.tap('Save');
+  await phone.sees('In the plan');
+  await phone.tap('Back');
+  await phone.tap('Go to Today');
+  await expect(phone.button(/^Feed breakfast.*1⅛\scups/)).toBeVisible();
 });
 
 test('a kitten goes straight to a growth plan, which asks for a new weight as it grows', async ({

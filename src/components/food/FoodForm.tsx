@@ -1,62 +1,77 @@
 // Adds a food from its label, or edits one.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { Intent } from '@core/api/writes';
+import { changesEnergy } from '@core/feeding/correction';
 import { fillsTheRest } from '@core/feeding/guide';
-import { ENERGY_BASES } from '@core/input/energy';
 import { foodKind, type Food, type FoodKind } from '@core/model/food';
-import { foodValues, isByServing, readFood, readLabel, usualBasis } from '@/forms/foodValues';
+import {
+  blankFood,
+  copiedFood,
+  foodValues,
+  readFood,
+  readUnnamed,
+  type FoodEdit,
+} from '@/forms/foodValues';
+import { readLabel, usualBasis } from '@/forms/labelValues';
 import { peek, useTextForm } from '@/forms/useTextForm';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useClient } from '@/hooks/useClient';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { goBack, links } from '@/links';
-import { describeEnergy } from '@/text/describeFood';
-import { ChoiceField } from '../fields/ChoiceField';
 import { TextField } from '../fields/TextField';
 import { FormPage } from '../shell/FormPage';
 import type { PetProps } from '../shell/withPet';
 import { ActionButton } from '../ui/Buttons';
 import { SegmentedSwitch } from '../ui/Choices';
 import { confirm } from '../ui/Confirm';
+import { CopyFood } from './CopyFood';
+import { DayPreview } from './DayPreview';
+import { LabelFields } from './LabelFields';
+import { MenuFields } from './MenuFields';
+import { WhyChanged } from './WhyChanged';
 
 export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: FoodKind }) {
   const { t } = useTranslation();
+  const { pet, foods } = file;
   const client = useClient();
   const submit = useSubmit();
   const [newId] = useState(() => client.newId());
+  const [source, setSource] = useState(food);
+  const [unexplained, setUnexplained] = useState<FoodEdit | null>(null);
   // A delete is final, so a food that was deleted meanwhile is saved anew.
-  const ids = { id: file.foods.find(({ id }) => id === food?.id)?.id ?? newId, petId: file.pet.id };
+  const stored = foods.find(({ id }) => id === food?.id);
+  const ids = { id: stored?.id ?? newId, petId: pet.id };
+  const others = foods.filter(({ id }) => id !== ids.id);
+  const context = { ids, species: pet.species, source, others };
   const { form, values, isDirty, errorCount, submitWith } = useTextForm(
-    foodValues(food, kind),
-    readFood,
+    food ? foodValues(food) : blankFood(kind),
+    (typed, take) => readFood(typed, context, take),
   );
   const leave = useLeaveGuard(isDirty);
-  const parent = links.foods(ids.petId);
-  const understood = readLabel(values, peek);
-  const inPlan = file.foods.find((other) => other.id !== ids.id && fillsTheRest(other));
-  const basis = t(`units.${values.basis}`);
+  const parent = links.foods(pet.id);
+  const energy = readLabel(values, context, peek);
+  const draft = readUnnamed(values, context, peek);
 
   async function finish(...intents: Intent[]) {
     if (await submit(...intents)) leave(() => goBack(parent));
   }
 
-  const save = submitWith((answers) =>
-    finish({
-      type: 'saveFood',
-      food: {
-        ...ids,
-        ...answers,
-        onMenu: answers.onMenu || !inPlan,
-        energyIsEstimate: false,
-        serveIn: null,
-        fixedPerDay: food?.fixedPerDay ?? null,
-      },
-    }),
-  );
+  function store({ food: saved, toppedUp }: FoodEdit, correctsPast?: boolean) {
+    setUnexplained(null);
+    const first: Intent[] = toppedUp ? [{ type: 'saveFood', food: toppedUp }] : [];
+    return finish(...first, { type: 'saveFood', food: saved, correctsPast });
+  }
+
+  const save = submitWith(async (edit) => {
+    if (!stored || !changesEnergy(stored, edit.food)) return store(edit);
+    Keyboard.dismiss();
+    setUnexplained(edit);
+  });
 
   async function remove(doomed: Food) {
-    const spare = file.foods.find(
+    const spare = others.find(
       (other) => other.kind === 'main' && !other.onMenu && fillsTheRest(doomed),
     );
     const body = [t('food.deleteBody'), ...(spare ? [t('food.fallsBack', spare)] : [])].join(' ');
@@ -69,7 +84,12 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
 
   function changeKind(chosen: FoodKind) {
     form.setValue('kind', chosen);
-    if (!values.kcal) form.setValue('basis', usualBasis(chosen));
+    if (!values.energy) form.setValue('basis', usualBasis(chosen));
+  }
+
+  function copy(theirs: Food) {
+    setSource(theirs);
+    form.reset(copiedFood(theirs), { keepDefaultValues: true });
   }
 
   return (
@@ -86,6 +106,7 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
         value={values.kind}
         onChange={changeKind}
       />
+      {!food && <CopyFood file={file} kind={values.kind} onPick={copy} />}
       <TextField
         form={form}
         name="name"
@@ -93,45 +114,11 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
         placeholder={t(`food.example.${values.kind}`)}
         autoComplete="off"
       />
-      <ChoiceField
-        form={form}
-        name="basis"
-        label={t('food.basis')}
-        options={ENERGY_BASES}
-        labelOf={(option) => t(`units.${option}`)}
-      />
-      <TextField
-        form={form}
-        name="kcal"
-        label={t('food.energy', { basis })}
-        hint={
-          understood
-            ? t('food.understood', { energy: describeEnergy(understood) })
-            : t('food.energyHint')
-        }
-        unit={t('units.kcal')}
-        inputMode="decimal"
-        isLarge
-      />
-      {isByServing(values.basis) && (
-        <TextField
-          form={form}
-          name="servingGrams"
-          label={t('food.servingWeight', { basis })}
-          hint={t('food.servingWeightHint')}
-          unit={t('units.g')}
-          inputMode="decimal"
-        />
-      )}
-      {values.kind === 'main' && inPlan && (
-        <ChoiceField
-          form={form}
-          name="onMenu"
-          label={t('food.useInPlan')}
-          hint={values.onMenu ? t('food.replaces', inPlan) : t('food.keeps', inPlan)}
-          options={[true, false]}
-          labelOf={(yes) => (yes ? t('common.yes') : t('common.no'))}
-        />
+      <LabelFields {...{ form, values, energy }} species={pet.species} />
+      {energy && values.kind === 'main' && (
+        <MenuFields {...{ form, values, energy, others, pet }} isNew={!food}>
+          {draft?.food.onMenu && <DayPreview file={file} edit={draft} />}
+        </MenuFields>
       )}
       {food && (
         <ActionButton
@@ -139,6 +126,15 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
           icon="remove"
           label={t('food.delete')}
           onPress={() => remove(food)}
+        />
+      )}
+      {stored && unexplained && (
+        <WhyChanged
+          pet={pet}
+          before={stored}
+          after={unexplained.food}
+          onSave={(correctsPast) => store(unexplained, correctsPast)}
+          onClose={() => setUnexplained(null)}
         />
       )}
     </FormPage>

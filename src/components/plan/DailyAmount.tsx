@@ -1,14 +1,20 @@
 // What to feed: the day's amount, and how it is split into meals.
+import { router } from 'expo-router';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FeedingGuide } from '@core/feeding/guide';
+import { helpingOf, type FeedingGuide } from '@core/feeding/guide';
 import { mealNames } from '@core/feeding/meals';
 import { servingsIn } from '@core/feeding/portions';
 import type { Pet } from '@core/model/pet';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useMayManage } from '@/hooks/useTier';
+import { links } from '@/links';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { dataTones } from '@/theme/tokens';
+import { CupAdvice } from '../food/CupAdvice';
+import { MealRow } from '../food/MealRow';
+import { MenuFit } from '../food/MenuFit';
 import { AppText } from '../ui/AppText';
 import { SegmentedSwitch } from '../ui/Choices';
 import { Dot, Hero } from '../ui/Figures';
@@ -21,6 +27,8 @@ interface Props {
   dailyKcal: number;
   guide: FeedingGuide | null;
 }
+
+const openFoods = ({ id }: Pet) => router.push(links.foods(id));
 
 export function DailyAmount({ pet, dailyKcal, guide }: Props) {
   const { t } = useTranslation();
@@ -62,9 +70,11 @@ export function DailyAmount({ pet, dailyKcal, guide }: Props) {
         ))}
         <AppText>{t('plan.budget', { kcal: format.kcal(dailyKcal) })}</AppText>
       </Column>
-      {guide.overKcal > 0 && (
-        <Notice isAlert text={t('plan.fixedOver', { kcal: format.kcal(guide.overKcal) })} />
-      )}
+      <MenuFit
+        pet={pet}
+        guide={guide}
+        action={mayManage && { label: t('plan.changeFoods'), onPress: () => openFoods(pet) }}
+      />
     </>
   );
 }
@@ -74,10 +84,10 @@ export function MealSplit({ pet, guide }: Omit<Props, 'dailyKcal'>) {
   const submit = useSubmit();
   const mayManage = useMayManage(pet.id);
   if (!guide) return null;
-  const amountsOf = (meal: number) =>
+  const helpingsOf = (meal: number) =>
     guide.rations
-      .map(({ unit, perMeal }) => format.portion({ amount: perMeal[meal] ?? 0, unit }))
-      .join(' + ');
+      .map((ration) => helpingOf(ration, ration.perMeal[meal] ?? 0))
+      .filter(({ portion }) => portion.amount > 0);
   return (
     <Section label={t('plan.mealsADay')}>
       {mayManage && (
@@ -91,19 +101,23 @@ export function MealSplit({ pet, guide }: Omit<Props, 'dailyKcal'>) {
       )}
       <RowGroup>
         {mealNames(pet.mealsPerDay).map((name, meal) => (
-          <ListRow
-            key={name}
-            leading={<Dot tone={dataTones.meal} />}
-            title={t(`plan.meal.${name}`)}
-            value={amountsOf(meal)}
-          />
+          <MealRow key={name} title={t(`plan.meal.${name}`)} helpings={helpingsOf(meal)} />
         ))}
         <ListRow
           leading={<Dot tone={dataTones.treat} />}
           title={t('today.kind.treat')}
           value={t('plan.upTo', { kcal: format.kcal(guide.treatKcal) })}
         />
+        {mayManage && <ListRow title={t('plan.changeFoods')} onPress={() => openFoods(pet)} />}
       </RowGroup>
+      {guide.rations.map((ration) => (
+        <Fragment key={ration.food.id}>
+          {ration.food.energyIsEstimate && (
+            <AppText kind="caption">{t('plan.estimatedFood', ration.food)}</AppText>
+          )}
+          <CupAdvice ration={ration} />
+        </Fragment>
+      ))}
     </Section>
   );
 }

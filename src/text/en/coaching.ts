@@ -74,7 +74,16 @@ export const coaching = {
     budget: '{{kcal}} a day, treats included',
     noFood: 'Add {{name}}’s food to see this in grams. All it takes is the kcal from the label.',
     noFoodForMember: 'Grams will show once the household’s owner adds {{name}}’s food.',
-    fixedOver: 'The fixed portions alone are {{kcal}} more than the budget leaves for meals.',
+    fixedOver: 'The set amounts alone are {{kcal}} more than the budget leaves for meals.',
+    fixedShort:
+      'The set amounts leave {{name}} {{kcal}} short each day. Give more, or let a food fill the rest.',
+    changeFoods: 'Change or add foods',
+    estimatedFood: 'The energy of {{name}} is an estimate, so keep an eye on the scale.',
+    weighACup:
+      'A scooped cup is often off by half. Weigh one level measuring cup, and the plan can give grams.',
+    enterCup: 'Enter a cup’s weight',
+    checkTheCup:
+      'A scooped cup is often off by half. Check yours once on a kitchen scale: {{amount}} should weigh {{grams}}.',
     mealsADay: 'Meals a day',
     meal: {
       only: 'Daily meal',

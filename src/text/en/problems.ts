@@ -20,15 +20,32 @@ export const problems = {
       outOfRange: 'Enter from {{min}} to {{max}} {{unit}}.',
     },
     energy: {
-      empty: 'Enter the kcal from the label.',
-      unreadable: 'Enter the kcal as a number.',
-      otherUnit: 'Enter just the kcal per {{basis}}, or choose the label’s own measure above.',
-      tooThin:
-        'That is too few kcal per {{basis}} for a main food. Check the measure chosen above.',
-      tooRich: 'No food has that many kcal per {{basis}}. Check whether the label says per kg.',
-      looksLikeKilojoules:
-        'No food has that many kcal per {{basis}}. If the label says kJ, that is {{kcal}}. If not, check whether it says per kg.',
-      weightDisagrees: 'These kcal do not fit the weight below. Check that the weight is in grams.',
+      empty: 'Enter the energy from the label.',
+      unreadable: 'Enter the energy as a number.',
+      unclear:
+        'It is not clear what each figure here is per. Enter just one figure, and choose its measure above.',
+      tooLong: 'That is over {{max}} characters. Paste just the line that gives the calories.',
+      notAsFed:
+        'A “dry matter” or “gross” figure is more than a pet gets from the food. Enter just the metabolisable energy, as fed.',
+      tooThin: '{{stated}} is too little for a main food.',
+      tooRich: '{{stated}} is more than any such food has.',
+      likely_zero: 'Check the figure and its measure.',
+      likely_one: 'Does the label say {{first}}?',
+      likely_other: 'Does the label say {{first}}, or {{second}}?',
+      disagree: '{{stated}} and {{other}} cannot both be right. Check them, or keep just one.',
+      twoSizes: 'This gives both {{stated}} and {{other}}. Keep just the size that you feed.',
+      oddWeight:
+        'That makes one {{unit}} {{grams}} with {{kcal}}, which cannot be right. Check both figures and their units.',
+      noSize: 'Enter its size as a number, and choose the unit beside it.',
+      cupIsVolume:
+        'That is a measuring cup’s volume, and dry food weighs about half as much. Weigh a level cupful, and enter that.',
+    },
+    analysis: {
+      percent: 'Enter 0 to 100.',
+      overWhole: 'These add up to {{total}}, which is more than the whole food. Check each one.',
+      underWhole:
+        'These add up to only {{total}}. Check the moisture, which is about 80% in wet food.',
+      tooThin: 'That is too little energy for a main food. Save a broth or a soup as a treat.',
     },
   },
   problems: {

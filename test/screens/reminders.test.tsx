@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState, Linking, Platform } from 'react-native';
 import { write } from '@core/api/writes';
+import { CREDENTIALS_KEY } from '@/data/stored';
 import { choose, createWorld, fire, sees, tap, type } from './app';
 import { expoNotifications, phone } from './notifications';
 
@@ -268,6 +269,13 @@ describe('going away', () => {
     expect(phone.pending()).toEqual([]);
   });
 
+  test('a sign-in that ended while the app was closed clears everything at the next start', async () => {
+    await switchOn('Meal times');
+    await relaunch('/', () => world.device.disk.change(CREDENTIALS_KEY));
+    expect(screen).toHavePathname('/welcome');
+    expect(phone.pending()).toEqual([]);
+  });
+
   test('leaving the household clears everything and switches off', async () => {
     await world.openAsAnn('/today');
     const sam = await samJoins();
@@ -361,6 +369,8 @@ describe('a tap', () => {
     await sleepUntil(at);
     await relaunch('/', () => phone.tap(title));
     expect(screen).toHavePathname(path);
+    if (path === '/log') await tap('Close');
+    expect(screen).toHavePathname('/today');
     await relaunch('/settings');
     expect(screen).toHavePathname('/settings');
   });

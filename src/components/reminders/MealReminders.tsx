@@ -4,11 +4,11 @@ import { mealNames, type MealName } from '@core/feeding/meals';
 import { ALL_MEAL_NAMES, type ReminderChoices } from '@core/reminders/choices';
 import { useRemindedPets } from '@/hooks/useReminders';
 import { petNames } from '@/services/reminderContent';
-import { MomentInput } from '../fields/MomentInput';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
 import { ListRow, RowGroup } from '../ui/Rows';
 import { Toggle } from '../ui/Toggle';
+import { TimeRow } from './TimeRow';
 
 type Meals = ReminderChoices['meals'];
 
@@ -28,25 +28,18 @@ export function MealReminders({ isOn, each, next, onChange }: Props) {
     const change = (changes: Partial<typeof alarm>) =>
       onChange({ each: { ...each, [name]: { ...alarm, ...changes } } });
     return (
-      <ListRow
+      <TimeRow
         key={name}
         title={meal}
         detail={eaters.length < pets.length ? petNames(eaters) : null}
-        trailing={
-          <>
-            {alarm.isOn && (
-              <Column>
-                <MomentInput
-                  mode="time"
-                  label={t('reminders.mealTime', { meal })}
-                  value={alarm.time}
-                  onChange={(time) => change({ time })}
-                />
-              </Column>
-            )}
-            <Toggle label={meal} isOn={alarm.isOn} onChange={(isOn) => change({ isOn })} />
-          </>
+        time={
+          alarm.isOn && {
+            label: t('reminders.mealTime', { meal }),
+            value: alarm.time,
+            onChange: (time) => change({ time }),
+          }
         }
+        trailing={<Toggle label={meal} isOn={alarm.isOn} onChange={(isOn) => change({ isOn })} />}
       />
     );
   }

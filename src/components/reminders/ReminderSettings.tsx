@@ -40,9 +40,8 @@ export function ReminderSettings({ keeper }: { keeper: ReminderKeeper }) {
   function next(wanted: Reminder['kind']) {
     const at = held.find((reminder) => reminder.kind === wanted && reminder.at > now)?.at;
     if (!at) return null;
-    const day = dayOf(at, timeZone);
     const when = t('days.at', {
-      day: day === today ? t('days.today') : format.longDate(day),
+      day: describe.day(dayOf(at, timeZone), today),
       time: format.time(at, timeZone),
     });
     return t('reminders.next', { when });

@@ -1,11 +1,11 @@
 // The switch for the weekly weigh-in, with its day and time.
 import { useTranslation } from 'react-i18next';
 import type { ReminderChoices } from '@core/reminders/choices';
-import { MomentInput } from '../fields/MomentInput';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
 import { ListRow, RowGroup } from '../ui/Rows';
 import { Toggle } from '../ui/Toggle';
+import { TimeRow } from './TimeRow';
 import { WeekdayChoice } from './WeekdayChoice';
 
 type WeighIn = ReminderChoices['weighIn'];
@@ -35,18 +35,13 @@ export function WeighInReminder({ isOn, weekday, time, next, onChange }: Props) 
           />
         )}
         {isOn && (
-          <ListRow
+          <TimeRow
             title={t('reminders.time')}
-            trailing={
-              <Column>
-                <MomentInput
-                  mode="time"
-                  label={t('reminders.weighInTime')}
-                  value={time}
-                  onChange={(time) => onChange({ time })}
-                />
-              </Column>
-            }
+            time={{
+              label: t('reminders.weighInTime'),
+              value: time,
+              onChange: (time) => onChange({ time }),
+            }}
           />
         )}
       </RowGroup>

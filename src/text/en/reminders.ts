@@ -9,7 +9,7 @@ export const reminders = {
       'A reminder is dropped once this phone learns that the meal was given. It learns only while Tuckwell is open, so check Today before you feed.',
     mealTime: '{{meal}} time',
     weighIn: 'Weekly weigh-in',
-    weighInOff: 'Shows whether the plan is working',
+    weighInOff: 'Keeps the chart up to date',
     weighInNote: 'Skipped for a pet that was weighed on that day or in the two days before.',
     weighInDay: 'Weigh-in day',
     weighInTime: 'Weigh-in time',
@@ -28,7 +28,7 @@ export const reminders = {
     noPetsTitle: 'Nothing to remind you of',
     noPets: 'Once there is a pet at home, you can set its meal times and a weekly weigh-in here.',
     readOnlyTitle: 'Reminders are paused',
-    browserTitle: 'Reminders need the phone app',
+    browserTitle: 'Reminders need the phone\u00a0app',
     browser:
       'This page cannot remind you once it is closed. For meal times and a weekly weigh-in, sign in to the Tuckwell app on an iPhone or Android phone and open Settings.',
     and: '{{first}} and {{last}}',

@@ -4,21 +4,13 @@ import { mealNames, type MealName } from '@core/feeding/meals';
 import { ALL_MEAL_NAMES, type ReminderChoices } from '@core/reminders/choices';
 import { useRemindedPets } from '@/hooks/useReminders';
 import { petNames } from '@/services/reminderContent';
-import { AppText } from '../ui/AppText';
-import { Column } from '../ui/Layout';
-import { ListRow, RowGroup } from '../ui/Rows';
 import { Toggle } from '../ui/Toggle';
+import { ReminderCard, type CardProps } from './ReminderCard';
 import { TimeRow } from './TimeRow';
 
-type Meals = ReminderChoices['meals'];
-
-interface Props extends Meals {
-  next: string | null;
-  onChange: (changes: Partial<Meals>) => unknown;
-}
-
-export function MealReminders({ isOn, each, next, onChange }: Props) {
+export function MealReminders(props: CardProps<ReminderChoices['meals']>) {
   const { t } = useTranslation();
+  const { each } = props.chosen;
   const pets = useRemindedPets();
 
   function row(name: MealName) {
@@ -26,7 +18,7 @@ export function MealReminders({ isOn, each, next, onChange }: Props) {
     if (eaters.length === 0) return null;
     const [meal, alarm] = [t(`plan.meal.${name}`), each[name]];
     const change = (changes: Partial<typeof alarm>) =>
-      onChange({ each: { ...each, [name]: { ...alarm, ...changes } } });
+      props.onChange({ each: { ...each, [name]: { ...alarm, ...changes } } });
     return (
       <TimeRow
         key={name}
@@ -44,19 +36,9 @@ export function MealReminders({ isOn, each, next, onChange }: Props) {
     );
   }
 
-  const title = t('reminders.meals');
   return (
-    <Column gap="sm">
-      <RowGroup>
-        <ListRow
-          icon="meal"
-          title={title}
-          detail={(isOn && next) || t('reminders.mealsOff')}
-          trailing={<Toggle label={title} isOn={isOn} onChange={(isOn) => onChange({ isOn })} />}
-        />
-        {isOn && ALL_MEAL_NAMES.map(row)}
-      </RowGroup>
-      {isOn && <AppText kind="caption">{t('reminders.mealsNote')}</AppText>}
-    </Column>
+    <ReminderCard part="meals" icon="meal" {...props}>
+      {ALL_MEAL_NAMES.map(row)}
+    </ReminderCard>
   );
 }

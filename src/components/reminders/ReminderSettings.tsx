@@ -55,8 +55,12 @@ export function ReminderSettings({ keeper }: { keeper: ReminderKeeper }) {
       {isAway && isAnyOn(choices) && (
         <Notice text={t('reminders.otherZone', { time: format.time(now, timeZone) })} />
       )}
-      <MealReminders {...choices.meals} next={next('meal')} onChange={change('meals')} />
-      <WeighInReminder {...choices.weighIn} next={next('weighIn')} onChange={change('weighIn')} />
+      <MealReminders chosen={choices.meals} next={next('meal')} onChange={change('meals')} />
+      <WeighInReminder
+        chosen={choices.weighIn}
+        next={next('weighIn')}
+        onChange={change('weighIn')}
+      />
       {keeper.mayBeLate && permission === 'granted' && (
         <Notice
           title={t('reminders.lateTitle')}

@@ -7,7 +7,7 @@ import type { Pet } from '../model/pet';
 import { roundTo, sum } from '../numbers';
 import type { DayTotals } from './dayTotals';
 import { feedingGuide, helpingOf, type Helping, type Ration } from './guide';
-import { SERVABLE_STEP } from './portions';
+import { splitNear } from './servable';
 
 export type MealName = 'only' | 'breakfast' | 'lunch' | 'dinner' | 'supper';
 
@@ -36,6 +36,22 @@ export const givenMealNumbers = ({ mealsPerDay }: Pet, dayFeeds: FeedEntry[], ti
   );
 
 const LEAST_SHARE_OF_MEAL = 0.2;
+/** A trimmed helping may miss by this share of the whole one, to land on a mark that can be served. */
+const TRIM_TOLERANCE = 0.15;
+
+/** After a larger meal than planned, the next is trimmed: first the food that fills the day. */
+function helpingsWithin(roomKcal: number, rations: Ration[], mealNumber: number) {
+  return rations.reduceRight<Helping[]>((kept, ration) => {
+    const { portion, kcal } = helpingOf(ration, ration.perMeal[mealNumber - 1] ?? 0);
+    const share = Math.max(0, roomKcal - sum(kept.map((helping) => helping.kcal))) / kcal;
+    const [amount = 0] =
+      share < 1
+        ? splitNear([portion.amount * share], portion.unit, portion.amount * TRIM_TOLERANCE)
+        : [portion.amount];
+    const helping = helpingOf(ration, Math.min(amount, portion.amount));
+    return helping.kcal > 0 ? [helping, ...kept] : kept;
+  }, []);
+}
 
 export interface NextMeal {
   number: number;
@@ -61,15 +77,9 @@ export function nextMeal(
   const name = mealNames(pet.mealsPerDay)[number - 1];
   if (!guide || !name) return null;
 
-  const plannedAmount = (ration: Ration) => ration.perMeal[number - 1] ?? 0;
-  const planned = guide.rations.map((ration) => helpingOf(ration, plannedAmount(ration)));
-  // After a larger meal than planned, the next is no more than remains of the day's food.
-  const share = (guide.mealsKcal - today.servedMealsKcal) / sum(planned.map(({ kcal }) => kcal));
-  if (share < LEAST_SHARE_OF_MEAL) return null;
-  const cut = (ration: Ration) => {
-    const amount = roundTo(plannedAmount(ration) * share, SERVABLE_STEP[ration.unit]);
-    return helpingOf(ration, Math.min(amount, plannedAmount(ration)));
-  };
-  const helpings = (share >= 1 ? planned : guide.rations.map(cut)).filter(({ kcal }) => kcal > 0);
+  const roomKcal = guide.mealsKcal - today.servedMealsKcal;
+  const planned = helpingsWithin(Infinity, guide.rations, number);
+  if (roomKcal < LEAST_SHARE_OF_MEAL * sum(planned.map(({ kcal }) => kcal))) return null;
+  const helpings = helpingsWithin(roomKcal, guide.rations, number);
   return helpings.length > 0 ? { number, name, helpings, isDue: following === due } : null;
 }

@@ -4,7 +4,7 @@ import { WEIGHT_KG, within } from '../model/limits';
 import { roundTo } from '../numbers';
 import { KG_PER } from '../units';
 import { readNumber, splitFigure, tidyText, type Reading } from './number';
-import { unitNamed } from './unitWords';
+import { isMass, unitNamed } from './unitWords';
 
 export type WeightFault =
   | { reason: 'empty' | 'unreadable' | 'badOunces' | 'outOfRange' }
@@ -14,9 +14,6 @@ const POUNDS_AND_OUNCES = /^([\d.,]*) ?(?:lbs?|pounds?)\.?,? ?([\d.,]*\d) ?(?:oz
 
 /** Anyone who can hold a pet on a bathroom scale, with the pet or without. */
 const PERSON_KG = { min: 20, max: 350 };
-
-const isMass = (unit: string | undefined): unit is keyof typeof KG_PER =>
-  unit !== undefined && unit in KG_PER;
 
 function kgIn(typed: string, usualUnit: keyof typeof KG_PER): Reading<number, WeightFault> {
   const text = tidyText(typed);

@@ -9,7 +9,7 @@ import { clearOtherCaches } from './cache/diskCache';
 import { NO_RECORDS, type Context } from './context';
 import type { Cancel } from './ports';
 import { createReplica, type Replica } from './replica';
-import { CREDENTIALS_KEY, parseStored, queuePrefix } from './stored';
+import { CREDENTIALS_KEY, parseJson, queuePrefix, remindersKey } from './stored';
 import { startSync, type Sync } from './sync/startSync';
 import { oneAtATime } from './tasks';
 import { StorageFailure } from './types';
@@ -31,7 +31,7 @@ export function createAccount(context: Context) {
   let isDeleting = false;
   let stopWatching: Cancel | undefined;
 
-  const readVault = async () => parseStored(credentials, await tokenVault.read());
+  const readVault = async () => parseJson(credentials, await tokenVault.read());
 
   async function open({ token, userId }: Credentials) {
     const backend = context.backend.as(token);
@@ -142,7 +142,8 @@ export function createAccount(context: Context) {
       try {
         await backend.deleteAccount();
         await inTurn(() => leave(token, 'signedOut'));
-        await storage.remove(await storage.keys(queuePrefix(userId))).catch(reportError);
+        const queued = await storage.keys(queuePrefix(userId));
+        await storage.remove([...queued, remindersKey(userId)]).catch(reportError);
       } finally {
         isDeleting = false;
       }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Instant } from '@core/model/fields';
 import { within } from '@core/model/limits';
 import type { Ports } from './ports';
-import { CLOCK_OFFSET_KEY, parseStored } from './stored';
+import { CLOCK_OFFSET_KEY, parseJson } from './stored';
 
 export type ServerClock = ReturnType<typeof createServerClock>;
 
@@ -15,7 +15,7 @@ export function createServerClock({ clock, storage, reportError }: Ports) {
 
     async load() {
       const [text] = await storage.read([CLOCK_OFFSET_KEY]);
-      offsetMs = parseStored(z.int(), text) ?? offsetMs;
+      offsetMs = parseJson(z.int(), text) ?? offsetMs;
     },
 
     /**

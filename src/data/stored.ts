@@ -6,9 +6,10 @@ export const CLOCK_OFFSET_KEY = 'tuckwell.clockOffsetMs';
 export const ALL_CACHES_PREFIX = 'tuckwell.cache/';
 export const cachePrefix = (userId: string) => `${ALL_CACHES_PREFIX}${userId}/`;
 export const queuePrefix = (userId: string) => `tuckwell.queue/${userId}/`;
+export const remindersKey = (userId: string) => `tuckwell.reminders/${userId}`;
 
 /** Null if the text is missing, is not JSON or does not fit the schema. */
-export function parseStored<Value>(schema: z.ZodType<Value>, text: string | null | undefined) {
+export function parseJson<Value>(schema: z.ZodType<Value>, text: string | null | undefined) {
   if (!text) return null;
   try {
     return schema.parse(JSON.parse(text));

@@ -8,6 +8,7 @@ import { reminderData } from '@/services/reminderContent';
 import { createReminderKeeper, type ReminderKeeper } from '@/services/reminderKeeper';
 import { useServices } from '@/services/services';
 import { useClient, useLedger } from './useClient';
+import { showToday } from './useShownDay';
 
 export const ReminderContext = createContext<ReminderKeeper | null>(null);
 
@@ -39,6 +40,7 @@ export function useReminderTaps() {
         const tapped = reminderData.safeParse(data).data;
         const { ledger } = client.store.getState();
         if (!tapped || !ledger) return;
+        showToday();
         const { petId } = tapped;
         const mayWeigh = remindedFiles(ledger, client.now()).some(({ pet }) => pet.id === petId);
         if (mayWeigh) router.push(links.log({ petId, kind: 'weight' }));

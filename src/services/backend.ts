@@ -31,8 +31,12 @@ export interface SignedInBackend {
 }
 
 export class Unreachable extends Error {
-  constructor(options?: ErrorOptions) {
+  /** Of a reply that came, but was not the server's answer. */
+  readonly status: number | undefined;
+
+  constructor(options?: ErrorOptions & { status?: number }) {
     super('The server did not answer', options);
     this.name = 'Unreachable';
+    this.status = options?.status;
   }
 }

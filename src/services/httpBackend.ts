@@ -6,6 +6,7 @@ import { intake } from '@core/api/intake';
 import { newInvite } from '@core/api/invites';
 import { feedHistory, syncPage } from '@core/api/sync';
 import { batchReceipt, receipt, type Write } from '@core/api/writes';
+import { parseJson } from '@/data/stored';
 import { Unreachable, type Backend, type SignedInBackend } from './backend';
 
 const TIMEOUT_MS = 15_000;
@@ -41,8 +42,7 @@ async function exchange(apiUrl: string, token: string | undefined, call: Call) {
       cache: 'no-store',
       signal: controller.signal,
     });
-    const text = await response.text();
-    return { status: response.status, json: text ? (JSON.parse(text) as unknown) : null };
+    return { status: response.status, text: await response.text() };
   }
 
   const timer = setTimeout(abort, timeoutMs);
@@ -59,11 +59,11 @@ async function exchange(apiUrl: string, token: string | undefined, call: Call) {
   }
 }
 
-function failureOf(status: number, json: unknown) {
-  const problem = errorReply.safeParse(json).data?.error;
+function failureOf(status: number, text: string) {
+  const problem = parseJson(errorReply, text)?.error;
   return problem && problem.code !== 'server_error' && STATUS_BY_CODE[problem.code] === status
     ? new Refusal(problem)
-    : new Unreachable({ cause: new Error(`Unexpected reply with status ${status}`) });
+    : new Unreachable({ status });
 }
 
 /** Makes a function that calls the server. With no `reply` schema, it expects a 204. */
@@ -71,11 +71,13 @@ export function createRequest(apiUrl: string, token?: string) {
   function request(call: Call): Promise<void>;
   function request<Reply>(call: Call, reply: z.ZodType<Reply>): Promise<Reply>;
   async function request(call: Call, reply?: z.ZodType): Promise<unknown> {
-    const { status, json } = await exchange(apiUrl, token, call);
-    if (status !== (reply ? 200 : 204)) throw failureOf(status, json);
-    const parsed = reply?.safeParse(json);
-    if (parsed?.error) throw new Unreachable({ cause: parsed.error });
-    return parsed?.data;
+    const { status, text } = await exchange(apiUrl, token, call);
+    if (status !== (reply ? 200 : 204)) throw failureOf(status, text);
+    try {
+      return reply?.parse(JSON.parse(text));
+    } catch (cause) {
+      throw new Unreachable({ cause });
+    }
   }
   return request;
 }

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import type { User } from '@core/model/household';
 import { ALL_OFF, reminderChoices, type ReminderChoices } from '@core/reminders/choices';
-import { parseStored } from '@/data/stored';
+import { parseJson, remindersKey } from '@/data/stored';
 import { StorageFailure } from '@/data/types';
 import { storage } from './storage';
 
@@ -16,17 +16,15 @@ const stored = z.object({
   choices: reminderChoices,
 });
 
-const keyOf = (userId: string) => `tuckwell.reminders/${userId}`;
-
 export async function loadChoices({ id, householdId }: Chooser) {
-  const [text] = await storage.read([keyOf(id)]);
-  const found = parseStored(stored, text);
+  const [text] = await storage.read([remindersKey(id)]);
+  const found = parseJson(stored, text);
   return found?.householdId === householdId ? found.choices : ALL_OFF;
 }
 
 export async function saveChoices({ id, householdId }: Chooser, choices: ReminderChoices) {
   const text = JSON.stringify({ version: VERSION, householdId, choices });
-  await storage.write([[keyOf(id), text]]).catch((cause: unknown) => {
+  await storage.write([[remindersKey(id), text]]).catch((cause: unknown) => {
     throw new StorageFailure({ cause });
   });
 }

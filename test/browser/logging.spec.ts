@@ -196,6 +196,7 @@ test("deleting the plan's food goes back to the one before", async ({ ann, phone
   await phone.page.goto(`/pet/${ann.petId}/food`);
   await phone.type('Food name', 'Wet');
   await phone.type(/^Energy/, '90');
+  await phone.choose('In place of Kibble');
   await phone.tap('Save');
   await phone.tap(/^Wet.*In the plan/);
   await phone.tap('Delete food');

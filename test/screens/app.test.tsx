@@ -106,7 +106,7 @@ test('amounts between the marks of a cup are given in tablespoons', async () => 
   await world.openAsAnn(`/pet/${world.petId}/plan`);
   const food = { ...world.file.foods[0], kcalPer100g: null, serving: { unit: 'cup', kcal: 540 } };
   await act(() => world.device.client.submit({ type: 'saveFood', food }));
-  ['15 tbsp a day', '½ cup', '7 tbsp'].forEach(sees);
+  ['¾ cup and 3 tbsp a day', '½ cup', '7 tbsp'].forEach(sees);
 });
 
 test('an invite goes to the share sheet with its code and link', async () => {

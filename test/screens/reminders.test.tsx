@@ -340,6 +340,14 @@ describe('a tap', () => {
     expect(screen.getByRole('button', { name: /^Feed dinner/ })).toBeOnTheScreen();
   });
 
+  test('on a meal shows today, and not an earlier day that was being looked at', async () => {
+    await switchOn('Meal times');
+    await tap('Back');
+    await tap('Previous day');
+    await tapReminder(DINNER);
+    expect(screen.getByRole('button', { name: /^Feed dinner/ })).toBeOnTheScreen();
+  });
+
   test('does not throw away a half-filled form', async () => {
     await switchOn('Meal times');
     await go('/log');

@@ -68,6 +68,7 @@ it('makes one report of the entries that a batch has refused alike', async () =>
 
 it.each([
   [500, '{"error":{"code":"server_error","message":"Tofu"}}', { reason: 'status_500' }],
+  [502, '<html>Bad gateway</html>', { reason: 'status_502' }],
   [503, '', { reason: 'status_503' }],
   [200, '<html>Tofu</html>', { reason: 'unreadable' }],
   [200, '{"revision":1,"feeds":"Tofu"}', { reason: 'unreadable', field: 'feeds' }],

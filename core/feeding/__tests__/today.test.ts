@@ -7,6 +7,12 @@ import { nextMeal } from '../meals';
 import { doubledMeal, dueMeal, lastSitting, mealJustGiven } from '../sittings';
 import { treatRoomKcal, whatIsLeft } from '../whatIsLeft';
 
+const STEW = {
+  name: 'Stew',
+  serving: { unit: 'can', kcal: 140 },
+  fixedPerDay: { amount: 1, unit: 'can' },
+};
+
 /** At 09:00, on 560 kcal: two meals of 72 g, and 56 kcal for biscuits of 20. */
 function kitchen() {
   const home = dogOnADiet();
@@ -51,8 +57,7 @@ describe('what is left', () => {
 
   test('keeps the half can that is still to come', () => {
     const { home, feed, left } = kitchen();
-    const can = { serving: { unit: 'can', kcal: 140 }, fixedPerDay: { amount: 1, unit: 'can' } };
-    home.saveFood({ name: 'Stew', ...can });
+    home.saveFood(STEW);
     feed(OWNER, { mealNumber: 1 });
     expect(left()).toEqual(['68 g + 0.5 can', '2 piece']);
   });
@@ -135,6 +140,13 @@ describe('two meals', () => {
       false,
     ]);
   });
+});
+
+test('after a large breakfast, dinner keeps its half can and gives up dry food', () => {
+  const { home, feed, next } = kitchen();
+  home.saveFood(STEW);
+  feed(OWNER, { kcal: 322 });
+  expect(next().helpings.map(({ portion }) => portion.amount)).toEqual([32, 0.5]);
 });
 
 test('dinner is not due for a pet that had a late breakfast', () => {

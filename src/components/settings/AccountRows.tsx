@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useClient, useIsOwner, useLedger } from '@/hooks/useClient';
-import { useUnsentWarning } from '@/hooks/useUnsentWarning';
+import { useSignOut } from '@/hooks/useSignOut';
 import { confirm } from '../ui/Confirm';
 import { ListRow, RowGroup } from '../ui/Rows';
 
@@ -25,17 +25,8 @@ export function AccountRows() {
   const client = useClient();
   const [attempt] = useAttempt();
   const email = useLedger(({ user }) => user.email);
-  const unsent = useUnsentWarning();
+  const signOut = useSignOut();
   const erases = useWhatDeletingErases();
-
-  async function signOut() {
-    const question = unsent && {
-      title: t('settings.signOutTitle'),
-      body: `${unsent} ${t('settings.signOutBody')}`,
-      action: t('settings.signOut'),
-    };
-    if (!question || (await confirm(question))) await attempt(() => client.signOut());
-  }
 
   async function deleteAccount() {
     const question = {

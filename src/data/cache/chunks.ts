@@ -9,7 +9,7 @@ import type { PetFile, PetFiles } from '@core/model/ledger';
 import { milestone } from '@core/model/milestone';
 import { assessment } from '@core/model/pet';
 import { plan } from '@core/model/plan';
-import { parseStored } from '../stored';
+import { parseJson } from '../stored';
 import { columns, firstRowOf, fromColumns, toColumns } from './columns';
 
 /** With the longest notes, still a fifth of the 2 MB that Android can read as one value. */
@@ -85,7 +85,7 @@ export function readChunkInto(files: PetFiles, name: string, text: string | null
   const [petId = '', listText, sum] = name.split('/');
   const file = files[petId];
   const list = listName.safeParse(listText).data;
-  const packed = text && checksum(text) === sum ? parseStored(columns, text) : null;
+  const packed = text && checksum(text) === sum ? parseJson(columns, text) : null;
   if (!file || !list || !packed) return false;
 
   const first = SCHEMAS[list].safeParse(firstRowOf(packed)).data;

@@ -3,7 +3,7 @@
 import type { Instant } from '@core/model/fields';
 import type { Confirmed } from '../ledger/confirmed';
 import type { KeyValueStorage } from '../ports';
-import { ALL_CACHES_PREFIX, cachePrefix, parseStored } from '../stored';
+import { ALL_CACHES_PREFIX, cachePrefix, parseJson } from '../stored';
 import { oneAtATime } from '../tasks';
 import { sizeOf } from './fit';
 import { cacheHead, fromStored, toStored } from './format';
@@ -24,7 +24,7 @@ export function createDiskCache(storage: KeyValueStorage, userId: string) {
   /** Keys seen at the last look. One that no head names may be another tab's save under way. */
   let seenBefore = new Set<string>();
 
-  const readHead = async () => parseStored(cacheHead, (await storage.read([headKey]))[0]);
+  const readHead = async () => parseJson(cacheHead, (await storage.read([headKey]))[0]);
 
   async function load(): Promise<Confirmed | null> {
     seenBefore = new Set(await storage.keys(prefix));

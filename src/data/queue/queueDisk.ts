@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { problem } from '@core/api/errors';
 import { write } from '@core/api/writes';
 import type { KeyValueStorage } from '../ports';
-import { parseStored, queuePrefix } from '../stored';
+import { parseJson, queuePrefix } from '../stored';
 import { oneAtATime } from '../tasks';
 import { StorageFailure } from '../types';
 import { idOf, type Item } from './item';
@@ -40,7 +40,7 @@ export function createQueueDisk(storage: KeyValueStorage, userId: string) {
     read: () =>
       onDisk(async () => {
         const texts = await storage.read(await storage.keys(prefix));
-        return texts.flatMap((text) => parseStored(storedItem, text) ?? []);
+        return texts.flatMap((text) => parseJson(storedItem, text) ?? []);
       }),
     write: (items: Item[]) =>
       onDisk(() => storage.write(items.map((item) => [keyOf(item), toText(item)]))),

@@ -14,13 +14,12 @@ const refusedFor = ({ code, field }: Problem): Cause => ({ reason: code, field }
 function causeOf(error: unknown): Cause | null {
   if (error instanceof Refusal) return refusedFor(error.problem);
   if (!(error instanceof Unreachable)) return null;
-  const { cause } = error;
+  const { cause, status } = error;
   if (cause instanceof z.ZodError) {
     return { reason: 'unreadable', field: cause.issues[0]?.path.join('.') };
   }
   if (cause instanceof SyntaxError) return { reason: 'unreadable' };
-  const status = /Unexpected reply with status (\d{3})$/.exec(String(cause))?.[1];
-  return { reason: status ? `status_${Number(status)}` : 'no_answer' };
+  return { reason: status ? `status_${status}` : 'no_answer' };
 }
 
 export function reportingFailures(

@@ -1,5 +1,6 @@
 // Between an amount of a food and its energy. What the label does not give is null, never guessed.
 import type { FoodDetails, Portion, PortionUnit } from '../model/food';
+import { floorTo, roundTo } from '../numbers';
 import { ROUNDING_TOLERANCE, splitNear } from './servable';
 
 export type Label = Pick<FoodDetails, 'kcalPer100g' | 'serving'>;
@@ -46,12 +47,25 @@ export const SERVABLE_STEP: Record<PortionUnit, number> = {
   piece: 1 / 2,
 };
 
-/** Roughly what an amount in grams is in the food's own cups or cans. */
+/** The most of this food that fits. It is 0 if none does, and null if the food has no energy. */
+export function mostOf(food: Served, allowedKcal: number, unit = unitsOf(food)[0]): Portion | null {
+  const perUnit = kcalPerUnit(food, unit);
+  if (!perUnit) return null;
+  const exact = Math.max(0, allowedKcal) / perUnit;
+  // Nobody breaks a biscuit for the sake of a last half.
+  const step = unit === 'piece' && exact >= 1 ? 1 : SERVABLE_STEP[unit];
+  return { amount: floorTo(exact, step), unit };
+}
+
+/** Every mark of a kitchen, from a third of a can to a quarter of a spoon, is some of these parts. */
+const FINEST_PARTS = 192;
+
+/** Roughly what an amount in grams is in the food's own cups or cans, if it can be measured so. */
 export function servingsIn(food: Label, portion: Portion): Portion | null {
   const kcal = kcalIn(food, portion);
   if (portion.unit !== 'g' || !kcal || !food.serving?.kcal) return null;
   const { unit } = food.serving;
   const exact = kcal / food.serving.kcal;
   const [amount] = splitNear([exact], unit, exact * ROUNDING_TOLERANCE);
-  return amount ? { amount, unit } : null;
+  return amount && Number.isInteger(roundTo(amount * FINEST_PARTS, 1e-3)) ? { amount, unit } : null;
 }

@@ -1,10 +1,10 @@
 // What remains of a day's budget, in the pet's own foods. Amounts are rounded down.
 import type { Food, PortionUnit } from '../model/food';
 import type { PetFile } from '../model/ledger';
-import { floorTo, roundTo, sum } from '../numbers';
+import { roundTo, sum } from '../numbers';
 import type { DayTotals } from './dayTotals';
 import { feedingGuide, fillsTheRest, TREAT_SHARE, type Helping } from './guide';
-import { kcalPerUnit, SERVABLE_STEP, unitsOf } from './portions';
+import { kcalPerUnit, mostOf } from './portions';
 
 export type Amount = Pick<Helping, 'food' | 'portion'>;
 
@@ -12,19 +12,17 @@ export type Amount = Pick<Helping, 'food' | 'portion'>;
 export const treatRoomKcal = ({ budgetKcal, kcalByKind }: DayTotals) =>
   budgetKcal === null ? null : roundTo(budgetKcal * TREAT_SHARE, 1) - kcalByKind.treat;
 
-function amountWithin(kcal: number, food: Food, unit: PortionUnit, step: number): Amount | null {
-  const amount = floorTo(kcal / (kcalPerUnit(food, unit) || Infinity), step);
-  return amount > 0 ? { food, portion: { amount, unit } } : null;
+function amountWithin(kcal: number, food: Food, unit?: PortionUnit): Amount | null {
+  const portion = mostOf(food, kcal, unit);
+  return portion?.amount ? { food, portion } : null;
 }
 
 /** The treat given last, or else the first that there is room for. */
 function treatWithin(kcal: number, { foods, feeds }: PetFile) {
   const lastId = feeds.findLast(({ kind, foodId }) => kind === 'treat' && foodId)?.foodId;
-  const fitting = foods.flatMap((food) => {
-    const [unit] = unitsOf(food);
-    const step = unit === 'piece' ? 1 : SERVABLE_STEP[unit];
-    return (food.kind === 'treat' && amountWithin(kcal, food, unit, step)) || [];
-  });
+  const fitting = foods.flatMap(
+    (food) => (food.kind === 'treat' && amountWithin(kcal, food)) || [],
+  );
   return fitting.find(({ food }) => food.id === lastId) ?? fitting[0] ?? null;
 }
 
@@ -54,9 +52,7 @@ export function whatIsLeft(
   const fixed = toCome.filter((helping) => helping !== filler && helping.kcal > 0);
   const fixedKcal = sum(fixed.map(({ kcal }) => kcal));
   const [kept, slackKcal] = fixedKcal <= leftKcal ? [fixed, leftKcal - fixedKcal] : [[], leftKcal];
-  const rest =
-    filler &&
-    amountWithin(slackKcal, filler.food, filler.portion.unit, SERVABLE_STEP[filler.portion.unit]);
+  const rest = filler && amountWithin(slackKcal, filler.food, filler.portion.unit);
 
   const unserved = Math.max(0, (guide?.mealsKcal ?? 0) - servedMealsKcal);
   const mealsKcal = Math.min(unserved, sum(toCome.map(({ kcal }) => kcal)));

@@ -2,31 +2,14 @@
 import { planOn } from '../coaching/planHistory';
 import { hasOutgrownWeight } from '../coaching/standing';
 import { feedingGuide, type Ration } from '../feeding/guide';
-import { kcalPerUnit, SERVABLE_STEP, servingsIn, unitsOf } from '../feeding/portions';
+import { mostOf, servingsIn } from '../feeding/portions';
 import type { Day } from '../model/fields';
-import type { Food, Portion } from '../model/food';
 import type { PetFile } from '../model/ledger';
-import { floorTo, roundTo } from '../numbers';
-
-/** The most of this treat alone that fits. It is 0 if none does, and null if it has no energy. */
-export function mostOf(treat: Food, allowedKcal: number): Portion | null {
-  const [unit] = unitsOf(treat);
-  const perUnit = kcalPerUnit(treat, unit);
-  if (!perUnit) return null;
-  const exact = allowedKcal / perUnit;
-  // Nobody breaks a biscuit for the sake of a last half.
-  const step = unit === 'piece' && exact >= 1 ? 1 : SERVABLE_STEP[unit];
-  return { amount: floorTo(exact, step), unit };
-}
-
-/** Every mark of a kitchen, from a third of a can to a quarter of a spoon, is some of these parts. */
-const FINEST_PARTS = 192;
 
 /** Each weighed meal in the food's own cups or cans. Empty unless all can be measured that way. */
 export function withoutAScale({ food, unit, perMeal }: Ration) {
   const meals = perMeal.map((amount) => servingsIn(food, { amount, unit }));
-  const isOnAMark = ({ amount }: Portion) => Number.isInteger(roundTo(amount * FINEST_PARTS, 1e-3));
-  return meals.every((meal) => !meal || isOnAMark(meal)) ? meals : [];
+  return meals.every((meal, index) => meal ?? perMeal[index] === 0) ? meals : [];
 }
 
 export function petDiet(file: PetFile, today: Day, timeZone: string) {

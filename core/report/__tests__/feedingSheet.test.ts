@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dogOnADiet, homeWith } from '../../__tests__/home';
 import { kcalIn } from '../../feeding/portions';
-import { missingFood, mostOf, petDiet, withoutAScale } from '../feedingSheet';
+import { mostOf } from '../../feeding/portions';
+import { missingFood, petDiet, withoutAScale } from '../feedingSheet';
 
 const treat = (kcal, unit = 'piece') =>
   unit === 'g'

@@ -19,7 +19,7 @@ import { AppText } from '../ui/AppText';
 import { SegmentedSwitch } from '../ui/Choices';
 import { Hero } from '../ui/Figures';
 import { Column, Row } from '../ui/Layout';
-import { markStyles } from './PlotMarks';
+import { markStyles } from './marks';
 import { WeightPlot } from './WeightPlot';
 
 function Key({ label, children }: { label: string; children: ReactNode }) {

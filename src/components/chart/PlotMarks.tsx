@@ -6,8 +6,6 @@ import { dataTones } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { chartLabels, chartPaths } from './marks';
 
-export { markStyles } from './marks';
-
 interface Props {
   geometry: ChartGeometry;
   width: number;

@@ -14,6 +14,7 @@ import { Scale } from '../drawings/Scale';
 import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
+import { plotWithin } from './marks';
 import { PlotMarks } from './PlotMarks';
 
 interface Props extends PetProps {
@@ -23,8 +24,6 @@ interface Props extends PetProps {
   picked?: WeightEntry;
   onPick?: (weight: WeightEntry) => void;
 }
-
-const AXIS_WIDTH = 40;
 
 export function WeightPlot({ file, first, height, picked, onPick }: Props) {
   const { t } = useTranslation();
@@ -38,12 +37,7 @@ export function WeightPlot({ file, first, height, picked, onPick }: Props) {
         unit,
         goalKg: file.plans.at(-1)?.goalWeightKg ?? null,
         bandKg: chartBandKg(file, today, timeZone),
-        plot: {
-          left: AXIS_WIDTH,
-          right: width - space.sm,
-          top: space.sm,
-          bottom: height - space.xl,
-        },
+        plot: plotWithin(width, height),
       }),
     [file, first, unit, today, timeZone, width, height],
   );

@@ -1,3 +1,35 @@
 export const card = {
-  card: { title: 'Share card' },
+  card: {
+    title: 'Share card',
+    share: 'Share',
+    failed: 'The card could not be shared. Try again.',
+    failedOffline: 'The card could not be shared. Try again once you are back online.',
+    removeWatermark: 'Remove the watermark',
+    watermark: 'Made with Tuckwell',
+    fileName: '{{name}} Tuckwell {{day}}',
+    empty: {
+      title: 'No weigh-in yet',
+      text: 'Once {{name}} has been weighed, there will be a card to share.',
+    },
+    start: 'Start',
+    now: 'Now',
+    change: 'Change',
+    goal: 'Goal',
+    span: {
+      first: 'Day one',
+      days_one: '{{count}} day',
+      days_other: '{{count}} days',
+      weeks_one: '{{count}} week',
+      weeks_other: '{{count}} weeks',
+    },
+    line: {
+      nearingGoal: 'On the way to {{goal}}',
+      aiming: 'Aiming for {{goal}}',
+      lost: 'Down {{percent}} since the start',
+      gained: 'Up {{percent}} since the start',
+      growing: 'Busy growing up',
+      steady: 'Holding steady',
+      record: 'At the latest weigh-in',
+    },
+  },
 };

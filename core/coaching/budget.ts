@@ -64,3 +64,9 @@ export function gainBudget(pet: Body, currentKg: number, goalKg: number) {
 /** A step up or down from a budget that the pet is known to have lived on. */
 export const steppedBudget = (lastKcal: number, factor: number, goalKg: number) =>
   budgetFrom({ method: 'lastBudget', basisKg: goalKg, baseKcal: lastKcal, factor }, goalKg);
+
+/** A step that a loss or gain takes for the pace on the scale. */
+export const adjustedBudget = (lastKcal: number, factor: number, goalKg: number) =>
+  budgetFrom({ method: 'adjusted', basisKg: goalKg, baseKcal: lastKcal, factor }, goalKg);
+
+export const isAdjusted = ({ working }: Budget) => working.method === 'adjusted';

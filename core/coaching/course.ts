@@ -1,5 +1,18 @@
 // A course is one loss or gain: from its first plan, through any changes of goal or budget.
+import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
+import { differsBy, weightBehind } from '../weights/checks';
+
+type History = Pick<PetFile, 'plans' | 'weights'>;
+
+/** A smaller correction to an old weigh-in leaves a running plan alone. */
+export const WORTH_REPLANNING = 0.05;
+
+/** By what share the weigh-in that a version started from now differs from what it took it for. */
+export function startError(plan: Plan, { weights }: History) {
+  const start = weightBehind(weights, plan.weightId, plan.startsAt);
+  return start ? differsBy(start.kg, plan.startWeightKg) : 0;
+}
 
 /** Whether the owner set this version's goal, by hand or with a score. */
 export const isChosen = ({ reason }: Plan) => reason === 'goal' || reason === 'assessment';
@@ -34,17 +47,23 @@ export interface Course {
   endedBy: Plan | null;
 }
 
+/** A correction is a fresh start if it mends the weight that the run began with, and no later one. */
+function fromTrueStart(run: Plan[], history: History): Plan[] {
+  const [first] = run;
+  const at = run.findIndex(({ reason }, index) => index > 0 && reason === 'correction');
+  if (!first || at < 0) return run;
+  const tolerance = run[at]?.weightId === first.weightId || at === 1 ? 0 : WORTH_REPLANNING;
+  return startError(first, history) > tolerance ? fromTrueStart(run.slice(at), history) : run;
+}
+
 /** Null for a pet that has never had a plan to lose or gain. */
-export function latestCourse(plans: Plan[]): Course | null {
-  const standing = standingVersions(plans);
+export function latestCourse(history: History): Course | null {
+  const standing = standingVersions(history.plans);
   const end = standing.findLastIndex(({ weeklyRatePct }) => weeklyRatePct !== null) + 1;
   const last = standing[end - 1];
   if (!last?.goalWeightKg || !last.weeklyRatePct) return null;
   const start = standing.slice(0, end).findLastIndex((plan) => plan.direction !== last.direction);
-  const run = standing.slice(start + 1, end);
-  // A correction that stands is a fresh start, since what went before rested on a wrong weight.
-  const freshStart = run.findLastIndex(({ reason }) => reason === 'correction');
-  const versions = run.slice(Math.max(0, freshStart));
+  const versions = fromTrueStart(standing.slice(start + 1, end), history);
   return {
     direction: last.direction === 'lose' ? 'lose' : 'gain',
     goalKg: last.goalWeightKg,
@@ -56,7 +75,7 @@ export function latestCourse(plans: Plan[]): Course | null {
   };
 }
 
-export function runningCourse(plans: Plan[]) {
-  const course = latestCourse(plans);
+export function runningCourse(history: History) {
+  const course = latestCourse(history);
   return course?.endedBy ? null : course;
 }

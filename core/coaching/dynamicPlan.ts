@@ -4,9 +4,10 @@ import { dayTotals } from '../feeding/dayTotals';
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
 import { ceilTo, mean, roundTo } from '../numbers';
-import { budgetFrom, floorKcal } from './budget';
+import { withoutSpikes } from '../weights/checks';
+import { adjustedBudget, floorKcal, isAdjusted } from './budget';
 import { runningCourse, type Course } from './course';
-import { paceOf, type CheckUp, type MeasuredPace } from './measuredPace';
+import { expectedPace, shownPace, type CheckUp, type MeasuredPace } from './measuredPace';
 import { goalDateFrom } from './pace';
 import type { PlanTerms } from './planTerms';
 
@@ -19,6 +20,7 @@ const WELL_OVER_BUDGET = 1.1;
 /** Raises stop at this much of the formula's budget, which for a diet is about maintenance. */
 const CEILING = 1.5;
 const STALLED_DAYS = 56;
+const LATELY_DAYS = 13;
 const FUTILE_RAISES = 3;
 
 function stepFor({ direction }: Course, pace: MeasuredPace | null) {
@@ -31,13 +33,13 @@ const stepOf = ({ review, working }: Plan) => review && (working.factor < 1 ? 'c
 const daysOn = (plan: Plan, { weight, timeZone }: CheckUp) =>
   calendarDaysBetween(plan.startsAt, weight.at, timeZone);
 
-/** The mean of the logged days, if it is well over their budgets. A day with no logs is unknown. */
+/** The mean of the logged days, if it is well over their budgets. A day with no meal is unknown. */
 function overeating({ file, course, weight, timeZone }: CheckUp) {
   const [today, firstDay] = [dayOf(weight.at, timeZone), dayOf(course.first.startsAt, timeZone)];
   const logged = Array.from({ length: REVIEWED_FEED_DAYS }, (_, back) => addDays(today, -1 - back))
     .filter((day) => day > firstDay)
     .map((day) => dayTotals(file, day, timeZone))
-    .filter(({ feeds }) => feeds.length > 0);
+    .filter(({ servedMealsKcal, leftKcal }) => servedMealsKcal > 0 || (leftKcal ?? 0) < 0);
   const eatenKcal = mean(logged.map((day) => day.eatenKcal));
   const budgetKcal = mean(logged.map((day) => day.budgetKcal ?? course.last.dailyKcal));
   return eatenKcal > budgetKcal * WELL_OVER_BUDGET ? roundTo(eatenKcal, 1) : null;
@@ -46,8 +48,7 @@ function overeating({ file, course, weight, timeZone }: CheckUp) {
 function steppedTerms(checkUp: CheckUp, factor: number, { weeklyChangePct }: MeasuredPace) {
   const { course, weight, timeZone } = checkUp;
   const { goalKg, weeklyRatePct, last } = course;
-  const step = { method: 'adjusted', basisKg: goalKg, baseKcal: last.dailyKcal, factor } as const;
-  const { dailyKcal, working } = budgetFrom(step, goalKg);
+  const { dailyKcal, working } = adjustedBudget(last.dailyKcal, factor, goalKg);
   return {
     ...last,
     // Rounding to the nearest 5 must not take a cut under the floor.
@@ -61,7 +62,7 @@ function steppedTerms(checkUp: CheckUp, factor: number, { weeklyChangePct }: Mea
 function hasStalled(checkUp: CheckUp) {
   const { versions, last } = checkUp.course;
   const onFloorFrom = versions[versions.findLastIndex((v) => v.dailyKcal > last.dailyKcal) + 1];
-  const recent = paceOf(checkUp, STALLED_DAYS);
+  const recent = shownPace(checkUp, STALLED_DAYS);
   return (
     daysOn(onFloorFrom ?? last, checkUp) >= STALLED_DAYS &&
     -(recent?.weeklyChangePct ?? 0) < checkUp.course.weeklyRatePct / 2
@@ -78,19 +79,23 @@ export type Finding = MeasuredPace &
 function findingOf(checkUp: CheckUp): Finding | null {
   const { course } = checkUp;
   if (daysOn(course.last, checkUp) < REVIEW_DAYS) return null;
-  const pace = paceOf(checkUp);
-  const step = stepFor(course, pace);
-  if (!pace || !step) return null;
+  const step = stepFor(course, expectedPace(checkUp));
+  const pace = step && shownPace(checkUp);
+  if (!pace) return null;
 
   const terms = steppedTerms(checkUp, STEPS[step], pace);
   if (step === 'raise') {
-    const formula = course.versions.findLast(({ review }) => !review) ?? course.first;
+    const formula = course.versions.findLast((plan) => !isAdjusted(plan)) ?? course.first;
     const isPastCeiling = terms.dailyKcal > formula.dailyKcal * CEILING;
     return {
       ...pace,
       ...(isPastCeiling ? { outcome: 'raisesFutile' } : { outcome: 'adjust', terms }),
     };
   }
+  // The long fit is slow to see a sudden drop, and no cut may come on top of one.
+  const isDropping =
+    course.direction === 'lose' && shownPace(checkUp, LATELY_DAYS)?.verdict === 'fast';
+  if (isDropping) return null;
   const eatenKcal = overeating(checkUp);
   if (eatenKcal) return { ...pace, outcome: 'overfed', eatenKcal };
   if (terms.dailyKcal < course.last.dailyKcal) return { ...pace, outcome: 'adjust', terms };
@@ -98,7 +103,7 @@ function findingOf(checkUp: CheckUp): Finding | null {
 }
 
 function newestCheckUp(file: PetFile, timeZone: string): CheckUp | null {
-  const [course, weight] = [runningCourse(file.plans), file.weights.at(-1)];
+  const [course, weight] = [runningCourse(file), file.weights.at(-1)];
   return course && weight ? { file, course, weight, timeZone } : null;
 }
 
@@ -111,11 +116,12 @@ export function adjustedTerms(file: PetFile, timeZone: string): PlanTerms | null
 }
 
 function futileRaises(checkUp: CheckUp): Finding | null {
-  const tried = checkUp.course.versions.filter(
-    (plan, index, all) => index < all.length - 1 || daysOn(plan, checkUp) >= REVIEW_DAYS,
-  );
+  const tried = checkUp.course.versions
+    .filter((plan) => plan.review ?? !isAdjusted(plan))
+    .slice(-FUTILE_RAISES - 1)
+    .filter((plan) => daysOn(plan, checkUp) >= REVIEW_DAYS);
   const raises = tried.slice(-FUTILE_RAISES).filter((plan) => stepOf(plan) === 'raise');
-  const pace = raises.length === FUTILE_RAISES ? paceOf(checkUp) : null;
+  const pace = raises.length === FUTILE_RAISES ? shownPace(checkUp) : null;
   const needsAnother = pace && stepFor(checkUp.course, pace) === 'raise';
   return needsAnother ? { ...pace, outcome: 'raisesFutile' } : null;
 }
@@ -127,16 +133,20 @@ export function reviewAdvice(file: PetFile, timeZone: string) {
   return finding?.outcome === 'adjust' ? null : finding;
 }
 
-/** The version to go back to, if the latest adjustments rest on weigh-ins that have since changed. */
-export function versionBeforeMistake(file: PetFile, timeZone: string): Plan | null {
-  const course = runningCourse(file.plans);
-  const isCalledFor = (plan: Plan) => {
-    if (!plan.review || !course) return true;
-    const weight = file.weights.findLast(({ id }) => id === plan.review?.weightId);
-    const then = { ...course, versions: course.versions.filter((v) => v.version < plan.version) };
-    const pace = weight ? paceOf({ file, course: then, weight, timeZone }) : null;
-    return stepFor(course, pace) === stepOf(plan);
-  };
-  const sound = course?.versions.findLast(isCalledFor) ?? null;
-  return sound === course?.last ? null : sound;
+/**
+ * The version to go back to, if the latest adjustments rest on a weigh-in that is gone or has proved
+ * a slip. They are worked out again only if a weigh-in `wasAmended`, so filling in history moves none.
+ */
+export function versionBeforeMistake(file: PetFile, timeZone: string, wasAmended: boolean) {
+  const course = runningCourse(file);
+  if (!course?.last.review) return null;
+  const trusted = withoutSpikes(file.weights);
+  const sound = course.versions.findLast((plan, index) => {
+    const weight = trusted.findLast(({ id }) => id === plan.review?.weightId);
+    if (!weight) return !plan.review;
+    const then = { ...course, versions: course.versions.slice(0, index) };
+    const checkUp = { file, course: then, weight, timeZone };
+    return !wasAmended || stepFor(course, expectedPace(checkUp)) === stepOf(plan);
+  });
+  return sound === course.last ? null : sound;
 }

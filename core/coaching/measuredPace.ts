@@ -2,6 +2,7 @@
 import { calendarDaysBetween, daysBetween } from '../days';
 import type { WeightEntry } from '../model/entry';
 import type { PetFile } from '../model/ledger';
+import type { Plan } from '../model/plan';
 import { roundTo } from '../numbers';
 import { weightBehind, withoutSpikes } from '../weights/checks';
 import type { Course } from './course';
@@ -11,6 +12,9 @@ import { weeklyChangePct, type ScaleReading } from './weeklyChange';
 const SCALE_STEP_KG = 0.1;
 /** Older readings no longer move the fit. */
 const FITTED_DAYS = 182;
+/** After a break this long, what went before says little of the pace now. */
+const BREAK_DAYS = 42;
+const SETTLED_DAYS = 6;
 
 /** A course as one weigh-in found it. */
 export interface CheckUp {
@@ -29,8 +33,11 @@ function readingsOver(days: number, { file, course, weight }: CheckUp): ScaleRea
     ...(start && start.at < startsAt ? [{ ...start, at: startsAt }] : []),
     ...file.weights.filter(({ at }) => at >= startsAt && at <= weight.at),
   ];
-  const before = readings.findLastIndex(({ at }) => daysBetween(at, weight.at) >= days);
-  return withoutSpikes(readings.slice(Math.max(0, before)));
+  const first = readings.findLastIndex(({ at }, index) => {
+    const followsBreak = daysBetween(readings[index - 1]?.at ?? at, at) > BREAK_DAYS;
+    return daysBetween(at, weight.at) >= (followsBreak ? SETTLED_DAYS : days);
+  });
+  return withoutSpikes(readings.slice(Math.max(0, first)));
 }
 
 export interface MeasuredPace {
@@ -40,10 +47,10 @@ export interface MeasuredPace {
   verdict: 'slow' | 'fast' | null;
 }
 
-export function paceOf(checkUp: CheckUp, days = FITTED_DAYS): MeasuredPace | null {
+function paceOf(checkUp: CheckUp, days: number, budgets: Plan[]): MeasuredPace | null {
   const { file, course, weight, timeZone } = checkUp;
   const readings = readingsOver(days, checkUp);
-  const changePct = weeklyChangePct(readings, course.versions);
+  const changePct = weeklyChangePct(readings, budgets);
   if (changePct === null || !readings[0]) return null;
 
   const progressPct = course.direction === 'lose' ? -changePct : changePct;
@@ -59,3 +66,10 @@ export function paceOf(checkUp: CheckUp, days = FITTED_DAYS): MeasuredPace | nul
     verdict: (['slow', 'fast'] as const).find(isShown) ?? null,
   };
 }
+
+/** What the scale has shown, which is what the household is told. */
+export const shownPace = (checkUp: CheckUp, days = FITTED_DAYS) => paceOf(checkUp, days, []);
+
+/** The pace once the changes of budget so far have taken effect, which is what a review acts on. */
+export const expectedPace = (checkUp: CheckUp) =>
+  paceOf(checkUp, FITTED_DAYS, checkUp.course.versions);

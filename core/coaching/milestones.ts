@@ -1,4 +1,5 @@
 // The marks on the way to a goal: which a weigh-in passes, and which no longer stand.
+import { dequal } from 'dequal/lite';
 import type { WeightEntry } from '../model/entry';
 import type { Member } from '../model/household';
 import type { PetFile } from '../model/ledger';
@@ -6,11 +7,10 @@ import { within, type Bounds } from '../model/limits';
 import { milestoneType, type Milestone, type MilestoneType } from '../model/milestone';
 import type { Plan } from '../model/plan';
 import { roundTo } from '../numbers';
-import { differsBy, weightBehind, withoutSpikes } from '../weights/checks';
-import { latestCourse, runningCourse, type Course } from './course';
+import { withoutSpikes } from '../weights/checks';
+import { latestCourse, runningCourse, startError, WORTH_REPLANNING, type Course } from './course';
 import { GOAL_STEP_KG, idealBandKg } from './goal';
-import { paceOf } from './measuredPace';
-import { WORTH_REPLANNING } from './review';
+import { shownPace } from './measuredPace';
 import { adultScore } from './standing';
 
 const FIRST_SHARE = 0.05;
@@ -43,7 +43,7 @@ function marksOf({ first, goalKg, direction }: Course, band: Bounds | null): Mar
 
 /** The marks still to pass on the way to the goal, nearest first. */
 export function marksAhead(file: PetFile, timeZone: string): Mark[] {
-  const course = runningCourse(file.plans);
+  const course = runningCourse(file);
   if (!course) return [];
   const { first, goalKg } = course;
   const held = heldMilestones(file).filter(({ planVersion }) => planVersion === first.version);
@@ -53,69 +53,70 @@ export function marksAhead(file: PetFile, timeZone: string): Mark[] {
     .sort((a, b) => distance(a) - distance(b));
 }
 
+/** The newest weigh-in, or on reaching the goal, the one that reached it. */
+function judgedWeight({ weights }: PetFile, { first, goalKg, endedBy }: Course) {
+  const newest = weights.at(-1);
+  if (!endedBy) return newest;
+  const hasJustArrived = endedBy.status === 'reached' && endedBy.weightId === newest?.id;
+  const goal = { type: 'goal', markKg: goalKg } as const;
+  return hasJustArrived ? weights.findLast(({ kg }) => passes(first, goal, kg)) : undefined;
+}
+
 /** Those that the newest weigh-in is the first of its course to pass. */
 export function newMilestones(file: PetFile, timeZone: string): Milestone[] {
-  const [course, weight] = [latestCourse(file.plans), file.weights.at(-1)];
-  if (!course || !weight || weight.at < course.first.startsAt) return [];
-  const { first, endedBy } = course;
-  if (endedBy && (endedBy.status !== 'reached' || endedBy.weightId !== weight.id)) return [];
-
+  const course = latestCourse(file);
+  const weight = course && judgedWeight(file, course);
+  if (!weight || weight.at < course.first.startsAt) return [];
+  const { first } = course;
+  const heldIds = heldMilestones(file).map(({ id }) => id);
   const band = bandOf(file, timeZone);
   return marksOf(course, band)
     .filter((mark) => passes(first, mark, weight.kg))
     .filter(({ type }) => type !== 'idealBand' || (band && within(weight.kg, band)))
-    .flatMap((mark) => {
-      const id = `${first.id}.${mark.type}`;
-      const before = file.milestones.find((other) => other.id === id);
-      if (before && !before.withdrawn) return [];
-      return {
-        ...mark,
-        id,
-        petId: file.pet.id,
-        planVersion: first.version,
-        reachedAt: weight.at,
-        weightId: weight.id,
-        withdrawn: false,
-        // A weigh-in that was deleted and brought back is not news twice.
-        seenBy: before?.reachedAt === weight.at ? before.seenBy : [],
-      };
-    });
+    .map((mark) => ({
+      ...mark,
+      id: `${first.id}.${mark.type}`,
+      petId: file.pet.id,
+      planVersion: first.version,
+      reachedAt: weight.at,
+      weightId: weight.id,
+      withdrawn: false,
+      seenBy: [],
+    }))
+    .filter(({ id }) => !heldIds.includes(id));
 }
 
 /** The weigh-in that bears a milestone out: its own, or else the next that passes the mark. */
-function witnessOf(milestone: Milestone, { plans, weights }: PetFile, trusted: WeightEntry[]) {
-  const first = plans.find(({ version }) => version === milestone.planVersion);
-  if (!first) return undefined;
-  const start = weightBehind(weights, first.weightId, first.startsAt);
-  if (start && differsBy(start.kg, first.startWeightKg) > WORTH_REPLANNING) return undefined;
+function witnessOf(milestone: Milestone, file: PetFile, trusted: WeightEntry[]) {
+  const { planVersion, weightId, reachedAt, withdrawn } = milestone;
+  const first = file.plans.find(({ version }) => version === planVersion);
+  if (!first || startError(first, file) > WORTH_REPLANNING) return undefined;
   const passing = trusted.filter(
     ({ at, kg }) => at >= first.startsAt && passes(first, milestone, kg),
   );
-  return (
-    passing.find(({ id }) => id === milestone.weightId) ??
-    passing.find(({ at }) => at >= milestone.reachedAt)
-  );
+  // One that was withdrawn comes back only with the same weigh-in, as after Undo. Any other is news.
+  if (withdrawn) return passing.find(({ at }) => at === reachedAt);
+  return passing.find(({ id }) => id === weightId) ?? passing.find(({ at }) => at >= reachedAt);
 }
 
 export const heldMilestones = ({ milestones }: PetFile) =>
   milestones.filter(({ withdrawn }) => !withdrawn);
 
-/** Those whose weigh-in has changed, each moved to a later one or withdrawn. */
+/** Those whose weigh-in has changed: each moved to another, withdrawn or brought back. */
 export function amendedMilestones(file: PetFile): Milestone[] {
-  const held = heldMilestones(file);
-  const trusted = held.length > 0 ? withoutSpikes(file.weights) : [];
-  return held.flatMap((milestone) => {
+  const trusted = file.milestones.length > 0 ? withoutSpikes(file.weights) : [];
+  return file.milestones.flatMap((milestone) => {
     const witness = witnessOf(milestone, file, trusted);
-    if (!witness) return { ...milestone, withdrawn: true };
-    const isSame = witness.id === milestone.weightId && witness.at === milestone.reachedAt;
-    return isSame ? [] : { ...milestone, weightId: witness.id, reachedAt: witness.at };
+    const moved = witness && { weightId: witness.id, reachedAt: witness.at };
+    const amended = { ...milestone, ...moved, withdrawn: !witness };
+    return dequal(amended, milestone) ? [] : amended;
   });
 }
 
 /** Whether the newest milestone came faster than is safe, and so must not be cheered on. */
 export function cameTooFast(file: PetFile, timeZone: string) {
-  const [course, weight] = [latestCourse(file.plans), file.weights.at(-1)];
-  const pace = course && weight && paceOf({ file, course, weight, timeZone });
+  const [course, weight] = [latestCourse(file), file.weights.at(-1)];
+  const pace = course && weight && shownPace({ file, course, weight, timeZone });
   // With no pace at all, it came within a day.
   return !pace || pace.verdict === 'fast';
 }

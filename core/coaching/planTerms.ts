@@ -4,10 +4,17 @@ import type { Day } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import { clamp } from '../model/limits';
 import type { PetDetails } from '../model/pet';
-import type { Plan } from '../model/plan';
+import type { Direction, Plan } from '../model/plan';
 import { roundTo } from '../numbers';
 import { bandOf } from './bodyCondition';
-import { gainBudget, lossBudget, maintenanceBudget, steppedBudget } from './budget';
+import {
+  adjustedBudget,
+  gainBudget,
+  isAdjusted,
+  lossBudget,
+  maintenanceBudget,
+  steppedBudget,
+} from './budget';
 import {
   defaultGoalKg,
   directionTo,
@@ -83,6 +90,16 @@ function holdingBudget(request: GoalRequest, goalKg: number) {
     : maintenanceBudget(request.pet, goalKg);
 }
 
+/** A new goal takes away no food that the scale has shown the pet to need. */
+function courseBudget({ pet, weight, plans }: GoalRequest, direction: Direction, goalKg: number) {
+  const formula =
+    direction === 'lose' ? lossBudget(pet, goalKg) : gainBudget(pet, weight.kg, goalKg);
+  const last = plans.at(-1);
+  const wasRaised =
+    last?.direction === direction && isAdjusted(last) && last.dailyKcal > formula.dailyKcal;
+  return wasRaised ? adjustedBudget(last.dailyKcal, 1, goalKg) : formula;
+}
+
 const NEVER = { over: 'gain', ideal: null, under: 'lose' } as const;
 
 /** A diet cuts a third of the food, so a wobble of the scale must not start one. */
@@ -107,7 +124,7 @@ export function goalTerms(request: GoalRequest): PlanTerms {
     direction,
     weeklyRatePct,
     goalDate: goalDateFrom(today, weight.kg, goalKg, weeklyRatePct),
-    ...(direction === 'lose' ? lossBudget(pet, goalKg) : gainBudget(pet, weight.kg, goalKg)),
+    ...courseBudget(request, direction, goalKg),
   };
 }
 

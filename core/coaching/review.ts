@@ -7,7 +7,7 @@ import { within } from '../model/limits';
 import type { Assessment } from '../model/pet';
 import type { Plan } from '../model/plan';
 import { differsBy, weightBehind, withoutSpikes } from '../weights/checks';
-import { standingVersions } from './course';
+import { standingVersions, WORTH_REPLANNING } from './course';
 import { goalLimitsKg, isNear, type Scored } from './goal';
 import { GROWN_WEIGHT_WITHIN_DAYS, isGrowing } from './growth';
 import { grownUpVersion } from './planHistory';
@@ -25,9 +25,6 @@ export interface Revision {
   reason: Plan['reason'];
   terms: PlanTerms;
 }
-
-/** A smaller correction to an old weigh-in leaves a running plan alone. */
-export const WORTH_REPLANNING = 0.05;
 
 /** The newest assessment with its weight put right, if the weigh-in behind it has changed. */
 export function correctedAssessment({ assessments, weights }: PetFile): Assessment | null {

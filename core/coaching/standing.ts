@@ -52,7 +52,7 @@ export interface Progress {
 
 /** Counted from where this loss or gain began, so that moving the goal does not wipe it out. */
 export function progressOf({ plans, weights }: PetFile): Progress | null {
-  const course = runningCourse(plans);
+  const course = runningCourse({ plans, weights });
   const currentKg = weights.at(-1)?.kg;
   if (!course || !currentKg) return null;
   const [startKg, goalKg] = [course.first.startWeightKg, course.goalKg];

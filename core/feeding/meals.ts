@@ -1,12 +1,13 @@
 // The day's planned meals: their names, and which one comes next.
 import { clockTimeOf } from '../days';
-import type { FeedEntry } from '../model/entry';
+import { servedKcal, type FeedEntry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import type { Pet } from '../model/pet';
 import { roundTo, sum } from '../numbers';
 import type { DayTotals } from './dayTotals';
 import { feedingGuide, helpingOf, type Helping, type Ration } from './guide';
+import { kcalPerUnit } from './portions';
 import { splitNear } from './servable';
 
 export type MealName = 'only' | 'breakfast' | 'lunch' | 'dinner' | 'supper';
@@ -38,6 +39,17 @@ export const givenMealNumbers = ({ mealsPerDay }: Pet, dayFeeds: FeedEntry[], ti
 const LEAST_SHARE_OF_MEAL = 0.2;
 /** A trimmed helping may miss by this share of the whole one, to land on a mark that can be served. */
 const TRIM_TOLERANCE = 0.15;
+
+/** Drops a set amount from meals once it has been given, so that one can a day stays one can. */
+export const lessWhatWasGiven = (rations: Ration[], { feeds }: DayTotals) =>
+  rations.map((ration) => {
+    const { food, unit, perDay, perMeal } = ration;
+    if (!food.fixedPerDay) return ration;
+    const givenKcal = sum(feeds.filter(({ foodId }) => foodId === food.id).map(servedKcal));
+    const left = perDay - givenKcal / (kcalPerUnit(food, unit) ?? Infinity);
+    const fits = (meal: number, amount: number) => sum(perMeal.slice(meal)) - amount / 2 <= left;
+    return { ...ration, perMeal: perMeal.map((amount, meal) => (fits(meal, amount) ? amount : 0)) };
+  });
 
 /** After a larger meal than planned, the next is trimmed: first the food that fills the day. */
 function helpingsWithin(roomKcal: number, rations: Ration[], mealNumber: number) {
@@ -80,6 +92,6 @@ export function nextMeal(
   const roomKcal = guide.mealsKcal - today.servedMealsKcal;
   const planned = helpingsWithin(Infinity, guide.rations, number);
   if (roomKcal < LEAST_SHARE_OF_MEAL * sum(planned.map(({ kcal }) => kcal))) return null;
-  const helpings = helpingsWithin(roomKcal, guide.rations, number);
+  const helpings = helpingsWithin(roomKcal, lessWhatWasGiven(guide.rations, today), number);
   return helpings.length > 0 ? { number, name, helpings, isDue: following === due } : null;
 }

@@ -62,8 +62,8 @@ export function doubledMeal(pet: Pet, { feeds, leftKcal }: DayTotals, timeZone: 
   const addsUp =
     givenMealNumbers(pet, feeds, timeZone).size >= pet.mealsPerDay && (leftKcal ?? 0) >= 0;
   const areOneMeal = ([a]: Sitting, [b]: Sitting) =>
-    a.mealNumber && b.mealNumber
-      ? a.mealNumber === b.mealNumber && !addsUp
+    a.mealNumber && a.mealNumber === b.mealNumber
+      ? !addsUp
       : a.userId !== b.userId && hoursApart(a.at, b.at) < JUST_GIVEN_HOURS;
   const eaten = sittingsOf(feeds).filter((sitting) => sitting.some(({ kcal }) => kcal > 0));
   for (const [index, first] of eaten.entries()) {

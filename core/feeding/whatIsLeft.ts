@@ -4,6 +4,7 @@ import type { PetFile } from '../model/ledger';
 import { roundTo, sum } from '../numbers';
 import type { DayTotals } from './dayTotals';
 import { feedingGuide, fillsTheRest, TREAT_SHARE, type Helping } from './guide';
+import { lessWhatWasGiven } from './meals';
 import { kcalPerUnit, mostOf } from './portions';
 
 export type Amount = Pick<Helping, 'food' | 'portion'>;
@@ -42,7 +43,7 @@ export function whatIsLeft(
   const { budgetKcal, servedMealsKcal } = totals;
   const leftKcal = totals.leftKcal ?? 0;
   const guide = budgetKcal ? feedingGuide(budgetKcal, file.foods, file.pet.mealsPerDay) : null;
-  const toCome = (guide?.rations ?? []).map(({ food, unit, perMeal }) => {
+  const toCome = lessWhatWasGiven(guide?.rations ?? [], totals).map(({ food, unit, perMeal }) => {
     const amount = nextMealNumber ? sum(perMeal.slice(nextMealNumber - 1)) : 0;
     return { food, portion: { amount, unit }, kcal: amount * (kcalPerUnit(food, unit) ?? 0) };
   });

@@ -8,7 +8,7 @@ import type { WriteContext } from './context';
 import { saveEntry } from './entries';
 import { saveFood } from './foods';
 import { savePet } from './pets';
-import { assess, correctDrift, keepPlanInStep, setGoal, storeGrownUpPlan } from './plans';
+import { assess, correctDrift, keepPlanInStep, madeBy, setGoal, storeGrownUpPlan } from './plans';
 import { requireWritable } from './readOnly';
 import { remove } from './remove';
 import { scopeOf } from './scope';
@@ -69,6 +69,11 @@ export function applyWrite(before: Ledger, sent: Write, context: WriteContext): 
   if (write.type === 'setActivePet') return { ledger: setActivePet(before, write), changes: [] };
   requireWritable(before, write, now);
 
+  const { target, plannedPetId } = scopeOf(write);
+  const file = plannedPetId ? before.files[plannedPetId] : undefined;
+  // A device replays a write until it is acknowledged, and may hear of its result before then.
+  if (file && madeBy(file, write)) return { ledger: before, changes: [] };
+
   let ledger = before;
   const changes: Change[] = [];
   const apply = (step: Change[]) => {
@@ -76,16 +81,15 @@ export function applyWrite(before: Ledger, sent: Write, context: WriteContext): 
     ledger = { ...ledger, files: applyChanges(ledger.files, step) };
   };
 
-  const { target, plannedPetId } = scopeOf(write);
   if (plannedPetId) apply(storeGrownUpPlan(ledger, plannedPetId, now));
   const ownChanges = changesOf(ledger, write, context);
   if (ownChanges.length === 0) return { ledger: before, changes: [] };
   apply(ownChanges);
   if (plannedPetId) apply(keepPlanInStep(ledger, plannedPetId, write, now));
-  if (target?.collection === 'weights') {
+  if (file && target?.collection === 'weights') {
     const { petId, id } = target;
-    const isAmended = before.files[petId]?.weights.some((weight) => weight.id === id);
-    if (isAmended) apply(undoMistakenAdjustments(ledger, petId, write));
+    const wasAmended = file.weights.some((weight) => weight.id === id);
+    apply(undoMistakenAdjustments(ledger, petId, write, wasAmended));
     apply(adjustPlan(ledger, petId, write, now));
     apply(amendMilestones(ledger, petId));
     apply(awardMilestones(ledger, petId, write));

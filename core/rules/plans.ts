@@ -24,8 +24,7 @@ export function newVersion(file: PetFile, { reason, terms }: Revision, write: St
   return { collection: 'plans', record: nextVersion(file, terms, occasion) };
 }
 
-/** A device replays a write until it is acknowledged, and may hear of its result before then. */
-const madeBy = (file: PetFile, write: Stamp) =>
+export const madeBy = (file: PetFile, write: Stamp) =>
   file.plans.some(({ writeId }) => writeId === write.writeId);
 
 /** What a new goal would be worked out from. Null unless the pet is a scored, weighed adult. */
@@ -70,7 +69,6 @@ export function assess(ledger: Ledger, write: WriteOf<'assess'>, { now }: WriteC
 export function setGoal(ledger: Ledger, write: WriteOf<'setGoal'>, { now }: WriteContext) {
   requireOwner(ledger);
   const file = requireFile(ledger, write.petId);
-  if (madeBy(file, write)) return [];
   const lastChosen = file.plans.findLast(isChosen);
   if (lastChosen && lastChosen.startsAt > write.editedAt) {
     throw refusal('plan_changed', 'A newer goal has been set since');
@@ -91,7 +89,6 @@ export function setGoal(ledger: Ledger, write: WriteOf<'setGoal'>, { now }: Writ
 export function correctDrift(ledger: Ledger, write: WriteOf<'correctDrift'>): Change[] {
   requireOwner(ledger);
   const file = requireFile(ledger, write.petId);
-  if (madeBy(file, write)) return [];
   const current = file.plans.at(-1);
   const offer = driftOffer(file);
   if (!offer || current?.version !== write.planVersion) {

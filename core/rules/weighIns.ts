@@ -8,7 +8,7 @@ import type { Change, Ledger, PetFile } from '../model/ledger';
 import type { Milestone } from '../model/milestone';
 import { tierOf } from '../tiers';
 import { requireFile } from './context';
-import { newVersion } from './plans';
+import { madeBy, newVersion } from './plans';
 
 /** Whether a write logs a weight of the moment. One taken this morning and typed tonight is. */
 export const isFreshWeighIn = (write: Write): write is WriteOf<'saveEntry'> =>
@@ -20,9 +20,14 @@ const savesNewest = ({ weights }: PetFile, write: Write) =>
   write.type === 'saveEntry' && write.entry.id === weights.at(-1)?.id;
 
 /** On every tier, since a budget that came from a wrong weight is wrong. */
-export function undoMistakenAdjustments(ledger: Ledger, petId: string, write: Write): Change[] {
+export function undoMistakenAdjustments(
+  ledger: Ledger,
+  petId: string,
+  write: Write,
+  wasAmended: boolean,
+): Change[] {
   const file = requireFile(ledger, petId);
-  const terms = versionBeforeMistake(file, ledger.household.timeZone);
+  const terms = versionBeforeMistake(file, ledger.household.timeZone, wasAmended);
   return terms ? [newVersion(file, { reason: 'correction', terms }, write)] : [];
 }
 
@@ -32,7 +37,9 @@ export function adjustPlan(ledger: Ledger, petId: string, write: Write, now: Ins
   const isReviewed =
     tierOf(household, now).dynamicPlans && isFreshWeighIn(write) && savesNewest(file, write);
   const terms = isReviewed && adjustedTerms(file, household.timeZone);
-  return terms ? [newVersion(file, { reason: 'adjustment', terms }, write)] : [];
+  // A weigh-in may arrive days late, and those days were fed by the old budget.
+  const stamp = { writeId: write.writeId, editedAt: now };
+  return terms ? [newVersion(file, { reason: 'adjustment', terms }, stamp)] : [];
 }
 
 const asChange = (record: Milestone): Change => ({ collection: 'milestones', record });
@@ -42,7 +49,8 @@ export const amendMilestones = (ledger: Ledger, petId: string) =>
 
 export function awardMilestones(ledger: Ledger, petId: string, write: Write): Change[] {
   const file = requireFile(ledger, petId);
-  return savesNewest(file, write)
+  const reachesGoal = madeBy(file, write) && file.plans.at(-1)?.status === 'reached';
+  return savesNewest(file, write) || reachesGoal
     ? newMilestones(file, ledger.household.timeZone).map(asChange)
     : [];
 }

@@ -52,9 +52,9 @@ const labrador: DemoPet = {
   course: [
     [0, 43.9],
     [3, 42.5],
-    [9, 40.1],
-    [13, 40.1],
-    [17, 38.4],
+    [6, 41.3],
+    [12, 41.3],
+    [17, 38.9],
     [22, 36.9],
     [30, 34.4],
   ],
@@ -62,7 +62,7 @@ const labrador: DemoPet = {
   bodyChecksByWeek: { 0: [3, 3, 2], 17: [2, 3, 2] },
   weightNotesByWeek: {
     0: 'The vet says it is time',
-    12: 'Stuck for weeks. Back to weighing the kibble',
+    12: 'Stuck for weeks now',
     17: 'Took his harness in a notch',
   },
   mealNotes: ['In the slow feeder', 'Gone in a minute', 'After a long walk', 'Soaked in water'],

@@ -134,11 +134,13 @@ test('one step of the scale changes nothing for a cat, and a real slide does', (
   expect(home.plan.dailyKcal).toBe(195);
 });
 
-describe('with feeding logged on two days of the week', () => {
+describe('with meals logged on two days of the week', () => {
   function slowOn(kcal) {
     const home = proDog();
     for (const days of [2, 3]) {
-      home.pass(days);
+      home.pass(days - 1);
+      home.log({ kind: 'supplement', kcal: 0 });
+      home.pass(1);
       home.log({ kind: 'meal', kcal });
     }
     home.pass(2);
@@ -201,6 +203,23 @@ describe('the weigh-in behind an adjustment', () => {
     expect(progressOf(home.file).startKg).toBe(20);
   });
 
+  test('is forgotten when weighing again shows it up', () => {
+    const home = proDog();
+    home.weighWeekly(19.8, 22.6);
+    expect(home.plan.dailyKcal).toBe(530);
+    home.weigh(19.6);
+    expect(home.plan.dailyKcal).toBe(560);
+  });
+
+  test('that arrives days late leaves those days their budget', () => {
+    const home = proDog();
+    home.pass(11);
+    const at = '2027-01-15T09:00:00.000Z';
+    const entry = { id: home.petId, petId: home.petId, kind: 'weight', kg: 20, at };
+    home.send({ type: 'saveEntry', editedAt: at, entry });
+    expect(home.plan).toMatchObject({ dailyKcal: 530, startsAt: home.now });
+  });
+
   test('can be logged again at once, and undone after Pro has ended', () => {
     const home = proDog();
     home.remove('weights', home.weighWeekly(20)[0].id);
@@ -216,4 +235,40 @@ test('an adjustment outlasts a goal that was reached by a slip', () => {
   const home = proDog();
   home.remove('weights', home.weighWeekly(20, 15.9)[1].id);
   expect(home.plan).toMatchObject({ direction: 'lose', dailyKcal: 530 });
+});
+
+describe('a pet that is losing too fast', () => {
+  test('after a break in which it regained is raised, and not cut for the regain', () => {
+    const home = proDog();
+    home.weighWeekly(19.8, 19.6, 19.4, 19.2);
+    home.pass(200);
+    home.weighWeekly(21, 20.4, 19.8);
+    expect(home.file.plans.slice(-3).map(({ dailyKcal }) => dailyKcal)).toEqual([530, 555, 585]);
+  });
+
+  test('all at once, after months of slow gain, is not cut', () => {
+    const home = dogOnADiet();
+    home.weighWeekly(...Array.from({ length: 20 }, (_, week) => 20 + week / 10), 21.3);
+    home.changeHousehold({ proActive: true });
+    home.weighWeekly(20.8);
+    expect(home.plan.dailyKcal).toBe(560);
+  });
+
+  test('keeps its raises, and the advice to see a vet, through a new goal', () => {
+    const home = proCat();
+    home.weighWeekly(6.3, 6.1, 5.9, 5.75, 5.6);
+    const { dailyKcal } = home.plan;
+    home.setGoal(5.1);
+    expect(dailyKcal).toBeGreaterThan(220);
+    expect(home.plan).toMatchObject({ goalWeightKg: 5.1, dailyKcal });
+    expect(adviceOf(home).outcome).toBe('raisesFutile');
+  });
+});
+
+test('the household is told what the scale showed, not what the last change should bring', () => {
+  const home = thinDog();
+  home.weighWeekly(...repeated(20, 6));
+  const told = home.file.plans.flatMap(({ review }) => review?.weeklyChangePct ?? []);
+  expect(new Set(told)).toEqual(new Set([0]));
+  expect(adviceOf(home).outcome).toBe('raisesFutile');
 });

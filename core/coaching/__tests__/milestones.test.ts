@@ -143,3 +143,29 @@ describe('a celebration', () => {
     expect(unseenCounts(home)).toEqual([1, 1]);
   });
 });
+
+test('touching up the weight behind a later score does not start the diet over', () => {
+  const home = dogOnADiet();
+  const [, weight] = home.weighWeekly(19.4, 18.7);
+  home.score(7);
+  home.log({ ...weight, kg: 18.6 });
+  home.weighWeekly(17.6);
+  expect(held(home)).toEqual(['first5pct', 'halfway', 'idealBand']);
+});
+
+test('deleting the first weigh-in and undoing that brings them all back', () => {
+  const home = dogOnADiet();
+  home.weighWeekly(18.9, 17.9);
+  const [before, { id, ...start }] = [home.file.milestones, home.file.weights[0]];
+  home.remove('weights', id);
+  home.log(start);
+  expect(home.file.milestones).toEqual(before);
+  expect(marksAhead(home.file, 'UTC')).toEqual([{ type: 'goal', markKg: 16 }]);
+});
+
+test('the goal counts when the weigh-in that reached it arrives after a newer one', () => {
+  const home = dogOnADiet();
+  home.weighWeekly(18.5, 17, 16.1);
+  home.log({ kind: 'weight', kg: 16, at: '2027-01-28T09:00:00Z' });
+  expect(held(home)).toContain('goal');
+});

@@ -110,7 +110,15 @@ describe('two meals', () => {
     ["breakfast from one person's two devices", BREAKFAST, 0, OWNER, BREAKFAST, true],
     ['one by hand, an hour after breakfast', BREAKFAST, 1, MEMBER, {}, true],
     ['one by hand, hours after breakfast', BREAKFAST, 3, MEMBER, {}, false],
-    ['breakfast and an early dinner', BREAKFAST, 1, MEMBER, { mealNumber: 2 }, false],
+    ['breakfast and an early dinner', BREAKFAST, 3, MEMBER, { mealNumber: 2 }, false],
+    [
+      "breakfast and another's dinner, minutes apart",
+      BREAKFAST,
+      0.2,
+      MEMBER,
+      { mealNumber: 2 },
+      true,
+    ],
     ["one person's wet and dry, by hand", {}, 0, OWNER, { foodId: null }, false],
     ['a second try after a refusal', { kcal: 0, uneatenKcal: 252 }, 1, MEMBER, {}, false],
   ])('%s', (_, first, hours, who, second, isFlagged) => {
@@ -122,8 +130,9 @@ describe('two meals', () => {
   });
 
   test('are not flagged when the second tops up a day that is in budget', () => {
-    const { feed, next, doubled } = kitchen();
+    const { feed, wait, next, doubled } = kitchen();
     feed(OWNER, { mealNumber: 1, kcal: 100 });
+    wait(10);
     feed(OWNER, { mealNumber: 2 });
     feed(MEMBER, { mealNumber: next().number, kcal: next().helpings[0].kcal });
     expect(doubled()).toBeNull();
@@ -147,6 +156,13 @@ test('after a large breakfast, dinner keeps its half can and gives up dry food',
   home.saveFood(STEW);
   feed(OWNER, { kcal: 322 });
   expect(next().helpings.map(({ portion }) => portion.amount)).toEqual([32, 0.5]);
+});
+
+test("a day's whole can, given at breakfast, is not offered again", () => {
+  const { home, feed, next, left } = kitchen();
+  feed(OWNER, { foodId: home.saveFood(STEW).id, kcal: 140 });
+  expect(next().helpings.map(({ food }) => food.name)).toEqual(['Kibble']);
+  expect(left()[0]).toBe('120 g');
 });
 
 test('dinner is not due for a pet that had a late breakfast', () => {

@@ -50,6 +50,8 @@ test.each([
     { name: 'Olive', plan: { direction: 'lose', status: 'active' } },
     { name: 'Pip', plan: { direction: 'grow' } },
   ]);
+  const { changes } = await demo.call('GET', '/sync');
+  expect(changes.map(({ record }) => record.reason)).toContain('adjustment');
   const feeds = await demo.feeds('2027-03-08', '2027-03-15');
   expect(new Set(feeds.map(({ userId }) => userId)).size).toBe(2);
   expect(feeds.filter(({ at }) => at > demo.now())).toEqual([]);

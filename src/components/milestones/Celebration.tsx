@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cameTooFast, uncelebratedBy } from '@core/coaching/milestones';
+import { dayOf } from '@core/days';
 import type { Ledger } from '@core/model/ledger';
 import type { Milestone } from '@core/model/milestone';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
 import { links } from '@/links';
+import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { dataTones, size, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
@@ -29,7 +31,8 @@ function uncelebrated({ user, household, files }: Ledger) {
 function News({ file, milestone }: PetProps & { milestone: Milestone }) {
   const { t } = useTranslation();
   const { pet, plans, weights } = file;
-  const isTooFast = cameTooFast(file, useTimeZone());
+  const timeZone = useTimeZone();
+  const isTooFast = cameTooFast(file, timeZone);
   const units = useUnits();
   const start = plans.find(({ version }) => version === milestone.planVersion);
   const weight = weights.findLast(({ id }) => id === milestone.weightId);
@@ -37,7 +40,10 @@ function News({ file, milestone }: PetProps & { milestone: Milestone }) {
     <Column centred gap="sm">
       <Rosette species={pet.species} />
       <AppText kind="label" tone={dataTones.milestone}>
-        {t('milestones.one')}
+        {describe.joined(
+          t('milestones.one'),
+          format.dayAndMonth(dayOf(milestone.reachedAt, timeZone)),
+        )}
       </AppText>
       <AppText kind="brand" role="heading" centred>
         {t(`milestones.name.${milestone.type}`)}

@@ -1,5 +1,6 @@
 // Everything behind sign-in. Its screens render only once the household is known.
 import { Redirect, Stack } from 'expo-router';
+import { usePreloadCapture } from '@/components/card/usePreloadCapture';
 import { Celebration } from '@/components/milestones/Celebration';
 import { FirstPull } from '@/components/signIn/FirstPull';
 import { NamePrompt } from '@/components/signIn/NamePrompt';
@@ -19,6 +20,7 @@ function SignedIn() {
   useResumeInvite();
   useMovedOutMessage();
   useSubscriptionWatch();
+  usePreloadCapture();
   useReminderTaps();
   return (
     <>

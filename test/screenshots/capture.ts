@@ -27,8 +27,13 @@ async function main() {
       await server.signIn(DEMO_PEOPLE.owner.email),
     );
 
+    await page.goto(server.url);
+    const later = page.getByRole('button', { name: 'Not now' });
+    do await later.click();
+    while (await later.isVisible());
+
     const pictures = [];
-    for (const path of ['/my-pets', `${cat}/assess`, `${dog}/plan`, '/today', `${dog}/chart`]) {
+    for (const path of [`${cat}/assess`, `${dog}/plan`, '/today', `${dog}/chart`, `${dog}/card`]) {
       await page.goto(server.url + path);
       if (path.endsWith('assess')) await page.getByRole('radio').last().dispatchEvent('click');
       await page.waitForTimeout(2500);

@@ -106,14 +106,14 @@ function isSteady({ start, now, readings }: Stretch) {
 
 /** Null for a pet that has not been weighed. */
 export function storyOf(file: PetFile, timeZone: string): Story | null {
-  const { pet, plans, weights } = file;
+  const { pet, weights } = file;
   const now = weights.at(-1);
   if (!now) return null;
   const grownUp = grownUpOn(pet);
   const adultFrom = grownUp ? dayBounds(grownUp, timeZone).start : '';
   const isYoung = now.at < adultFrom;
 
-  const course = isYoung ? null : latestCourse(plans);
+  const course = isYoung ? null : latestCourse(file);
   const planned = course && courseStory(file, course, now);
   if (planned) return planned;
 

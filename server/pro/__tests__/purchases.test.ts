@@ -5,7 +5,7 @@ import { advance, clock, fromNow } from '../../__tests__/support/clock';
 import { outcomesOf, refused, serverForFile, times } from '../../__tests__/support/harness';
 
 const store = createStore(clock);
-const { server, person, ownerWithPet, family, memberOf } = await serverForFile({
+const { server, person, family, memberOf } = await serverForFile({
   purchaseVerifier: store.verifier,
 });
 const SEND = 'PUT /household/subscription';

@@ -39,10 +39,11 @@ function TreatSheet({ file, totals, onClose }: Props & { onClose: () => void }) 
 
   function rowFor(food: Food, kind: (typeof KINDS)[number]) {
     const helping = usualExtra(file, food);
-    function give() {
-      if (!helping) return goTo(links.log({ petId: pet.id, kind, foodId: food.id }));
+    async function give() {
       onClose();
-      return log(entriesFor([helping]), t('today.fed', { what: food.name, name: pet.name }));
+      if (helping)
+        await log(entriesFor([helping]), t('today.fed', { what: food.name, name: pet.name }));
+      else router.push(links.log({ petId: pet.id, kind, foodId: food.id }));
     }
     const timesGiven = totals.feeds.filter(({ foodId }) => foodId === food.id).length;
     return (

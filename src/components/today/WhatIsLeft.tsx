@@ -17,14 +17,14 @@ interface Props extends PetProps {
 
 export function WhatIsLeft({ file, totals, meal, isCompact }: Props) {
   const { t } = useTranslation();
-  // Before anything is given, the plan's own amounts say it better.
-  if (totals.feeds.length === 0) return null;
+  const overKcal = sum(meal?.helpings.map(({ kcal }) => kcal) ?? []) - (totals.leftKcal ?? 0);
+  // At feeding time, a second amount beside the button's would only confuse.
+  if (totals.feeds.length === 0 || (meal?.isDue && overKcal <= 0)) return null;
   const left = whatIsLeft(file, totals, meal?.number ?? null);
   const worded = ({ food, portion }: Amount) =>
     t('left.amountOf', { amount: format.portion(portion), name: food.name });
   const [mains, treat] = [left.mains.map(worded).join(' + '), left.treat && worded(left.treat)];
   if (!mains && !treat) return null;
-  const overKcal = sum(meal?.helpings.map(({ kcal }) => kcal) ?? []) - (totals.leftKcal ?? 0);
   const withTreat = !mains ? 'treat' : meal ? 'orMealsAndTreat' : 'orTreat';
   const form = treat ? withTreat : overKcal > 0 ? 'mealOver' : 'mains';
   return (

@@ -18,15 +18,16 @@ interface Props extends PetProps {
 export function WhatIsLeft({ file, totals, meal, isCompact }: Props) {
   const { t } = useTranslation();
   const overKcal = sum(meal?.helpings.map(({ kcal }) => kcal) ?? []) - (totals.leftKcal ?? 0);
-  // At feeding time, a second amount beside the button's would only confuse.
-  if (totals.feeds.length === 0 || (meal?.isDue && overKcal <= 0)) return null;
+  // With several pets to feed, the buttons' own amounts are enough to read.
+  if (totals.feeds.length === 0 || (isCompact && meal?.isDue && overKcal <= 0)) return null;
   const left = whatIsLeft(file, totals, meal?.number ?? null);
   const worded = ({ food, portion }: Amount) =>
     t('left.amountOf', { amount: format.portion(portion), name: food.name });
   const [mains, treat] = [left.mains.map(worded).join(' + '), left.treat && worded(left.treat)];
   if (!mains && !treat) return null;
   const withTreat = !mains ? 'treat' : meal ? 'orMealsAndTreat' : 'orTreat';
-  const form = treat ? withTreat : overKcal > 0 ? 'mealOver' : 'mains';
+  const withoutTreat = overKcal > 0 ? 'mealOver' : meal && overKcal < 0 ? 'mealsAndAll' : 'mains';
+  const form = treat ? withTreat : withoutTreat;
   return (
     <AppText kind={isCompact ? 'caption' : 'prose'} tone="inkSoft">
       {t(`left.${form}`, { mains, treat, over: format.kcal(overKcal) })}

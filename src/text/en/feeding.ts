@@ -42,6 +42,7 @@ export const feeding = {
     treat: 'There is room for {{treat}}.',
     orTreat: 'Left today: {{mains}}, or {{treat}}.',
     orMealsAndTreat: 'Left today: {{mains}}, or meals as planned and {{treat}}.',
+    mealsAndAll: 'Left today, for meals and extras together: {{mains}}.',
     mealOver: 'Left today: {{mains}}. A full meal goes {{over}} over.',
     treatsOver: 'Treats are {{kcal}} past their 10% of the day.',
   },

@@ -28,10 +28,19 @@ export interface DayBounds {
   end: Instant;
 }
 
-export const dayBounds = (day: Day, timeZone: string): DayBounds => ({
-  start: instantAt(day, '00:00', timeZone),
-  end: instantAt(addDays(day, 1), '00:00', timeZone),
-});
+// Asking a time zone is slow, and every pet asks about the same few days.
+const knownBounds = new Map<string, DayBounds>();
+const MOST_KNOWN_BOUNDS = 1000;
+
+export function dayBounds(day: Day, timeZone: string): DayBounds {
+  const bounds = knownBounds.get(day + timeZone) ?? {
+    start: instantAt(day, '00:00', timeZone),
+    end: instantAt(addDays(day, 1), '00:00', timeZone),
+  };
+  if (knownBounds.size >= MOST_KNOWN_BOUNDS) knownBounds.clear();
+  knownBounds.set(day + timeZone, bounds);
+  return bounds;
+}
 
 export const addDays = (day: Day, days: number) => shift(day, { days });
 export const addMonths = (day: Day, months: number) => shift(day, { months });

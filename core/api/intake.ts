@@ -9,7 +9,13 @@ export const period = z
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Must not be before from' });
 export type Period = z.infer<typeof period>;
 
-const intakeDay = z.object({ day, kcal: z.int(), treatKcal: z.int() });
+const intakeDay = z.object({
+  day,
+  kcal: z.int(),
+  treatKcal: z.int(),
+  /** Foods logged together count as one. */
+  mealCount: z.int(),
+});
 export type IntakeDay = z.infer<typeof intakeDay>;
 
 const loggedFood = z.object({

@@ -7,7 +7,7 @@ import { ceilTo, mean, roundTo } from '../numbers';
 import { withoutSpikes } from '../weights/checks';
 import { adjustedBudget, floorKcal, isAdjusted } from './budget';
 import { runningCourse, type Course } from './course';
-import { expectedPace, shownPace, type CheckUp, type MeasuredPace } from './measuredPace';
+import { expectedPace, paceOver, shownPace, type CheckUp, type MeasuredPace } from './measuredPace';
 import { goalDateFrom } from './pace';
 import type { PlanTerms } from './planTerms';
 
@@ -62,7 +62,7 @@ function steppedTerms(checkUp: CheckUp, factor: number, { weeklyChangePct }: Mea
 function hasStalled(checkUp: CheckUp) {
   const { versions, last } = checkUp.course;
   const onFloorFrom = versions[versions.findLastIndex((v) => v.dailyKcal > last.dailyKcal) + 1];
-  const recent = shownPace(checkUp, STALLED_DAYS);
+  const recent = paceOver(STALLED_DAYS, checkUp);
   return (
     daysOn(onFloorFrom ?? last, checkUp) >= STALLED_DAYS &&
     -(recent?.weeklyChangePct ?? 0) < checkUp.course.weeklyRatePct / 2
@@ -92,9 +92,9 @@ function findingOf(checkUp: CheckUp): Finding | null {
       ...(isPastCeiling ? { outcome: 'raisesFutile' } : { outcome: 'adjust', terms }),
     };
   }
-  // The long fit is slow to see a sudden drop, and no cut may come on top of one.
+  // Even a drop that is too new to be sure of is reason enough not to cut.
   const isDropping =
-    course.direction === 'lose' && shownPace(checkUp, LATELY_DAYS)?.verdict === 'fast';
+    course.direction === 'lose' && paceOver(LATELY_DAYS, checkUp)?.verdict === 'fast';
   if (isDropping) return null;
   const eatenKcal = overeating(checkUp);
   if (eatenKcal) return { ...pace, outcome: 'overfed', eatenKcal };

@@ -15,6 +15,8 @@ const FITTED_DAYS = 182;
 /** After a break this long, what went before says little of the pace now. */
 const BREAK_DAYS = 42;
 const SETTLED_DAYS = 6;
+/** Three weeks are few readings, so they must be past the limit by this share of the weight. */
+const SUDDEN = { days: 20, share: 0.025 };
 
 /** A course as one weigh-in found it. */
 export interface CheckUp {
@@ -47,7 +49,7 @@ export interface MeasuredPace {
   verdict: 'slow' | 'fast' | null;
 }
 
-function paceOf(checkUp: CheckUp, days: number, budgets: Plan[]): MeasuredPace | null {
+function paceOf(checkUp: CheckUp, days: number, budgets: Plan[], leastKg = 0): MeasuredPace | null {
   const { file, course, weight, timeZone } = checkUp;
   const readings = readingsOver(days, checkUp);
   const changePct = weeklyChangePct(readings, budgets);
@@ -60,16 +62,26 @@ function paceOf(checkUp: CheckUp, days: number, budgets: Plan[]): MeasuredPace |
   };
   const weeks = calendarDaysBetween(readings[0].at, weight.at, timeZone) / 7;
   const isShown = (verdict: keyof typeof offByPct) =>
-    roundTo((offByPct[verdict] / 100) * weeks * weight.kg, 0.01) >= SCALE_STEP_KG;
+    roundTo((offByPct[verdict] / 100) * weeks * weight.kg, 0.01) >=
+    Math.max(SCALE_STEP_KG, leastKg);
   return {
     weeklyChangePct: roundTo(changePct, 0.01) || 0,
     verdict: (['slow', 'fast'] as const).find(isShown) ?? null,
   };
 }
 
+/** The long fit is slow to see a loss that has only just become too fast. */
+function suddenDrop(checkUp: CheckUp) {
+  const pace = paceOf(checkUp, SUDDEN.days, [], checkUp.weight.kg * SUDDEN.share);
+  return checkUp.course.direction === 'lose' && pace?.verdict === 'fast' ? pace : null;
+}
+
+export const paceOver = (days: number, checkUp: CheckUp) => paceOf(checkUp, days, []);
+
 /** What the scale has shown, which is what the household is told. */
-export const shownPace = (checkUp: CheckUp, days = FITTED_DAYS) => paceOf(checkUp, days, []);
+export const shownPace = (checkUp: CheckUp) =>
+  suddenDrop(checkUp) ?? paceOver(FITTED_DAYS, checkUp);
 
 /** The pace once the changes of budget so far have taken effect, which is what a review acts on. */
 export const expectedPace = (checkUp: CheckUp) =>
-  paceOf(checkUp, FITTED_DAYS, checkUp.course.versions);
+  suddenDrop(checkUp) ?? paceOf(checkUp, FITTED_DAYS, checkUp.course.versions);

@@ -46,7 +46,8 @@ export function planOn(file: PetFile, day: Day, timeZone: string): Plan | null {
   return versions.findLast((plan) => plan !== null && plan.startsAt < end) ?? null;
 }
 
-const NEWS_DAYS = 3;
+/** How long Today tells of what a weigh-in led to. */
+export const NEWS_DAYS = 3;
 
 /** The newest version, while it is news that a weigh-in changed the budget of a plan with a goal. */
 export function planNews({ plans }: PetFile, now: Instant): Plan | null {

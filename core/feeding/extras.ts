@@ -5,12 +5,15 @@ import { roundTo } from '../numbers';
 import type { Helping } from './guide';
 import { kcalIn, unitsOf } from './portions';
 
-function usualPortion({ feeds }: PetFile, food: Food): Portion | null {
+export const lastPortionOf = ({ feeds }: PetFile, { id }: Food) =>
+  feeds.findLast(({ foodId }) => foodId === id)?.portion;
+
+function usualPortion(file: PetFile, food: Food): Portion | null {
   const [unit] = unitsOf(food);
   const one = unit === 'g' || unit === 'cup' ? null : { amount: 1, unit };
   // A dose is the same each day. A handful of biscuits is not.
   if (food.kind === 'treat' && unit === 'piece') return one;
-  const last = feeds.findLast(({ foodId }) => foodId === food.id)?.portion;
+  const last = lastPortionOf(file, food);
   return last && kcalIn(food, last) !== null ? last : one;
 }
 

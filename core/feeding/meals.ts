@@ -20,6 +20,14 @@ const SCHEDULES: Partial<Record<MealName, string>>[] = [
   { breakfast: '00:00', lunch: '10:30', dinner: '15:00', supper: '19:30' },
 ];
 
+export const USUAL_TIMES: Record<MealName, string> = {
+  breakfast: '08:00',
+  lunch: '12:30',
+  dinner: '18:00',
+  supper: '21:00',
+  only: '18:00',
+};
+
 export const mealNames = (mealsPerDay: number) =>
   Object.keys(SCHEDULES[mealsPerDay - 1] ?? {}) as MealName[];
 
@@ -65,33 +73,52 @@ function helpingsWithin(roomKcal: number, rations: Ration[], mealNumber: number)
   }, []);
 }
 
-export interface NextMeal {
+export interface PlannedMeal {
   number: number;
   name: MealName;
   helpings: Helping[];
+}
+
+/** Null with no food or budget, and once all of the day's food is given. */
+function plannedMeal({ pet, foods }: PetFile, day: DayTotals, number: number): PlannedMeal | null {
+  const name = mealNames(pet.mealsPerDay)[number - 1];
+  const guide = name && day.budgetKcal && feedingGuide(day.budgetKcal, foods, pet.mealsPerDay);
+  if (!guide) return null;
+
+  const roomKcal = guide.mealsKcal - day.servedMealsKcal;
+  const whole = helpingsWithin(Infinity, guide.rations, number);
+  if (roomKcal < LEAST_SHARE_OF_MEAL * sum(whole.map(({ kcal }) => kcal))) return null;
+  const helpings = helpingsWithin(roomKcal, lessWhatWasGiven(guide.rations, day), number);
+  return helpings.length > 0 ? { number, name, helpings } : null;
+}
+
+export interface NextMeal extends PlannedMeal {
   /** False while an earlier meal's hours still run. */
   isDue: boolean;
 }
 
-/** Null with no food or budget, and once the day's meals, or all of their food, are given. */
 export function nextMeal(
-  { pet, foods }: PetFile,
+  file: PetFile,
   today: DayTotals,
   now: Instant,
   timeZone: string,
 ): NextMeal | null {
-  const guide = today.budgetKcal && feedingGuide(today.budgetKcal, foods, pet.mealsPerDay);
-  const due = mealNumberAt(now, pet.mealsPerDay, timeZone);
-  const given = givenMealNumbers(pet, today.feeds, timeZone);
+  const { mealsPerDay } = file.pet;
+  const due = mealNumberAt(now, mealsPerDay, timeZone);
+  const given = givenMealNumbers(file.pet, today.feeds, timeZone);
   const following = Math.max(due, Math.max(0, ...given) + 1);
   // With every meal logged, food that is left was not given. Otherwise it may just not be logged.
-  const number = given.size >= pet.mealsPerDay ? pet.mealsPerDay : following;
-  const name = mealNames(pet.mealsPerDay)[number - 1];
-  if (!guide || !name) return null;
+  const meal = plannedMeal(file, today, given.size >= mealsPerDay ? mealsPerDay : following);
+  return meal && { ...meal, isDue: following === due };
+}
 
-  const roomKcal = guide.mealsKcal - today.servedMealsKcal;
-  const planned = helpingsWithin(Infinity, guide.rations, number);
-  if (roomKcal < LEAST_SHARE_OF_MEAL * sum(planned.map(({ kcal }) => kcal))) return null;
-  const helpings = helpingsWithin(roomKcal, lessWhatWasGiven(guide.rations, today), number);
-  return helpings.length > 0 ? { number, name, helpings, isDue: following === due } : null;
+/** The first of a day's meals whose hours have passed with nothing logged. */
+export function unloggedMeal(file: PetFile, day: DayTotals, now: Instant, timeZone: string) {
+  const { mealsPerDay } = file.pet;
+  const given = givenMealNumbers(file.pet, day.feeds, timeZone);
+  const passed = now < day.bounds.end ? mealNumberAt(now, mealsPerDay, timeZone) - 1 : mealsPerDay;
+  const number = Array.from({ length: passed }, (_, index) => index + 1).find(
+    (each) => !given.has(each),
+  );
+  return number ? plannedMeal(file, day, number) : null;
 }

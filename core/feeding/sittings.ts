@@ -16,13 +16,15 @@ const BOWL_STANDS_HOURS = 24;
 
 const hoursApart = (a: Instant, b: Instant) => Math.abs(daysBetween(a, b)) * 24;
 
+export const areTogether = (a: Instant, b: Instant) => hoursApart(a, b) < TOGETHER_HOURS;
+
 type Meal = Pick<FeedEntry, 'userId' | 'at' | 'foodId' | 'mealNumber'>;
 
 const belongsTo = (sitting: Sitting, meal: Meal) =>
   sitting.every(
     ({ userId, at, foodId, mealNumber }) =>
       userId === meal.userId &&
-      hoursApart(at, meal.at) < TOGETHER_HOURS &&
+      areTogether(at, meal.at) &&
       (foodId === null || foodId !== meal.foodId) &&
       (mealNumber === null || (meal.mealNumber ?? mealNumber) === mealNumber),
   );

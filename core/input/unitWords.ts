@@ -9,7 +9,8 @@ const SPELLINGS = {
   cup: /^cups?$/,
   can: /^(cans?|tins?|trays?|tubs?)$/,
   pouch: /^(pouch(es)?|sachets?|beutel)$/,
-  piece: /^(pieces?|pcs?|treats?|biscuits?|chews?|sticks?|nuggets?|patty|patties|tablets?|stück)$/,
+  piece:
+    /^(pieces?|pcs?|treats?|biscuits?|chews?|sticks?|nuggets?|patty|patties|tablets?|capsules?|tubes?|pumps?|stück)$/,
   kcal: /^(k?cals?|(kilo)?calories?)( me)?$/,
   kJ: /^(kj|kilojoules?)$/,
   MJ: /^(mj|megajoules?)$/,

@@ -1,6 +1,6 @@
 // What one person has asked one phone to remind them of. Times are on the household's wall clock.
 import { z } from 'zod';
-import type { MealName } from '../feeding/meals';
+import { USUAL_TIMES, type MealName } from '../feeding/meals';
 
 const alarm = z.object({ isOn: z.boolean(), time: z.iso.time({ precision: -1 }) });
 
@@ -27,11 +27,11 @@ export const ALL_OFF: ReminderChoices = {
   meals: {
     isOn: false,
     each: {
-      breakfast: { isOn: true, time: '08:00' },
-      lunch: { isOn: true, time: '12:30' },
-      dinner: { isOn: true, time: '18:00' },
-      supper: { isOn: true, time: '21:00' },
-      only: { isOn: true, time: '18:00' },
+      breakfast: { isOn: true, time: USUAL_TIMES.breakfast },
+      lunch: { isOn: true, time: USUAL_TIMES.lunch },
+      dinner: { isOn: true, time: USUAL_TIMES.dinner },
+      supper: { isOn: true, time: USUAL_TIMES.supper },
+      only: { isOn: true, time: USUAL_TIMES.only },
     },
   },
   weighIn: { isOn: false, weekday: 6, time: '09:00' },

@@ -1,6 +1,7 @@
 // What a sitter needs to know of one pet's day: its meals, the treats that fit, and supplements.
 import { planOn } from '../coaching/planHistory';
 import { hasOutgrownWeight } from '../coaching/standing';
+import { lastPortionOf } from '../feeding/extras';
 import { feedingGuide, type Ration } from '../feeding/guide';
 import { mostOf, servingsIn } from '../feeding/portions';
 import type { Day } from '../model/fields';
@@ -23,7 +24,9 @@ export function petDiet(file: PetFile, today: Day, timeZone: string) {
     guide,
     isOutgrown: hasOutgrownWeight(file, plan, today),
     treats: guide ? treats.map((food) => ({ food, most: mostOf(food, guide.treatKcal) })) : [],
-    supplements: foods.filter(({ kind }) => kind === 'supplement'),
+    supplements: foods
+      .filter(({ kind }) => kind === 'supplement')
+      .map((food) => ({ ...food, lastGiven: lastPortionOf(file, food) })),
   };
 }
 

@@ -1,6 +1,7 @@
 // Sums a pet's feeds by day and by food. The server and the device each do so for their own days.
 import type { Intake, IntakeDay, LoggedFood, Period } from '../api/intake';
 import { during } from '../feeding/dayTotals';
+import { areTogether } from '../feeding/sittings';
 import type { FeedEntry } from '../model/entry';
 import { roundTo, sum } from '../numbers';
 import { dayFinder } from './dayFinder';
@@ -24,19 +25,22 @@ function addFood(foods: Map<string, LoggedFood>, more: LoggedFood) {
 export function intakeOf(feeds: Eaten[], period: Period, timeZone: string): Intake {
   const dayOf = dayFinder(timeZone);
   const days = new Map<string, IntakeDay>();
-  const mealDays = new Set<string>();
+  let lastMealAt = '';
   const foods = new Map<string, LoggedFood>();
   for (const { at, kind, foodName, kcal } of during(feeds, periodBounds(period, timeZone))) {
     const day = dayOf(at);
-    const totals = days.get(day) ?? { day, kcal: 0, treatKcal: 0 };
+    const totals = days.get(day) ?? { day, kcal: 0, treatKcal: 0, mealCount: 0 };
     days.set(day, totals);
     totals.kcal += kcal;
     if (kind === 'treat') totals.treatKcal += kcal;
-    if (kind === 'meal') mealDays.add(day);
+    if (kind === 'meal') {
+      if (totals.mealCount === 0 || !areTogether(lastMealAt, at)) totals.mealCount += 1;
+      lastMealAt = at;
+    }
     addFood(foods, { kind, name: foodName, kcal, dayCount: 1, lastDay: day });
   }
   return {
-    days: [...days.values()].filter(({ day }) => mealDays.has(day)),
+    days: [...days.values()].filter(({ mealCount }) => mealCount > 0),
     foods: [...foods.values()],
   };
 }

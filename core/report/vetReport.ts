@@ -80,6 +80,8 @@ export function vetReport(request: ReportRequest) {
     guide: plan && endsToday ? feedingGuide(plan.dailyKcal, foods, pet.mealsPerDay) : null,
     lastFed: intake.foods.filter(({ kind, lastDay }) => kind === 'meal' && lastDay === lastMealDay),
     eaten: meanIntake(intake.days),
+    /** Logged days with a meal missing, which may make the mean too low. */
+    partialDayCount: intake.days.filter(({ mealCount }) => mealCount < pet.mealsPerDay).length,
     plannedKcal: meanBudgetKcal(plans, intake.days),
     intakeCovers: intake.covers,
     /** Whether some of the period's finished days could not be looked at. */

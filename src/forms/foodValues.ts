@@ -1,6 +1,6 @@
 // Between a food, with its place on the menu, and what its form holds.
 import { fillsTheRest } from '@core/feeding/guide';
-import { placeOf, placesFor, type MenuPlace } from '@core/feeding/menu';
+import { placeOf, placesFor, rivalOf, type MenuPlace } from '@core/feeding/menu';
 import { unitsOf, type Label } from '@core/feeding/portions';
 import type { FoodDetails, FoodKind, PortionUnit } from '@core/model/food';
 import { MAX_CHARACTERS } from '@core/model/limits';
@@ -46,8 +46,12 @@ export interface FoodContext {
   others: FoodDetails[];
 }
 
-export const blankFood = (kind: FoodKind): FoodValues => ({
+const isScooped = (food: FoodDetails) => fillsTheRest(food) && unitsOf(food)[0] === 'cup';
+
+/** A pet that is fed by the cup stays so with its next food, if that label gives cups. */
+export const blankFood = (kind: FoodKind, others: FoodDetails[] = []): FoodValues => ({
   ...blankLabel(kind),
+  ...(kind === 'main' && others.some(isScooped) && { serveIn: 'cup' }),
   ...NO_AMOUNTS,
   name: '',
   place: null,
@@ -74,14 +78,16 @@ export function menuQuestion(values: FoodValues, label: Label, others: FoodDetai
   const { places, usual } = placesFor(label, others);
   const place = places.find((each) => each === values.place) ?? usual;
   const filler = others.find(fillsTheRest);
-  const fixed = place === 'fixed' ? { ...values, ...label } : place === 'topsUp' && filler;
-  return { places, place, filler, fixedUnit: fixed ? unitsOf(fixed)[0] : null };
+  const rival = rivalOf(label, others);
+  const fixed =
+    place === 'fixed' || place === 'swaps' ? { ...values, ...label } : place === 'topsUp' && filler;
+  return { places, place, filler, rival, fixedUnit: fixed ? unitsOf(fixed)[0] : null };
 }
 
 export interface FoodEdit {
   food: FoodDetails;
-  /** The food that filled the day until now, with the amount that it is set to. */
-  toppedUp: FoodDetails | null;
+  /** Another food whose place changes with it: one that is now topped up, or swapped out. */
+  moved: FoodDetails | null;
 }
 
 /** All but the name's check, so that a day can be previewed before the food has one. */
@@ -96,18 +102,21 @@ export function readUnnamed(
   const serveIn = unitsOf({ ...energy, kind }).find((unit) => unit === values.serveIn) ?? null;
   const details = { ...context.ids, ...energy, name: name.trim(), kind, serveIn };
   const food = { ...details, onMenu: true, fixedPerDay: null };
-  if (kind !== 'main') return { food, toppedUp: null };
+  if (kind !== 'main') return { food, moved: null };
 
-  const { place, filler, fixedUnit: unit } = menuQuestion(values, energy, context.others);
+  const { place, filler, rival, fixedUnit: unit } = menuQuestion(values, energy, context.others);
   if (!take('place', required(place, t('fields.chooseOne')))) return undefined;
-  if (!unit) return { food: { ...food, onMenu: place !== 'off' }, toppedUp: null };
+  if (!unit) return { food: { ...food, onMenu: place !== 'off' }, moved: null };
 
   const amount = take(`${unit}ADay`, amountIn(values[`${unit}ADay`], unit));
   if (!amount) return undefined;
   const fixedPerDay = { amount, unit };
   return place === 'topsUp' && filler
-    ? { food, toppedUp: { ...filler, fixedPerDay } }
-    : { food: { ...food, fixedPerDay }, toppedUp: null };
+    ? { food, moved: { ...filler, fixedPerDay } }
+    : {
+        food: { ...food, fixedPerDay },
+        moved: place === 'swaps' && rival ? { ...rival, onMenu: false } : null,
+      };
 }
 
 export function readFood(values: FoodValues, context: FoodContext, take: Take<FoodValues>) {

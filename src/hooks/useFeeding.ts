@@ -10,8 +10,11 @@ export function useFeeding() {
   const client = useClient();
   const submit = useSubmit();
 
-  function entriesFor(helpings: Helping[], mealNumber: number | null = null): FeedDetails[] {
-    const at = client.now();
+  function entriesFor(
+    helpings: Helping[],
+    mealNumber: number | null = null,
+    at = client.now(),
+  ): FeedDetails[] {
     return helpings.map(({ food, portion, kcal }) => ({
       id: client.newId(),
       petId: food.petId,

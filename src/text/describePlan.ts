@@ -1,4 +1,5 @@
 // Why a plan changed, in one sentence.
+import { directionTo } from '@core/coaching/goal';
 import { daysBetween } from '@core/days';
 import { feedingGuide, fillsTheRest } from '@core/feeding/guide';
 import type { WeightUnit } from '@core/model/household';
@@ -23,33 +24,40 @@ export function describePace({ name }: Pet, plan: Plan, weeklyChangePct: number)
 export function describeReason(pet: Pet, plan: Plan, unit: WeightUnit) {
   if (plan.reason === 'adjustment')
     return describePace(pet, plan, plan.review?.weeklyChangePct ?? 0);
-  return t(`versions.reason.${plan.reason}`, {
-    name: pet.name,
-    weight: format.weight(plan.startWeightKg, unit),
-    goal: format.roughWeight(plan.goalWeightKg ?? plan.startWeightKg, unit),
+  const weight = format.weight(plan.startWeightKg, unit);
+  const goalKg = plan.goalWeightKg ?? plan.startWeightKg;
+  // A goal that is this weight to 0.1 kg would look like another in pounds.
+  const goal =
+    directionTo(goalKg, plan.startWeightKg) === 'maintain'
+      ? weight
+      : format.roughWeight(goalKg, unit);
+  return t(`versions.reason.${plan.reason}`, { name: pet.name, weight, goal });
+}
+
+const versionBefore = ({ plans }: PetFile, plan: Plan) =>
+  plans.findLast(({ version }) => version < plan.version);
+
+/** Null if the day's food is the same, as when a change is smaller than a mark on the cup. */
+export function portionChange(file: PetFile, plan: Plan) {
+  const [from, to] = [versionBefore(file, plan) ?? plan, plan].map(({ dailyKcal }) => {
+    const rations = feedingGuide(dailyKcal, file.foods, file.pet.mealsPerDay)?.rations;
+    const ration = rations?.find(({ food }) => fillsTheRest(food));
+    return ration && format.portion({ amount: ration.perDay, unit: ration.unit });
   });
+  return from === to ? null : { from, to };
 }
 
 /**
  * "144 g → 136 g" for the version in force. An earlier one may have been fed with another food,
  * so it is told in kcal. Null if the budget did not change.
  */
-export function describeChange({ pet, plans, foods }: PetFile, plan: Plan) {
-  const before = plans.findLast(({ version }) => version < plan.version);
+export function describeChange(file: PetFile, plan: Plan) {
+  const before = versionBefore(file, plan);
   if (!before || before.dailyKcal === plan.dailyKcal) return null;
   // Nobody fed by the estimate that lasted from adding the pet to checking its body.
   if (before.version === 1 && daysBetween(before.startsAt, plan.startsAt) < 1) return null;
-  const [from, to] = [before, plan].map(({ dailyKcal }) => {
-    const rations = feedingGuide(dailyKcal, foods, pet.mealsPerDay)?.rations;
-    const ration = rations?.find(({ food }) => fillsTheRest(food));
-    return ration && format.portion({ amount: ration.perDay, unit: ration.unit });
-  });
-  return plan === plans.at(-1) && from !== to
-    ? t('versions.change', { from, to })
-    : t('versions.change', {
-        from: format.kcal(before.dailyKcal),
-        to: format.kcal(plan.dailyKcal),
-      });
+  const inKcal = { from: format.kcal(before.dailyKcal), to: format.kcal(plan.dailyKcal) };
+  return t('versions.change', (plan === file.plans.at(-1) && portionChange(file, plan)) || inKcal);
 }
 
 export const describeVersion = (file: PetFile, plan: Plan, unit: WeightUnit) =>

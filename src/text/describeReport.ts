@@ -136,7 +136,8 @@ export function careHeadlines(report: VetReport, unit: WeightUnit): Headline[] {
 export const describeScorer = ({ steps }: VetReport['scores'][number]) =>
   t(`report.scoredBy.${steps ? 'owner' : 'vet'}`);
 
-export function intakeHeadlines({ eaten, plannedKcal, intakeCovers }: VetReport): Headline[] {
+export function intakeHeadlines(report: VetReport): Headline[] {
+  const { eaten, partialDayCount, plannedKcal, intakeCovers } = report;
   const count = intakeCovers ? dayCount(intakeCovers) : 0;
   const logged = format.number(eaten?.dayCount ?? 0);
   const treatPct = eaten?.treatPct ?? null;
@@ -146,6 +147,7 @@ export function intakeHeadlines({ eaten, plannedKcal, intakeCovers }: VetReport)
       eaten && format.kcal(eaten.kcal),
       lines(
         intakeCovers && t('report.loggedDays', { logged, days: format.number(count), count }),
+        partialDayCount > 0 && t('report.partialDays', { days: format.number(partialDayCount) }),
         plannedKcal !== null && t('report.planned', { kcal: format.kcal(plannedKcal) }),
       ),
     ),

@@ -74,9 +74,10 @@ function treatsRemark({ guide, treats }: PetDiet): Remark | null {
 
 function supplementsRemark({ supplements }: PetDiet): Remark | null {
   if (supplements.length === 0) return null;
-  const listed = supplements.map(({ name, fixedPerDay }) =>
-    fixedPerDay ? `${name}, ${t('plan.aDay', { amount: format.portion(fixedPerDay) })}` : name,
-  );
+  const listed = supplements.map(({ name, fixedPerDay, lastGiven }) => {
+    if (fixedPerDay) return `${name}, ${t('plan.aDay', { amount: format.portion(fixedPerDay) })}`;
+    return lastGiven ? t('sheet.lastGiven', { name, amount: format.portion(lastGiven) }) : name;
+  });
   return { label: t('today.kind.supplement'), parts: [joined(...listed)] };
 }
 

@@ -92,7 +92,7 @@ test('one tap feeds every pet that is due, and one Undo takes it all back', asyn
   await expect(feedsOn(phone)).toHaveCount(3);
   await phone.tap('Undo');
   await ann.log({ petId: ann.petId, kind: 'meal', kcal: 250 });
-  await phone.tap('Feed 2 due');
+  await phone.tap('Feed 2 due · Rex, Pip');
   await expect(feedsOn(phone)).toHaveText([/Rex|Pip/, /Rex|Pip/, /Biscuit/]);
 });
 
@@ -134,4 +134,24 @@ test('a pet is weighed in the arms, in pounds and ounces, and only the differenc
   await expect
     .poll(async () => (await ann.stored('weights')).at(-1))
     .toMatchObject({ kg: 19.731, note: null });
+});
+
+test('a meal that nobody logged is not offered as food left, and takes one tap to catch up', async ({
+  ann,
+  time,
+  phoneOf,
+}) => {
+  await saveFood(ann, STEW);
+  time.passHours(34);
+  const phone = await phoneOf(ann);
+  await phone.tap(/^Feed dinner/);
+  await phone.sees('Breakfast not logged');
+  await phone.seesNo('Left today');
+  await phone.tap('It was given');
+  await phone.sees('Left today: 16 g of Kibble.');
+
+  await phone.tap('Previous day');
+  await phone.tap('It was given');
+  await phone.sees('Dinner not logged');
+  await expect(feedsOn(phone)).toHaveText([/^8:00/, /^8:00/]);
 });

@@ -29,8 +29,8 @@ onEachBackend((server) => {
 
     expect(await member.intake(petId, YEARS)).toEqual({
       days: [
-        { day: '2015-11-01', kcal: 105, treatKcal: 5 },
-        { day: '2024-12-31', kcal: 60, treatKcal: 0 },
+        { day: '2015-11-01', kcal: 105, treatKcal: 5, mealCount: 1 },
+        { day: '2024-12-31', kcal: 60, treatKcal: 0, mealCount: 1 },
       ],
       foods: [
         { kind: 'meal', name: 'Dry', kcal: 160, dayCount: 2, lastDay: '2024-12-31' },

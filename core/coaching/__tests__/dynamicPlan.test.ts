@@ -254,6 +254,13 @@ describe('a pet that is losing too fast', () => {
     expect(home.plan.dailyKcal).toBe(560);
   });
 
+  test('after weeks on pace is raised within three weeks, and told the new pace', () => {
+    const home = proDog();
+    home.weighWeekly(19.8, 19.6, 19.4, 19.2, 19, 18.8, 18.2, 17.7, 17.1);
+    expect(home.plan.dailyKcal).toBe(590);
+    expect(home.plan.review.weeklyChangePct).toBeCloseTo(-3.1, 1);
+  });
+
   test('keeps its raises, and the advice to see a vet, through a new goal', () => {
     const home = proCat();
     home.weighWeekly(6.3, 6.1, 5.9, 5.75, 5.6);

@@ -36,8 +36,8 @@ test("counts each feed on its household's day, a 25-hour one too", () => {
     fed('11-02T05:00', 400),
   ];
   expect(intakeOf(feeds, NOVEMBER, 'America/New_York').days).toEqual([
-    { day: '2026-11-01', kcal: 30, treatKcal: 0 },
-    { day: '2026-11-02', kcal: 400, treatKcal: 0 },
+    { day: '2026-11-01', kcal: 30, treatKcal: 0, mealCount: 2 },
+    { day: '2026-11-02', kcal: 400, treatKcal: 0, mealCount: 1 },
   ]);
 });
 

@@ -12,7 +12,7 @@ import { MenuFit } from './MenuFit';
 export function DayPreview({ file, edit }: PetProps & { edit: FoodEdit }) {
   const { t } = useTranslation();
   const editedAt = useNow();
-  const edited = [edit.food, edit.toppedUp].flatMap((food) => (food ? { ...food, editedAt } : []));
+  const edited = [edit.food, edit.moved].flatMap((food) => (food ? { ...food, editedAt } : []));
   const unedited = file.foods.filter((food) => !edited.some(({ id }) => id === food.id));
   // The edited food goes first, and so fills the day in place of any other.
   const guide = useGuide(file, [...edited, ...unedited]);

@@ -46,7 +46,7 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
   const others = foods.filter(({ id }) => id !== ids.id);
   const context = { ids, species: pet.species, source, others };
   const { form, values, isDirty, errorCount, submitWith } = useTextForm(
-    food ? foodValues(food) : blankFood(kind),
+    food ? foodValues(food) : blankFood(kind, others),
     (typed, take) => readFood(typed, context, take),
   );
   const leave = useLeaveGuard(isDirty);
@@ -58,9 +58,9 @@ export function FoodForm({ file, food, kind }: PetProps & { food?: Food; kind: F
     if (await submit(...intents)) leave(() => goBack(parent));
   }
 
-  function store({ food: saved, toppedUp }: FoodEdit, correctsPast?: boolean) {
+  function store({ food: saved, moved }: FoodEdit, correctsPast?: boolean) {
     setUnexplained(null);
-    const first: Intent[] = toppedUp ? [{ type: 'saveFood', food: toppedUp }] : [];
+    const first: Intent[] = moved ? [{ type: 'saveFood', food: moved }] : [];
     return finish(...first, { type: 'saveFood', food: saved, correctsPast });
   }
 

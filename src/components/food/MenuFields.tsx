@@ -60,14 +60,18 @@ interface Props extends FoodFields {
 export function MenuFields({ form, values, energy, pet, others, isNew, children }: Props) {
   const { t } = useTranslation();
   const { onChange, error } = useField<FoodValues, MenuPlace | null>({ form, name: 'place' });
-  const { places, place, filler, fixedUnit } = menuQuestion(values, energy, others);
+  const { places, place, filler, rival, fixedUnit } = menuQuestion(values, energy, others);
   const isAlone = !others.some(isServed);
   // A first dry food has nothing to decide.
   if (isNew && isAlone && !isWet(energy) && place === 'fills') return null;
 
   const other = { name: filler?.name ?? '' };
   const filling = filler ? 'replaces' : isAlone ? 'alone' : 'fills';
-  const hint = filler && place && place !== 'topsUp' ? t(`food.placeHint.${place}`, other) : null;
+  const named = (each: MenuPlace) => (each === 'swaps' && rival ? rival : other);
+  const hint =
+    filler && place && place !== 'topsUp'
+      ? t(`food.placeHint.${place === 'swaps' ? 'fills' : place}`, named(place))
+      : null;
   const label = t('food.placeLabel', pet);
   return (
     <>
@@ -75,7 +79,9 @@ export function MenuFields({ form, values, energy, pet, others, isNew, children 
         <ChoiceChips
           {...{ label, onChange }}
           options={places}
-          labelOf={(each: MenuPlace) => t(`food.place.${each === 'fills' ? filling : each}`, other)}
+          labelOf={(each: MenuPlace) =>
+            t(`food.place.${each === 'fills' ? filling : each}`, named(each))
+          }
           value={place}
         />
       </Labelled>

@@ -34,7 +34,7 @@ function ServeIn({ form, values, printed, energy = printed }: Props) {
         label={t('food.serveIn')}
         options={options}
         labelOf={(unit) => (unit === 'g' ? t('food.grams') : t(`units.many.${unit}`))}
-        value={printed.serving ? known[0] : (values.serveIn ?? 'g')}
+        value={printed.serving ? known[0] : ((values.sizeOf && values.serveIn) ?? 'g')}
         onChange={choose}
       />
     </Labelled>

@@ -28,11 +28,14 @@ function uncelebrated({ user, household, files }: Ledger) {
   return self ? atHome.flatMap((file) => uncelebratedBy(file, self)) : [];
 }
 
-function News({ file, milestone }: PetProps & { milestone: Milestone }) {
+function News({
+  file,
+  milestone,
+  isTooFast,
+}: PetProps & { milestone: Milestone; isTooFast: boolean }) {
   const { t } = useTranslation();
   const { pet, plans, weights } = file;
   const timeZone = useTimeZone();
-  const isTooFast = cameTooFast(file, timeZone);
   const units = useUnits();
   const start = plans.find(({ version }) => version === milestone.planVersion);
   const weight = weights.findLast(({ id }) => id === milestone.weightId);
@@ -66,6 +69,7 @@ export function Celebration() {
   const { t } = useTranslation();
   const styles = useStyles();
   const submit = useSubmit();
+  const timeZone = useTimeZone();
   const { top, bottom } = useSafeAreaInsets();
   const segments: string[] = useSegments();
   // So that it closes even if the device cannot store that it was seen.
@@ -79,6 +83,7 @@ export function Celebration() {
   const isCalm = segments.includes('(tabs)') || ['[id]', 'chart'].includes(segments.at(-1) ?? '');
   if (!milestone || !file || !isCalm) return null;
 
+  const isTooFast = cameTooFast(file, timeZone);
   const closeFor = (link?: (petId: string) => string) => () => {
     setClosed([...closed, ...passed.map(keyOf)]);
     void submit({
@@ -100,11 +105,12 @@ export function Celebration() {
       <Column fills centred style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
         <Column key={milestone.id} fills gap="lg" style={styles.column}>
           <ScrollView contentContainerStyle={styles.middle}>
-            <News file={file} milestone={milestone} />
+            <News file={file} milestone={milestone} isTooFast={isTooFast} />
           </ScrollView>
           <TapShield>
             <Column gap="sm">
               <ActionButton
+                look={isTooFast ? 'outline' : 'solid'}
                 icon="share"
                 label={t('milestones.share')}
                 onPress={closeFor(links.card)}

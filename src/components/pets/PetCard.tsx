@@ -37,7 +37,11 @@ export const PetCard = memo(function PetCard({ file }: PetProps) {
           <Column fills>
             <AppText kind="heading">{pet.name}</AppText>
             <AppText kind="caption">
-              {describe.joined(describe.breedName(pet), describe.age(pet, today))}
+              {describe.joined(
+                t(`petForm.${pet.species}`),
+                describe.breedName(pet),
+                describe.age(pet, today),
+              )}
             </AppText>
           </Column>
           <Icon name="forward" tone="inkQuiet" />

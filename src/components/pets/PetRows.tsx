@@ -2,6 +2,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { planOn } from '@core/coaching/planHistory';
+import { dayOf } from '@core/days';
 import { petRef } from '@core/model/ledger';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useTimeZone } from '@/hooks/useClient';
@@ -18,7 +19,8 @@ import { showToast } from '../ui/Toast';
 export function PetRows({ file }: PetProps) {
   const { t } = useTranslation();
   const { pet, assessments, foods } = file;
-  const plan = planOn(file, useToday(), useTimeZone());
+  const [today, timeZone] = [useToday(), useTimeZone()];
+  const plan = planOn(file, today, timeZone);
   const latest = assessments.at(-1);
   const opens = (link: (id: string) => string) => () => router.push(link(pet.id));
   return (
@@ -32,7 +34,14 @@ export function PetRows({ file }: PetProps) {
       <ListRow
         icon="bodyCheck"
         title={t('assessment.title')}
-        detail={latest ? describe.score(latest.score) : t('assessment.none')}
+        detail={
+          latest
+            ? describe.joined(
+                describe.score(latest.score),
+                describe.day(dayOf(latest.createdAt, timeZone), today),
+              )
+            : t('assessment.none')
+        }
         onPress={opens(links.scores)}
       />
       <ListRow

@@ -33,7 +33,9 @@ const openFoods = ({ id }: Pet) => router.push(links.foods(id));
 export function DailyAmount({ pet, dailyKcal, guide }: Props) {
   const { t } = useTranslation();
   const mayManage = useMayManage(pet.id);
-  const [first, ...others] = guide?.rations ?? [];
+  const [first, ...others] = [...(guide?.rations ?? [])].sort(
+    (a, b) => Math.sign(b.perDay) - Math.sign(a.perDay),
+  );
   if (!guide || !first) {
     return (
       <>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { planNews } from '@core/coaching/planHistory';
 import { useUnits } from '@/hooks/useClient';
 import { useNow } from '@/hooks/useClock';
-import { describeVersion } from '@/text/describePlan';
+import { describeVersion, portionChange } from '@/text/describePlan';
 import type { PetProps } from '../shell/withPet';
 import { Notice } from '../ui/Notice';
 
@@ -15,7 +15,7 @@ export function PlanNews({ file }: PetProps) {
     plan && (
       <Notice
         icon="goal"
-        title={t('versions.news', file.pet)}
+        title={t(portionChange(file, plan) ? 'versions.news' : 'versions.smallNews', file.pet)}
         text={describeVersion(file, plan, units)}
       />
     )

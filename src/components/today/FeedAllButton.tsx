@@ -12,7 +12,10 @@ export function FeedAllButton({ files }: { files: PetFile[] }) {
   const { t } = useTranslation();
   const [now, timeZone] = [useNow(), useTimeZone()];
   const { entriesFor, log } = useFeeding();
-  const meals = files.flatMap((file) => dueMeal(file, now, timeZone) ?? []);
+  const meals = files.flatMap((file) => {
+    const meal = dueMeal(file, now, timeZone);
+    return meal ? { ...meal, pet: file.pet } : [];
+  });
   const count = meals.length;
   if (count < 2) return null;
 
@@ -21,10 +24,14 @@ export function FeedAllButton({ files }: { files: PetFile[] }) {
       meals.flatMap(({ helpings, number }) => entriesFor(helpings, number)),
       t('today.fedAll', { count }),
     );
-  const label = count < files.length ? t('today.feedDue', { count }) : t('today.feedAll');
+  const names = meals.map(({ pet }) => pet.name).join(', ');
+  const words =
+    count < files.length
+      ? { label: t('today.feedDue', { count }), note: names }
+      : { label: t('today.feedAll') };
   return (
     <Column fills>
-      <ActionButton label={label} onPress={feed} />
+      <ActionButton {...words} onPress={feed} />
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 // The next planned meal as one tap, with Undo. One that comes soon after another asks first.
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import type { DayTotals } from '@core/feeding/dayTotals';
 import { isServed } from '@core/feeding/guide';
 import type { NextMeal } from '@core/feeding/meals';
 import { useIsOwner } from '@/hooks/useClient';
@@ -39,19 +40,21 @@ export function NextMealButton({ file, meal }: PetProps & { meal: NextMeal }) {
 }
 
 /** In the button's place when there is no meal to offer. */
-export function NoNextMeal({ file: { pet, foods, plans } }: PetProps) {
+export function NoNextMeal({ file: { pet, foods }, totals }: PetProps & { totals: DayTotals }) {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
   if (!foods.some(isServed)) {
     const addFood = () => router.push(links.food(pet.id));
     return isOwner && <ActionButton look="outline" label={t('today.addFood')} onPress={addFood} />;
   }
+  if (totals.budgetKcal === null) return null;
+  if (totals.servedMealsKcal > 0 && totals.kcalByKind.meal === 0) {
+    return <AppText kind="proseStrong">{t(`today.noneEaten.${pet.species}`)}</AppText>;
+  }
   return (
-    plans.length > 0 && (
-      <Row>
-        <Icon name="check" tone="teal" />
-        <AppText kind="proseStrong">{t('today.allFed')}</AppText>
-      </Row>
-    )
+    <Row>
+      <Icon name="check" tone="teal" />
+      <AppText kind="proseStrong">{t('today.allFed')}</AppText>
+    </Row>
   );
 }

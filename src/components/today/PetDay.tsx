@@ -2,10 +2,10 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { NEWS_DAYS } from '@core/coaching/planHistory';
 import { hasOutgrownWeight } from '@core/coaching/standing';
-import { dayTotals, type DayTotals } from '@core/feeding/dayTotals';
-import { nextMeal } from '@core/feeding/meals';
+import { daysBetween } from '@core/days';
+import { dayTotals } from '@core/feeding/dayTotals';
 import type { Day } from '@core/model/fields';
 import { useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
@@ -13,8 +13,8 @@ import { useNames } from '@/hooks/useNames';
 import { useMayLog } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
-import { space } from '@/theme/tokens';
 import { PlanNews } from '../plan/PlanNews';
+import { ReviewAdvice } from '../plan/ReviewAdvice';
 import { WeighInDue } from '../plan/WeighInDue';
 import type { PetProps } from '../shell/withPet';
 import { PendingTag } from '../sync/PendingTag';
@@ -24,11 +24,9 @@ import { Tappable } from '../ui/Tappable';
 import { BudgetBar, BudgetKey } from './BudgetBar';
 import { BudgetRing } from './BudgetRing';
 import { FedTwice } from './FedTwice';
-import { LeftSomeButton } from './LeftSomeButton';
-import { NextMealButton, NoNextMeal } from './NextMealButton';
 import { OverBudget } from './OverBudget';
-import { TreatButton } from './TreatButton';
-import { TreatsOver, WhatIsLeft } from './WhatIsLeft';
+import { TreatsOver } from './WhatIsLeft';
+import { WhatNext } from './WhatNext';
 
 function LastFed({ file }: PetProps) {
   const { t } = useTranslation();
@@ -43,24 +41,6 @@ function LastFed({ file }: PetProps) {
   );
 }
 
-function WhatNext({
-  file,
-  totals,
-  isCompact,
-}: PetProps & { totals: DayTotals; isCompact: boolean }) {
-  const meal = nextMeal(file, totals, useNow(), useTimeZone());
-  return (
-    <>
-      <WhatIsLeft file={file} totals={totals} meal={meal} isCompact={isCompact} />
-      {meal ? <NextMealButton file={file} meal={meal} /> : <NoNextMeal file={file} />}
-      <Row spread wraps style={styles.extras}>
-        <TreatButton file={file} totals={totals} />
-        <LeftSomeButton file={file} />
-      </Row>
-    </>
-  );
-}
-
 interface Props extends PetProps {
   day: Day;
   /** One of several pets takes less room. */
@@ -70,7 +50,8 @@ interface Props extends PetProps {
 export const PetDay = memo(function PetDay({ file, day, isCompact }: Props) {
   const { pet } = file;
   const [timeZone, now, isToday] = [useTimeZone(), useNow(), useToday() === day];
-  const mayFeed = useMayLog(pet) && isToday;
+  const mayLog = useMayLog(pet);
+  const wasJustWeighed = daysBetween(file.weights.at(-1)?.at ?? now, now) < NEWS_DAYS;
   const totals = dayTotals(file, day, timeZone);
   // A past day with no logs is unknown, not a fast.
   const isKnown = isToday || totals.feeds.length > 0;
@@ -99,17 +80,13 @@ export const PetDay = memo(function PetDay({ file, day, isCompact }: Props) {
         {isKnown && <BudgetBar totals={totals} />}
         {isKnown && !isCompact && <BudgetKey totals={totals} />}
         <TreatsOver totals={totals} isCompact={isCompact} />
-        {mayFeed && <WhatNext file={file} totals={totals} isCompact={isCompact} />}
+        {mayLog && <WhatNext {...{ file, day, totals, isCompact }} />}
       </Panel>
       {isToday && <PlanNews file={file} />}
+      {isToday && wasJustWeighed && <ReviewAdvice file={file} vetOnly />}
       <FedTwice pet={pet} totals={totals} />
       <OverBudget totals={totals} />
-      {mayFeed && hasOutgrownWeight(file, totals.plan, now) && <WeighInDue pet={pet} />}
+      {isToday && mayLog && hasOutgrownWeight(file, totals.plan, now) && <WeighInDue pet={pet} />}
     </Column>
   );
-});
-
-const styles = StyleSheet.create({
-  // Their words line up with the card's, while their targets reach into its padding.
-  extras: { marginTop: -space.sm, marginHorizontal: -space.md, marginBottom: -space.md },
 });

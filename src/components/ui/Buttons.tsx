@@ -56,7 +56,7 @@ export function ActionButton(props: Props) {
         </AppText>
         {figure ? <AppText kind="rowTitle" tone={tone} centred>{`·  ${figure}`}</AppText> : null}
         {note ? (
-          <AppText kind="caption" tone={tone} centred style={styles.note}>
+          <AppText kind="caption" tone={tone} centred numberOfLines={1} style={styles.note}>
             {note}
           </AppText>
         ) : null}

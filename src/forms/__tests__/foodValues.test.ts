@@ -60,6 +60,23 @@ test('kibble for a pet on cans sets the cans, and fills the rest', () => {
   const cans = add({ energy: '70 kcal/can' }).food;
   expect(add({ energy: '380', canADay: '1' }, [cans])).toMatchObject({
     food: { onMenu: true, fixedPerDay: null },
-    toppedUp: { onMenu: true, fixedPerDay: { amount: 1, unit: 'can' } },
+    moved: { onMenu: true, fixedPerDay: { amount: 1, unit: 'can' } },
   });
+});
+
+test('a second can is not stacked on the first unasked, and can take its place', () => {
+  const menu = [{ energy: '380' }, { energy: '70 kcal/can', place: 'fixed', canADay: '1' }].map(
+    (typed) => add(typed).food,
+  );
+  const second = { energy: '150 kcal/can', canADay: '½' };
+  expect(add(second, menu)).toBeUndefined();
+  expect(add({ ...second, place: 'swaps' }, menu)).toMatchObject({
+    food: { fixedPerDay: { amount: 0.5 } },
+    moved: { serving: { kcal: 70 }, onMenu: false },
+  });
+});
+
+test.each(['tube', 'pump', 'capsule'])('a %s counts as a piece', (word) => {
+  const { food } = add({ kind: 'supplement', energy: `8.500 kcal/kg; 17 kcal/${word}` });
+  expect(food.serving).toEqual({ unit: 'piece', kcal: 17 });
 });

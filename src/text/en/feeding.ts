@@ -18,6 +18,12 @@ export const feeding = {
     feedDue: 'Feed {{count}} due',
     fedAll: 'Meals logged for {{count}} pets.',
     sheetHint: 'One page for the fridge or a sitter',
+    unlogged: '{{what}} not logged',
+    wasGiven: 'It was given',
+    noneEaten: {
+      cat: 'No logged meal was eaten today. If a cat eats nothing for a day, call your vet.',
+      dog: 'No logged meal was eaten today.',
+    },
     allFed: 'No more meals today',
     addFood: 'Add food to see grams',
     justFedTitle: '{{name}} has just eaten',

@@ -57,6 +57,7 @@ export const foods = {
       alone: 'Fills the day',
       fills: 'Fills the rest',
       replaces: 'In place of {{name}}',
+      swaps: 'In place of {{name}}',
       fixed: 'A set amount',
       topsUp: 'Tops up {{name}}',
       off: 'Not in the plan',

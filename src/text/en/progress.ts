@@ -25,6 +25,7 @@ export const progress = {
     },
     change: '{{from}}\u00a0→\u00a0{{to}}',
     news: 'New portions for {{name}}',
+    smallNews: 'A new budget for {{name}}',
   },
   review: {
     adapts: 'This plan adapts. Weigh {{name}} every week, and it moves by 5% when the pace is off.',
@@ -61,7 +62,7 @@ export const progress = {
     next: {
       first5pct: 'The start is the hardest part. Keep going just as you are.',
       halfway: 'Every measured meal has counted. Keep it steady.',
-      idealBand: 'That is a healthy weight. The plan carries on to the goal.',
+      idealBand: 'That is within the band on the chart. The plan carries on to the goal.',
       goal: 'Well done, both of you. The plan now holds this weight, with new portions.',
       tooFast: 'That came faster than is safe. Check the weight, and if it is right, ask your vet.',
     },

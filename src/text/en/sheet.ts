@@ -1,6 +1,7 @@
 export const sheet = {
   sheet: {
     title: 'Feeding sheet',
+    lastGiven: '{{name}} ({{amount}} last time)',
     fileName: 'Feeding sheet, {{date}}',
     intro: 'For the fridge or a sitter. It is dated today, so print a new one when a plan changes.',
     dated:

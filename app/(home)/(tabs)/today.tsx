@@ -7,14 +7,12 @@ import { ReadOnlyMember } from '@/components/pro/ReadOnly';
 import { Page } from '@/components/shell/Page';
 import { UnsentNotice } from '@/components/sync/UnsentNotice';
 import { DayArrows, WeekDays } from '@/components/today/DayPicker';
-import { DayRail } from '@/components/today/DayRail';
 import { FeedAllButton } from '@/components/today/FeedAllButton';
 import { FeedsGate } from '@/components/today/FeedsGate';
-import { PetDay } from '@/components/today/PetDay';
+import { PetDays } from '@/components/today/PetDays';
 import { ActionButton } from '@/components/ui/Buttons';
 import { Column, Row } from '@/components/ui/Layout';
 import { useIsOwner } from '@/hooks/useClient';
-import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { useShownDay } from '@/hooks/useShownDay';
 import { useIsReadOnlyMember, usePetsWithPlace } from '@/hooks/useTier';
 import { links } from '@/links';
@@ -22,8 +20,7 @@ import * as describe from '@/text/describe';
 
 export default function Today() {
   const { t } = useTranslation();
-  const all = usePetsWithPlace();
-  const files = useFirstScreenful(all, 3);
+  const files = usePetsWithPlace();
   const readOnlyFiles = usePetsWithPlace(false);
   const [isOwner, mayLog] = [useIsOwner(), !useIsReadOnlyMember()];
   const shown = useShownDay();
@@ -43,7 +40,7 @@ export default function Today() {
       <Column fills>
         <ActionButton look="outline" icon="add" label={t('log.open')} onPress={log} />
       </Column>
-      {day === today && <FeedAllButton files={all} />}
+      {day === today && <FeedAllButton files={files} />}
     </Row>
   );
   return (
@@ -58,12 +55,7 @@ export default function Today() {
       <ActivePetChoice />
       <ReadOnlyMember />
       <FeedsGate day={day}>
-        <Column gap="md">
-          {files.map((file) => (
-            <PetDay key={file.pet.id} file={file} day={day} isCompact={files.length > 1} />
-          ))}
-        </Column>
-        <DayRail files={files} day={day} />
+        <PetDays files={files} day={day} />
       </FeedsGate>
       <PetLinks label={t('readOnly.tag')} files={readOnlyFiles} />
     </Page>

@@ -4,7 +4,7 @@ import { servedKcal, type FeedEntry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import type { Pet } from '../model/pet';
-import { roundTo, sum } from '../numbers';
+import { sum } from '../numbers';
 import type { DayTotals } from './dayTotals';
 import { feedingGuide, helpingOf, type Helping, type Ration } from './guide';
 import { kcalPerUnit } from './portions';

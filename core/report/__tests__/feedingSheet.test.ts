@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dogOnADiet, homeWith } from '../../__tests__/home';
-import { kcalIn } from '../../feeding/portions';
-import { mostOf } from '../../feeding/portions';
+import { kcalIn, mostOf } from '../../feeding/portions';
 import { missingFood, petDiet, withoutAScale } from '../feedingSheet';
 
 const treat = (kcal, unit = 'piece') =>

@@ -50,7 +50,7 @@ export const report = {
     },
     plan: 'Daily plan',
     intake: 'Mean intake',
-    partialDays: 'A meal is missing on {{days}}',
+    partialDays: 'A meal is missing on {{days}} of those',
     loggedDays_one: 'Logged on {{logged}} of 1 day',
     loggedDays_other: 'Logged on {{logged}} of {{days}} days',
     planned: '{{kcal}} was planned',

@@ -12,7 +12,7 @@ import { FeedsGate } from '@/components/today/FeedsGate';
 import { PetDays } from '@/components/today/PetDays';
 import { ActionButton } from '@/components/ui/Buttons';
 import { Column, Row } from '@/components/ui/Layout';
-import { useIsOwner } from '@/hooks/useClient';
+import { useIsOwner, useLedger } from '@/hooks/useClient';
 import { useShownDay } from '@/hooks/useShownDay';
 import { useIsReadOnlyMember, usePetsWithPlace } from '@/hooks/useTier';
 import { links } from '@/links';
@@ -20,13 +20,14 @@ import * as describe from '@/text/describe';
 
 export default function Today() {
   const { t } = useTranslation();
-  const files = usePetsWithPlace();
+  // Not the pets themselves, or each meal would redraw the whole screen.
+  const hasPets = useLedger(({ files }) => Object.values(files).some(({ pet }) => !pet.archived));
   const readOnlyFiles = usePetsWithPlace(false);
   const [isOwner, mayLog] = [useIsOwner(), !useIsReadOnlyMember()];
   const shown = useShownDay();
   const { day, today } = shown;
 
-  if (files.length === 0) {
+  if (!hasPets) {
     return (
       <Page kind="tab" title={t('tabs.today')} footer={isOwner && <AddPetButton isFirst />}>
         <UnsentNotice />
@@ -40,7 +41,7 @@ export default function Today() {
       <Column fills>
         <ActionButton look="outline" icon="add" label={t('log.open')} onPress={log} />
       </Column>
-      {day === today && <FeedAllButton files={files} />}
+      {day === today && <FeedAllButton />}
     </Row>
   );
   return (
@@ -55,7 +56,7 @@ export default function Today() {
       <ActivePetChoice />
       <ReadOnlyMember />
       <FeedsGate day={day}>
-        <PetDays files={files} day={day} />
+        <PetDays day={day} />
       </FeedsGate>
       <PetLinks label={t('readOnly.tag')} files={readOnlyFiles} />
     </Page>

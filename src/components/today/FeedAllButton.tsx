@@ -1,15 +1,16 @@
 // Feeds, in one tap, every pet whose meal is due. One that has just eaten is left out.
 import { useTranslation } from 'react-i18next';
 import { dueMeal } from '@core/feeding/sittings';
-import type { PetFile } from '@core/model/ledger';
 import { useTimeZone } from '@/hooks/useClient';
 import { useNow } from '@/hooks/useClock';
 import { useFeeding } from '@/hooks/useFeeding';
+import { usePetsWithPlace } from '@/hooks/useTier';
 import { ActionButton } from '../ui/Buttons';
 import { Column } from '../ui/Layout';
 
-export function FeedAllButton({ files }: { files: PetFile[] }) {
+export function FeedAllButton() {
   const { t } = useTranslation();
+  const files = usePetsWithPlace();
   const [now, timeZone] = [useNow(), useTimeZone()];
   const { entriesFor, log } = useFeeding();
   const meals = files.flatMap((file) => {

@@ -2,6 +2,7 @@
 import { useDeferredValue } from 'react';
 import type { Day } from '@core/model/fields';
 import type { PetFile } from '@core/model/ledger';
+import { usePetsWithPlace } from '@/hooks/useTier';
 import { Column } from '../ui/Layout';
 import { DayRail } from './DayRail';
 import { PetDay } from './PetDay';
@@ -9,7 +10,8 @@ import { PetDay } from './PetDay';
 const IN_SIGHT = 3;
 const NONE_YET: PetFile[] = [];
 
-export function PetDays({ files, day }: { files: PetFile[]; day: Day }) {
+export function PetDays({ day }: { day: Day }) {
+  const files = usePetsWithPlace();
   const deferred = useDeferredValue(files, NONE_YET);
   const drawn = files.flatMap((file, index) =>
     index < IN_SIGHT ? file : (deferred.find(({ pet }) => pet.id === file.pet.id) ?? []),

@@ -6,7 +6,7 @@ import { forgetAttempts } from '../auth/throttle';
 import type { Database } from '../db/database';
 import { signInMails } from '../db/schema/auth';
 import { households, users } from '../db/schema/households';
-import { assessments, feeds, pets, weights } from '../db/schema/records';
+import { assessments, feeds, milestones, pets, weights } from '../db/schema/records';
 import type { Services } from '../services';
 import { raiseRevision, underLock, type Locked } from './lock';
 import { giveEmptyHousehold, leaveHouseholdBehind } from './members';
@@ -42,6 +42,11 @@ async function removeAuthor(db: Database, householdId: string, userId: string) {
     `);
     if (rowCount) await raiseRevision(db, householdId, rowCount);
   }
+  // No device needs to hear of this.
+  await db
+    .update(milestones)
+    .set({ seenBy: sql`array_remove(${milestones.seenBy}, ${userId})` })
+    .where(eq(milestones.householdId, householdId));
 }
 
 async function emptyOwnHousehold(locked: Locked) {

@@ -4,7 +4,7 @@ import { feedBody, petBody, stamp, weightBody } from '../../__tests__/support/bo
 import { advance, fromNow } from '../../__tests__/support/clock';
 import { serverForFile } from '../../__tests__/support/harness';
 
-const { server, family } = await serverForFile();
+const { server, family, rowsHolding } = await serverForFile();
 
 async function aWeekIntoADiet() {
   const { owner, member } = await family();
@@ -27,6 +27,8 @@ it('makes one version and one milestone of two weights logged at once', async ()
   const { plans, milestones } = await file();
   expect(plans.slice(2)).toMatchObject([{ dailyKcal: 590, review: { weeklyChangePct: -5 } }]);
   expect(milestones).toMatchObject([{ type: 'first5pct', seenBy: [member.id] }]);
+  await member.ok('DELETE /account');
+  expect(await rowsHolding(member.id)).toEqual([]);
 });
 
 it('cuts nothing for a pet whose logs are well over budget', async () => {

@@ -49,13 +49,14 @@ const LEAST_SHARE_OF_MEAL = 0.2;
 const TRIM_TOLERANCE = 0.15;
 
 /** Drops a set amount from meals once it has been given, so that one can a day stays one can. */
-export const lessWhatWasGiven = (rations: Ration[], { feeds }: DayTotals) =>
+export const lessWhatWasGiven = (rations: Ration[], { feeds }: DayTotals, nextNumber: number) =>
   rations.map((ration) => {
     const { food, unit, perDay, perMeal } = ration;
     if (!food.fixedPerDay) return ration;
     const givenKcal = sum(feeds.filter(({ foodId }) => foodId === food.id).map(servedKcal));
     const left = perDay - givenKcal / (kcalPerUnit(food, unit) ?? Infinity);
-    const fits = (meal: number, amount: number) => sum(perMeal.slice(meal)) - amount / 2 <= left;
+    const fits = (meal: number, amount: number) =>
+      sum(perMeal.slice(nextNumber - 1, meal)) + amount / 2 <= left;
     return { ...ration, perMeal: perMeal.map((amount, meal) => (fits(meal, amount) ? amount : 0)) };
   });
 
@@ -88,7 +89,7 @@ function plannedMeal({ pet, foods }: PetFile, day: DayTotals, number: number): P
   const roomKcal = guide.mealsKcal - day.servedMealsKcal;
   const whole = helpingsWithin(Infinity, guide.rations, number);
   if (roomKcal < LEAST_SHARE_OF_MEAL * sum(whole.map(({ kcal }) => kcal))) return null;
-  const helpings = helpingsWithin(roomKcal, lessWhatWasGiven(guide.rations, day), number);
+  const helpings = helpingsWithin(roomKcal, lessWhatWasGiven(guide.rations, day, number), number);
   return helpings.length > 0 ? { number, name, helpings } : null;
 }
 

@@ -43,10 +43,12 @@ export function whatIsLeft(
   const { budgetKcal, servedMealsKcal } = totals;
   const leftKcal = totals.leftKcal ?? 0;
   const guide = budgetKcal ? feedingGuide(budgetKcal, file.foods, file.pet.mealsPerDay) : null;
-  const toCome = lessWhatWasGiven(guide?.rations ?? [], totals).map(({ food, unit, perMeal }) => {
-    const amount = nextMealNumber ? sum(perMeal.slice(nextMealNumber - 1)) : 0;
-    return { food, portion: { amount, unit }, kcal: amount * (kcalPerUnit(food, unit) ?? 0) };
-  });
+  const toCome = lessWhatWasGiven(guide?.rations ?? [], totals, nextMealNumber ?? 1).map(
+    ({ food, unit, perMeal }) => {
+      const amount = nextMealNumber ? sum(perMeal.slice(nextMealNumber - 1)) : 0;
+      return { food, portion: { amount, unit }, kcal: amount * (kcalPerUnit(food, unit) ?? 0) };
+    },
+  );
 
   // The food that fills the day takes up the slack. With none, the last on the menu does.
   const filler = toCome.find(({ food }) => fillsTheRest(food)) ?? toCome.at(-1);

@@ -7,7 +7,7 @@ export const ALLOWANCES = ['pets', 'members', 'assessments'] as const;
 export type Allowance = (typeof ALLOWANCES)[number];
 
 /** What a tier has or has not. */
-export const FEATURES = ['dynamicPlans', 'reports', 'cleanCards'] as const;
+const FEATURES = ['dynamicPlans', 'reports', 'cleanCards'] as const;
 export type Feature = (typeof FEATURES)[number];
 
 export const PERKS = [...ALLOWANCES, ...FEATURES] as const;
@@ -38,7 +38,7 @@ export const TIERS: Record<TierName, Tier> = {
 
 type Subscription = Pick<Household, 'proActive' | 'proExpiresAt'>;
 
-export const isPro = ({ proActive, proExpiresAt }: Subscription, now: Instant) =>
+const isPro = ({ proActive, proExpiresAt }: Subscription, now: Instant) =>
   proActive && (proExpiresAt === null || proExpiresAt > now);
 
 export const tierNameOf = (subscription: Subscription, now: Instant): TierName =>

@@ -36,7 +36,7 @@ export interface EnergyChoices {
 }
 
 const KCAL_PER: Record<EnergyUnit, number> = { kcal: 1, kJ: 1 / 4.184, MJ: 1000 / 4.184 };
-export const STORED_KCAL_STEP = 0.001;
+const STORED_KCAL_STEP = 0.001;
 
 const measureFor = (basis: EnergyBasis) =>
   basis === '100g' ? measureOf(100, 'g') : measureOf(1, basis);

@@ -51,7 +51,7 @@ export function portionChange(file: PetFile, plan: Plan) {
  * "144 g → 136 g" for the version in force. An earlier one may have been fed with another food,
  * so it is told in kcal. Null if the budget did not change.
  */
-export function describeChange(file: PetFile, plan: Plan) {
+function describeChange(file: PetFile, plan: Plan) {
   const before = versionBefore(file, plan);
   if (!before || before.dailyKcal === plan.dailyKcal) return null;
   // Nobody fed by the estimate that lasted from adding the pet to checking its body.

@@ -1,7 +1,7 @@
 // Offers the foods of the household's other pets, so that a label is typed only once.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import type { Food, FoodKind } from '@core/model/food';
 import { usePetFiles } from '@/hooks/useClient';
 import { describeEnergy } from '@/text/describeFood';
@@ -44,18 +44,16 @@ export function CopyFood({ file, kind, onPick }: Props) {
       <ActionButton look="outline" icon="copy" label={t('food.copy')} onPress={open} />
       {isOpen && (
         <Sheet title={t('food.copyTitle')} onClose={() => setOpen(false)}>
-          <ScrollView>
-            <RowGroup>
-              {[...offered].map(([key, food]) => (
-                <ListRow
-                  key={key}
-                  title={food.name}
-                  detail={describeEnergy(food)}
-                  onPress={() => pick(food)}
-                />
-              ))}
-            </RowGroup>
-          </ScrollView>
+          <RowGroup>
+            {[...offered].map(([key, food]) => (
+              <ListRow
+                key={key}
+                title={food.name}
+                detail={describeEnergy(food)}
+                onPress={() => pick(food)}
+              />
+            ))}
+          </RowGroup>
         </Sheet>
       )}
     </>

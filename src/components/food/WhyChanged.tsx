@@ -1,7 +1,6 @@
 // Asks whether a new energy is a new recipe or a correction, since only a correction changes history.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import type { Pet } from '@core/model/pet';
 import type { Energy } from '@/forms/labelValues';
 import { describeEnergy } from '@/text/describeFood';
@@ -27,28 +26,29 @@ export function WhyChanged({ pet, before, after, onSave, onClose }: Props) {
   const [cause, setCause] = useState<(typeof CAUSES)[number]>('food');
   const title = t('food.changed.title');
   return (
-    <Sheet title={title} onClose={onClose}>
-      <ScrollView>
-        <Column gap="lg">
-          <AppText>
-            {t('food.changed.text', {
-              before: describeEnergy(before),
-              after: describeEnergy(after),
-            })}
-          </AppText>
-          <Column gap="sm" role="radiogroup" aria-label={title}>
-            {CAUSES.map((each) => (
-              <ChoiceCard key={each} isChosen={each === cause} onPress={() => setCause(each)}>
-                <AppText kind="rowTitle">{t(`food.changed.${each}`)}</AppText>
-                <AppText>{t(`food.changed.${each}Detail`, pet)}</AppText>
-              </ChoiceCard>
-            ))}
-          </Column>
-        </Column>
-      </ScrollView>
-      <TapShield>
-        <ActionButton label={t('common.save')} onPress={() => onSave(cause === 'slip')} />
-      </TapShield>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <TapShield>
+          <ActionButton label={t('common.save')} onPress={() => onSave(cause === 'slip')} />
+        </TapShield>
+      }
+    >
+      <AppText>
+        {t('food.changed.text', {
+          before: describeEnergy(before),
+          after: describeEnergy(after),
+        })}
+      </AppText>
+      <Column gap="sm" role="radiogroup" aria-label={title}>
+        {CAUSES.map((each) => (
+          <ChoiceCard key={each} isChosen={each === cause} onPress={() => setCause(each)}>
+            <AppText kind="rowTitle">{t(`food.changed.${each}`)}</AppText>
+            <AppText>{t(`food.changed.${each}Detail`, pet)}</AppText>
+          </ChoiceCard>
+        ))}
+      </Column>
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 // After Pro ends, asks the owner which pet stays active.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import type { Pet } from '@core/model/pet';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useIsOwner, useLedger, usePetFiles } from '@/hooks/useClient';
@@ -31,27 +30,30 @@ function ChoiceSheet({ onClose }: { onClose: () => void }) {
     act();
   };
   return (
-    <Sheet title={t('readOnly.chooseAction')} onClose={onClose}>
+    <Sheet
+      title={t('readOnly.chooseAction')}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          look="outline"
+          label={t('pro.see')}
+          onPress={closeAnd(() => offerPro('pets'))}
+        />
+      }
+    >
       <AppText>{t('readOnly.chooseHow')}</AppText>
-      <ScrollView>
-        <RowGroup>
-          {usePetFiles().map(({ pet }) => (
-            <ListRow
-              key={pet.id}
-              leading={<PetPortrait species={pet.species} size={36} />}
-              title={pet.name}
-              detail={describe.breedName(pet)}
-              trailing={null}
-              onPress={closeAnd(() => makeActive(pet))}
-            />
-          ))}
-        </RowGroup>
-      </ScrollView>
-      <ActionButton
-        look="outline"
-        label={t('pro.see')}
-        onPress={closeAnd(() => offerPro('pets'))}
-      />
+      <RowGroup>
+        {usePetFiles().map(({ pet }) => (
+          <ListRow
+            key={pet.id}
+            leading={<PetPortrait species={pet.species} size={36} />}
+            title={pet.name}
+            detail={describe.breedName(pet)}
+            trailing={null}
+            onPress={closeAnd(() => makeActive(pet))}
+          />
+        ))}
+      </RowGroup>
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 // Corrects the last meal to what was really eaten: as a whole, or food by food.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { eatenShareOf, splitByShare } from '@core/feeding/leftovers';
 import { lastSitting, type Sitting } from '@core/feeding/sittings';
 import { servedKcal, type FeedEntry } from '@core/model/entry';
@@ -41,32 +40,31 @@ function LeftSomeSheet({ file: { pet }, sitting, onClose }: Props) {
   }
 
   return (
-    <Sheet title={t('leftSome.title')} onClose={onClose}>
-      <ScrollView>
-        <TapShield>
-          <Column gap="lg">
-            <AppText>{t('leftSome.question', { name: pet.name, when })}</AppText>
-            <EatenShare
-              label={sitting.length > 1 ? t('leftSome.wholeMeal') : t('leftSome.eaten')}
-              value={isEven ? eatenShareOf(first) : null}
-              onChange={correctAll}
-            />
-            {sitting.length > 1 &&
-              sitting.map((feed) => (
-                <EatenShare
-                  key={feed.id}
-                  label={describe.entryTitle(feed)}
-                  value={eatenShareOf(feed)}
-                  onChange={(share) => correct([feed], share)}
-                />
-              ))}
-            {pet.species === 'cat' && (
-              <AppText kind="caption">{t('plan.catsMustEat', pet)}</AppText>
-            )}
-          </Column>
-        </TapShield>
-      </ScrollView>
-      {sitting.length > 1 && <ActionButton label={t('leftSome.done')} onPress={onClose} />}
+    <Sheet
+      title={t('leftSome.title')}
+      onClose={onClose}
+      footer={sitting.length > 1 && <ActionButton label={t('leftSome.done')} onPress={onClose} />}
+    >
+      <TapShield>
+        <Column gap="lg">
+          <AppText>{t('leftSome.question', { name: pet.name, when })}</AppText>
+          <EatenShare
+            label={sitting.length > 1 ? t('leftSome.wholeMeal') : t('leftSome.eaten')}
+            value={isEven ? eatenShareOf(first) : null}
+            onChange={correctAll}
+          />
+          {sitting.length > 1 &&
+            sitting.map((feed) => (
+              <EatenShare
+                key={feed.id}
+                label={describe.entryTitle(feed)}
+                value={eatenShareOf(feed)}
+                onChange={(share) => correct([feed], share)}
+              />
+            ))}
+          {pet.species === 'cat' && <AppText kind="caption">{t('plan.catsMustEat', pet)}</AppText>}
+        </Column>
+      </TapShield>
     </Sheet>
   );
 }

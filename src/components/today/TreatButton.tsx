@@ -2,7 +2,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import type { DayTotals } from '@core/feeding/dayTotals';
 import { usualExtra } from '@core/feeding/extras';
 import { treatRoomKcal } from '@core/feeding/whatIsLeft';
@@ -72,27 +71,25 @@ function TreatSheet({ file, totals, onClose }: Props & { onClose: () => void }) 
           {room > 0 ? t('treats.room', { kcal: format.kcal(room) }) : t('treats.noRoom')}
         </AppText>
       )}
-      <ScrollView>
-        <TapShield>
-          <Column gap="md">
-            {saved.length > 0 && <RowGroup>{saved}</RowGroup>}
-            <RowGroup>
+      <TapShield>
+        <Column gap="md">
+          {saved.length > 0 && <RowGroup>{saved}</RowGroup>}
+          <RowGroup>
+            <ListRow
+              icon="edit"
+              title={t('log.justKcal')}
+              onPress={() => goTo(links.log({ petId: pet.id, kind: 'treat', foodId: NO_FOOD }))}
+            />
+            {useIsOwner() && (
               <ListRow
-                icon="edit"
-                title={t('log.justKcal')}
-                onPress={() => goTo(links.log({ petId: pet.id, kind: 'treat', foodId: NO_FOOD }))}
+                icon="add"
+                title={t('log.addFood.treat')}
+                onPress={() => goTo(links.food(pet.id, { kind: 'treat' }))}
               />
-              {useIsOwner() && (
-                <ListRow
-                  icon="add"
-                  title={t('log.addFood.treat')}
-                  onPress={() => goTo(links.food(pet.id, { kind: 'treat' }))}
-                />
-              )}
-            </RowGroup>
-          </Column>
-        </TapShield>
-      </ScrollView>
+            )}
+          </RowGroup>
+        </Column>
+      </TapShield>
     </Sheet>
   );
 }

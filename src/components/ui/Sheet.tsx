@@ -1,7 +1,7 @@
 // A bottom sheet. Render it only while it is open.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, size, space } from '@/theme/tokens';
@@ -13,12 +13,14 @@ import { Column, Row } from './Layout';
 interface Props {
   title: string;
   onClose: () => void;
-  /** Takes the screen's height, for a list. */
+  /** Takes the screen's height, for a list that scrolls by itself. */
   isTall?: boolean;
+  /** Stays in sight beneath what scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, isTall, children }: Props) {
+export function Sheet({ title, onClose, isTall, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -48,7 +50,14 @@ export function Sheet({ title, onClose, isTall, children }: Props) {
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          {children}
+          {isTall ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <Column gap="lg">{children}</Column>
+            </ScrollView>
+          )}
+          {footer}
         </Column>
       </KeyboardAvoidingView>
     </Modal>

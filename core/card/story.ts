@@ -6,7 +6,7 @@ import { heldMilestones } from '../coaching/milestones';
 import { dayBounds, daysBetween } from '../days';
 import type { WeightEntry } from '../model/entry';
 import type { PetFile } from '../model/ledger';
-import { milestoneType, type Milestone, type MilestoneType } from '../model/milestone';
+import type { Milestone, MilestoneType } from '../model/milestone';
 import { median } from '../numbers';
 import { withoutSpikes } from '../weights/checks';
 
@@ -52,8 +52,6 @@ function stretchOf(weights: WeightEntry[], start: WeightEntry, now: WeightEntry)
 const beyond = ({ direction }: Course, fromKg: number, kg: number) =>
   direction === 'lose' ? fromKg - kg : kg - fromKg;
 
-const rank = ({ type }: Milestone) => milestoneType.options.indexOf(type);
-
 /** The course's newest milestone that still describes the pet. */
 function standingMilestone(file: PetFile, course: Course, now: WeightEntry) {
   const { first, goalKg, endedBy } = course;
@@ -65,10 +63,10 @@ function standingMilestone(file: PetFile, course: Course, now: WeightEntry) {
     const wayKg = beyond(course, first.startWeightKg, markKg);
     return beyond(course, now.kg, markKg) <= Math.min(markKg * SLIP.ofWeight, wayKg * SLIP.ofWay);
   };
-  const standing = heldMilestones(file)
-    .filter((milestone) => milestone.planVersion === first.version && stands(milestone))
-    .sort((a, b) => daysBetween(b.reachedAt, a.reachedAt) || rank(a) - rank(b));
-  return standing.at(-1)?.type ?? null;
+  const standing = heldMilestones(file).findLast(
+    (milestone) => milestone.planVersion === first.version && stands(milestone),
+  );
+  return standing?.type ?? null;
 }
 
 /** Null once the pet has left the weight at which the course ended, in either direction. */

@@ -5,9 +5,10 @@ import { errorReply, Refusal, STATUS_BY_CODE } from '@core/api/errors';
 import { intake } from '@core/api/intake';
 import { newInvite } from '@core/api/invites';
 import { feedHistory, syncPage } from '@core/api/sync';
-import { batchReceipt, receipt, type Write } from '@core/api/writes';
+import { batchReceipt, receipt } from '@core/api/writes';
 import { parseJson } from '@/data/stored';
 import { Unreachable, type Backend, type SignedInBackend } from './backend';
+import { callFor } from './writeCalls';
 
 const TIMEOUT_MS = 15_000;
 /** For calls that may carry hundreds of records over a poor connection, or wait on a mail server. */
@@ -80,37 +81,6 @@ export function createRequest(apiUrl: string, token?: string) {
     }
   }
   return request;
-}
-
-function callFor(write: Write): Call {
-  const { type, petId, ...body } = { petId: '', ...write };
-  switch (write.type) {
-    case 'savePet':
-      return { method: 'POST', path: '/pets', body };
-    case 'saveFood':
-      return { method: 'POST', path: '/foods', body };
-    case 'saveEntry':
-      return { method: 'POST', path: '/entries', body };
-    case 'assess':
-      return { method: 'POST', path: '/assessments', body: { ...body, petId } };
-    case 'setGoal':
-      return { method: 'PUT', path: `/plans/${petId}`, body };
-    case 'correctDrift':
-      return { method: 'POST', path: `/plans/${petId}/drift`, body };
-    case 'seeMilestones':
-      return { method: 'POST', path: `/pets/${petId}/milestones/seen`, body };
-    case 'setActivePet':
-      return { method: 'PUT', path: '/household/active-pet', body: { ...body, petId } };
-    case 'saveProfile':
-      return { method: 'PATCH', path: '/account', body };
-    case 'setTimeZone':
-      return { method: 'PATCH', path: '/household', body };
-    case 'remove': {
-      const { ref } = write;
-      const withinPet = ref.collection === 'pets' ? '' : `/${ref.collection}/${ref.id}`;
-      return { method: 'DELETE', path: `/pets/${ref.petId}${withinPet}` };
-    }
-  }
 }
 
 function signedInBackend(apiUrl: string, token: string): SignedInBackend {

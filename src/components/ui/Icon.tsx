@@ -16,6 +16,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import Hand from 'lucide-react-native/icons/hand';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import List from 'lucide-react-native/icons/list';
@@ -23,6 +24,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Minus from 'lucide-react-native/icons/minus';
+import Pause from 'lucide-react-native/icons/pause';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -32,6 +34,7 @@ import Share from 'lucide-react-native/icons/share';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -78,7 +81,10 @@ const GLYPHS = {
   report: FileText,
   print: Printer,
   download: Download,
+  upload: Upload,
   reminder: Bell,
+  health: HeartPulse,
+  pause: Pause,
 };
 
 export type IconName = keyof typeof GLYPHS;

@@ -4,8 +4,11 @@ import { card } from './card';
 import { coaching } from './coaching';
 import { common } from './common';
 import { crash } from './crash';
+import { exporting } from './exporting';
 import { feeding } from './feeding';
 import { foods } from './foods';
+import { health } from './health';
+import { importing } from './importing';
 import { pets } from './pets';
 import { pro } from './pro';
 import { problems } from './problems';
@@ -21,8 +24,11 @@ export const en = {
   ...coaching,
   ...common,
   ...crash,
+  ...exporting,
   ...feeding,
   ...foods,
+  ...health,
+  ...importing,
   ...pets,
   ...pro,
   ...problems,

@@ -1,0 +1,34 @@
+// The route that carries each write.
+import type { Write } from '@core/api/writes';
+import type { Call } from './httpBackend';
+
+export function callFor(write: Write): Call {
+  const { type, petId, ...body } = { petId: '', ...write };
+  switch (write.type) {
+    case 'savePet':
+      return { method: 'POST', path: '/pets', body };
+    case 'saveFood':
+      return { method: 'POST', path: '/foods', body };
+    case 'saveEntry':
+      return { method: 'POST', path: '/entries', body };
+    case 'assess':
+      return { method: 'POST', path: '/assessments', body: { ...body, petId } };
+    case 'setGoal':
+      return { method: 'PUT', path: `/plans/${petId}`, body };
+    case 'correctDrift':
+      return { method: 'POST', path: `/plans/${petId}/drift`, body };
+    case 'seeMilestones':
+      return { method: 'POST', path: `/pets/${petId}/milestones/seen`, body };
+    case 'setActivePet':
+      return { method: 'PUT', path: '/household/active-pet', body: { ...body, petId } };
+    case 'saveProfile':
+      return { method: 'PATCH', path: '/account', body };
+    case 'setTimeZone':
+      return { method: 'PATCH', path: '/household', body };
+    case 'remove': {
+      const { ref } = write;
+      const withinPet = ref.collection === 'pets' ? '' : `/${ref.collection}/${ref.id}`;
+      return { method: 'DELETE', path: `/pets/${ref.petId}${withinPet}` };
+    }
+  }
+}

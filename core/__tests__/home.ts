@@ -80,6 +80,10 @@ export function homeWith(details, kg, { timeZone = 'UTC', pro = false } = {}) {
     score: (vetScore) => home.send({ type: 'assess', petId, vetScore }),
     setGoal: (goalWeightKg, weeklyRatePct?) =>
       home.send({ type: 'setGoal', petId, goalWeightKg, weeklyRatePct }),
+    setHealth: (...conditions) => home.send({ type: 'setHealth', petId, conditions }),
+    pause: () => home.send({ type: 'setPlanStatus', petId, status: 'paused' }),
+    resume: () => home.send({ type: 'setPlanStatus', petId, status: 'active' }),
+    setVetKcal: (dailyKcal) => home.send({ type: 'setVetKcal', petId, dailyKcal }),
     saveFood: (food) =>
       home.send({
         type: 'saveFood',

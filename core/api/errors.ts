@@ -23,6 +23,10 @@ export const STATUS_BY_CODE = {
   needs_weight: 409,
   needs_assessment: 409,
   plan_changed: 409,
+  /** The plan must be resumed first. */
+  plan_paused: 409,
+  /** The pet's health rules out any budget but its vet's. */
+  needs_vet: 409,
   already_member: 409,
   household_has_pets: 409,
   household_has_members: 409,

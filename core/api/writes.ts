@@ -6,7 +6,7 @@ import { foodDetails } from '../model/food';
 import { displayName, weightUnit } from '../model/household';
 import { recordRef } from '../model/ledger';
 import { milestoneType } from '../model/milestone';
-import { petDetails, score, steps, weightKg } from '../model/pet';
+import { condition, petDetails, score, steps, weightKg } from '../model/pet';
 import { problem } from './errors';
 
 const stamp = z.object({
@@ -34,6 +34,19 @@ export const writes = {
   }),
   /** Takes up the offer of 10% more or less, made when a pet drifts from a goal it reached. */
   correctDrift: writeOf('correctDrift', { petId: id, planVersion: z.int().positive() }),
+  /** Takes up the offer of 10% more, made when a pet is losing weight too fast. */
+  slowLoss: writeOf('slowLoss', { petId: id, planVersion: z.int().positive() }),
+  /** `active` goes back to a worked-out plan, from a pause or from the vet's figure. */
+  setPlanStatus: writeOf('setPlanStatus', { petId: id, status: z.enum(['paused', 'active']) }),
+  setVetKcal: writeOf('setVetKcal', { petId: id, dailyKcal: z.int().positive() }),
+  setHealth: writeOf('setHealth', {
+    petId: id,
+    conditions: z.array(condition).max(condition.options.length),
+  }),
+  /** Says when a pet that is not eating last ate or, with null, that it is eating. */
+  noteAppetite: writeOf('noteAppetite', { petId: id, notEatingSince: instant.nullable() }),
+  /** Says that the weight lost so far has a known cause. */
+  explainLoss: writeOf('explainLoss', { petId: id }),
   /** Notes that the caller has seen these celebrations. */
   seeMilestones: writeOf('seeMilestones', {
     petId: id,
@@ -55,6 +68,12 @@ export const write = z.discriminatedUnion('type', [
   writes.assess,
   writes.setGoal,
   writes.correctDrift,
+  writes.slowLoss,
+  writes.setPlanStatus,
+  writes.setVetKcal,
+  writes.setHealth,
+  writes.noteAppetite,
+  writes.explainLoss,
   writes.seeMilestones,
   writes.remove,
   writes.saveProfile,

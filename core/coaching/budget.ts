@@ -14,13 +14,13 @@ const ACTIVITY = { low: 0.9, normal: 1, high: 1.2 };
 const FLOOR = 0.8;
 
 /** Resting energy requirement (RER). */
-const restingKcal = (kg: number) => 70 * kg ** 0.75;
+export const restingKcal = (kg: number) => 70 * kg ** 0.75;
 
 export const floorKcal = (goalKg: number) => FLOOR * restingKcal(goalKg);
 
 type Terms = Pick<Working, 'method' | 'basisKg' | 'factor'> & Partial<Working>;
 
-/** Every budget passes through here, so none is under the floor. */
+/** Every budget but a vet's passes through here, so none is under the floor. */
 export function budgetFrom(terms: Terms, goalKg: number): Budget {
   const working = {
     baseKcal: restingKcal(terms.basisKg),
@@ -70,3 +70,19 @@ export const adjustedBudget = (lastKcal: number, factor: number, goalKg: number)
   budgetFrom({ method: 'adjusted', basisKg: goalKg, baseKcal: lastKcal, factor }, goalKg);
 
 export const isAdjusted = ({ working }: Budget) => working.method === 'adjusted';
+
+export const vetBudget = (dailyKcal: number, basisKg: number): Budget => ({
+  dailyKcal,
+  working: {
+    method: 'vet',
+    basisKg,
+    baseKcal: dailyKcal,
+    factor: 1,
+    activityFactor: 1,
+    breedFactor: 1,
+    raisedToFloor: false,
+  },
+});
+
+export const isVetsFigure = ({ working, status }: Pick<Plan, 'working' | 'status'>) =>
+  working.method === 'vet' && status !== 'paused';

@@ -2,6 +2,7 @@
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
 import { differsBy, weightBehind } from '../weights/checks';
+import { isVetsFigure } from './budget';
 
 type History = Pick<PetFile, 'plans' | 'weights'>;
 
@@ -14,8 +15,16 @@ export function startError(plan: Plan, { weights }: History) {
   return start ? differsBy(start.kg, plan.startWeightKg) : 0;
 }
 
-/** Whether the owner set this version's goal, by hand or with a score. */
-export const isChosen = ({ reason }: Plan) => reason === 'goal' || reason === 'assessment';
+const CHOICES: Plan['reason'][] = ['goal', 'assessment', 'health', 'paused', 'resumed', 'vet'];
+
+/** Whether the owner decided on this version, rather than the scale. */
+export const isChosen = ({ reason }: Plan) => CHOICES.includes(reason);
+
+/** A pause, or a vet's figure with no goal. Nothing moves such a plan but its owner. */
+export const isOnHold = (plan: Plan) =>
+  plan.status === 'paused' || (isVetsFigure(plan) && plan.goalWeightKg === null);
+
+export const isHeld = ({ plans }: Pick<PetFile, 'plans'>) => plans.slice(-1).some(isOnHold);
 
 const SAME_TERMS = ['weightId', 'startWeightKg', 'goalWeightKg', 'dailyKcal', 'status'] as const;
 
@@ -23,10 +32,22 @@ const restores = (plan: Plan, earlier: Plan) =>
   plan.review?.weightId === earlier.review?.weightId &&
   SAME_TERMS.every((term) => plan[term] === earlier[term]);
 
-/** Leaves out each correction that puts an earlier version back, with the versions that it undid. */
+/** A plan picks up where it left off, unless the weight has moved far meanwhile. */
+function dropEndedHold(standing: Plan[], next: Plan) {
+  const from = standing.findLastIndex((plan) => !isOnHold(plan)) + 1;
+  const heldAtKg = standing[from]?.startWeightKg;
+  if (heldAtKg && differsBy(next.startWeightKg, heldAtKg) <= WORTH_REPLANNING)
+    standing.length = from;
+}
+
+/**
+ * Leaves out each hold that is over, and each correction that puts an earlier version back, with
+ * the versions that it undid.
+ */
 export function standingVersions(plans: Plan[]): Plan[] {
   const standing: Plan[] = [];
   for (const plan of plans) {
+    if (!isOnHold(plan)) dropEndedHold(standing, plan);
     const earlier =
       plan.reason === 'correction' &&
       standing.findLast((other) => restores(plan, other) || isChosen(other));

@@ -5,7 +5,7 @@ import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
 import { ceilTo, mean, roundTo } from '../numbers';
 import { withoutSpikes } from '../weights/checks';
-import { adjustedBudget, floorKcal, isAdjusted } from './budget';
+import { adjustedBudget, floorKcal, isAdjusted, isVetsFigure } from './budget';
 import { runningCourse, type Course } from './course';
 import { expectedPace, paceOver, shownPace, type CheckUp, type MeasuredPace } from './measuredPace';
 import { goalDateFrom } from './pace';
@@ -104,7 +104,7 @@ function findingOf(checkUp: CheckUp): Finding | null {
 
 function newestCheckUp(file: PetFile, timeZone: string): CheckUp | null {
   const [course, weight] = [runningCourse(file), file.weights.at(-1)];
-  return course && weight ? { file, course, weight, timeZone } : null;
+  return course && weight && !isVetsFigure(course.last) ? { file, course, weight, timeZone } : null;
 }
 
 /** The new terms that the newest weigh-in calls for, if any. */

@@ -4,14 +4,25 @@ import { gramsPerDay } from '../feeding/guide';
 import type { Day, Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
+import { isVetsFigure } from './budget';
 import { isChosen } from './course';
 import { GROWN_WEIGHT_WITHIN_DAYS, grownUpOn } from './growth';
 import { estimateTerms, type PlanTerms } from './planTerms';
 
 export type Occasion = Pick<Plan, 'reason' | 'writeId' | 'startsAt'>;
 
-export function nextVersion(file: PetFile, terms: PlanTerms, occasion: Occasion): Plan {
+export const gramsUnder = ({ status, dailyKcal }: PlanTerms, { foods }: PetFile) =>
+  status === 'paused' ? null : gramsPerDay(dailyKcal, foods);
+
+const ENDS_VETS_FIGURE: Plan['reason'][] = ['vet', 'health', 'paused', 'resumed'];
+
+/** Every version is made here, so no new goal, score or weigh-in can move a vet's figure. */
+export function nextVersion(file: PetFile, wanted: PlanTerms, occasion: Occasion): Plan {
   const last = file.plans.at(-1);
+  const terms =
+    last && isVetsFigure(last) && !ENDS_VETS_FIGURE.includes(occasion.reason)
+      ? { ...wanted, dailyKcal: last.dailyKcal, working: last.working, review: null }
+      : wanted;
   const version = (last?.version ?? 0) + 1;
   return {
     ...terms,
@@ -20,7 +31,7 @@ export function nextVersion(file: PetFile, terms: PlanTerms, occasion: Occasion)
     petId: file.pet.id,
     version,
     startsAt: last && last.startsAt > occasion.startsAt ? last.startsAt : occasion.startsAt,
-    gramsPerDay: gramsPerDay(terms.dailyKcal, file.foods),
+    gramsPerDay: gramsUnder(terms, file),
   };
 }
 
@@ -39,11 +50,15 @@ export function grownUpVersion(file: PetFile, day: Day, timeZone: string): Plan 
   return nextVersion(file, estimateTerms(file.pet, weight), occasion);
 }
 
-/** The version in force at the end of `day`, so that a past day keeps the budget that it had. */
+/**
+ * The version in force at the end of `day`, so that a past day keeps the budget that it had. Null
+ * while the plan is paused, as there is then no budget.
+ */
 export function planOn(file: PetFile, day: Day, timeZone: string): Plan | null {
   const { end } = dayBounds(day, timeZone);
   const versions = [...file.plans, grownUpVersion(file, day, timeZone)];
-  return versions.findLast((plan) => plan !== null && plan.startsAt < end) ?? null;
+  const plan = versions.findLast((version) => version !== null && version.startsAt < end);
+  return plan && plan.status !== 'paused' ? plan : null;
 }
 
 /** How long Today tells of what a weigh-in led to. */

@@ -11,6 +11,7 @@ import {
   adjustedBudget,
   gainBudget,
   isAdjusted,
+  isVetsFigure,
   lossBudget,
   maintenanceBudget,
   steppedBudget,
@@ -23,7 +24,7 @@ import {
   isNear,
   type Scored,
 } from './goal';
-import { growthBudget } from './growth';
+import { growthBudget, isGrowing } from './growth';
 import { goalDateFrom, safeRatePct } from './pace';
 
 export type PlanTerms = Omit<
@@ -36,7 +37,7 @@ type Weight = Pick<WeightEntry, 'id' | 'kg'>;
 /** After a diet the maintenance formula would be a jump of half, and about half of pets regain. */
 const AFTER_DIET = 1.1;
 
-const steadyAt = (weight: Weight) =>
+export const steadyAt = (weight: Weight) =>
   ({
     weightId: weight.id,
     startWeightKg: weight.kg,
@@ -54,16 +55,12 @@ export const estimateTerms = (pet: PetDetails, weight: Weight): PlanTerms => ({
   ...maintenanceBudget(pet, weight.kg),
 });
 
-export const growthTerms = (
-  pet: PetDetails,
-  weight: Weight,
-  score: number | null,
-  today: Day,
-): PlanTerms => ({
-  ...steadyAt(weight),
-  direction: 'grow',
-  ...growthBudget(pet, weight.kg, score, today),
-});
+/** A plan with no goal: for growth, or else the estimate. */
+export function openTerms({ pet, assessments }: PetFile, weight: Weight, today: Day): PlanTerms {
+  if (!isGrowing(pet, today)) return estimateTerms(pet, weight);
+  const budget = growthBudget(pet, weight.kg, assessments.at(-1)?.score ?? null, today);
+  return { ...steadyAt(weight), direction: 'grow', ...budget };
+}
 
 export interface GoalRequest extends Pick<PetFile, 'pet' | 'plans' | 'weights'> {
   scored: Scored;
@@ -82,8 +79,14 @@ function hasDieted({ plans, weights, weight }: GoalRequest) {
   );
 }
 
-function holdingBudget(request: GoalRequest, goalKg: number) {
-  const last = request.plans.at(-1);
+/** A pause fed nothing, and what a vet gave for an illness says little of a healthy pet's needs. */
+const budgetToBuildOn = ({ plans }: GoalRequest) =>
+  plans.findLast(
+    (plan) => plan.status !== 'paused' && (plan.direction !== 'maintain' || !isVetsFigure(plan)),
+  );
+
+export function holdingBudget(request: GoalRequest, goalKg: number) {
+  const last = budgetToBuildOn(request);
   if (last?.working.method === 'lastBudget') return steppedBudget(last.dailyKcal, 1, goalKg);
   return last?.direction === 'lose' && hasDieted(request)
     ? steppedBudget(last.dailyKcal, AFTER_DIET, goalKg)
@@ -91,10 +94,11 @@ function holdingBudget(request: GoalRequest, goalKg: number) {
 }
 
 /** A new goal takes away no food that the scale has shown the pet to need. */
-function courseBudget({ pet, weight, plans }: GoalRequest, direction: Direction, goalKg: number) {
+function courseBudget(request: GoalRequest, direction: Direction, goalKg: number) {
+  const { pet, weight } = request;
   const formula =
     direction === 'lose' ? lossBudget(pet, goalKg) : gainBudget(pet, weight.kg, goalKg);
-  const last = plans.at(-1);
+  const last = budgetToBuildOn(request);
   const wasRaised =
     last?.direction === direction && isAdjusted(last) && last.dailyKcal > formula.dailyKcal;
   return wasRaised ? adjustedBudget(last.dailyKcal, 1, goalKg) : formula;
@@ -103,9 +107,10 @@ function courseBudget({ pet, weight, plans }: GoalRequest, direction: Direction,
 const NEVER = { over: 'gain', ideal: null, under: 'lose' } as const;
 
 /** A diet cuts a third of the food, so a wobble of the scale must not start one. */
-function courseTo(goalKg: number, { scored, weight, plans }: GoalRequest) {
+function courseTo(goalKg: number, request: GoalRequest) {
+  const { scored, weight } = request;
   const direction = directionTo(goalKg, weight.kg);
-  const isWobble = isNear(goalKg, weight.kg) && plans.at(-1)?.direction !== direction;
+  const isWobble = isNear(goalKg, weight.kg) && budgetToBuildOn(request)?.direction !== direction;
   return isWobble || direction === NEVER[bandOf(scored.score)] ? 'maintain' : direction;
 }
 

@@ -7,14 +7,17 @@ import { within } from '../model/limits';
 import type { Assessment } from '../model/pet';
 import type { Plan } from '../model/plan';
 import { differsBy, weightBehind, withoutSpikes } from '../weights/checks';
-import { standingVersions, WORTH_REPLANNING } from './course';
+import { isVetsFigure } from './budget';
+import { isHeld, standingVersions, WORTH_REPLANNING } from './course';
 import { goalLimitsKg, isNear, type Scored } from './goal';
 import { GROWN_WEIGHT_WITHIN_DAYS, isGrowing } from './growth';
+import { needsVet } from './health';
+import { pausedTerms, vetTerms } from './holds';
 import { grownUpVersion } from './planHistory';
 import {
   estimateTerms,
   goalTerms,
-  growthTerms,
+  openTerms,
   reachedTerms,
   reaches,
   type PlanTerms,
@@ -41,9 +44,15 @@ interface Review {
   scoredKgBefore: number | undefined;
 }
 
+/** Food that was added because weight was falling must not go as the formula follows it down. */
+const isStillRaised = ({ weights }: PetFile, current: Plan, formula: PlanTerms) =>
+  current.dailyKcal > formula.dailyKcal &&
+  differsBy(formula.startWeightKg, current.startWeightKg) < 0.25 &&
+  weights.some(({ id }) => id === current.review?.weightId);
+
 /** A plan with no goal follows the newest weight. */
 function reviewOpenPlan({ file, today, timeZone }: Review, weight: WeightEntry): Revision | null {
-  const { pet, plans, assessments } = file;
+  const { pet, plans } = file;
   const current = plans.at(-1);
   const growing = isGrowing(pet, today);
   if (!growing && current?.direction === 'grow') {
@@ -51,13 +60,11 @@ function reviewOpenPlan({ file, today, timeZone }: Review, weight: WeightEntry):
     const terms = isRecent ? estimateTerms(pet, weight) : grownUpVersion(file, today, timeZone);
     return terms && { reason: 'grownUp', terms };
   }
-  const terms = growing
-    ? growthTerms(pet, weight, assessments.at(-1)?.score ?? null, today)
-    : estimateTerms(pet, weight);
+  const terms = openTerms(file, weight, today);
   const isSame =
     current?.goalWeightKg === null &&
     current.direction === terms.direction &&
-    current.dailyKcal === terms.dailyKcal;
+    (current.dailyKcal === terms.dailyKcal || isStillRaised(file, current, terms));
   return isSame ? null : { reason: growing ? 'growth' : 'estimate', terms };
 }
 
@@ -68,6 +75,8 @@ function restsOnWrongWeight({ file, scoredKgBefore }: Review, course: Plan, scor
   return start !== undefined && differsBy(start.kg, course.startWeightKg) > tolerance;
 }
 
+const STEPS: Plan['reason'][] = ['adjustment', 'drift', 'tooFast'];
+
 /** A plan with a goal stands until the goal is reached or a weight behind it proves wrong. */
 function reviewGoalPlan(review: Review, weight: WeightEntry, scored: Scored): Revision | null {
   const { file, today } = review;
@@ -77,7 +86,7 @@ function reviewGoalPlan(review: Review, weight: WeightEntry, scored: Scored): Re
   const latest = sinceScore.at(-1);
   const active = sinceScore.filter(({ status }) => status === 'active');
   // The version that set the goal, and the newest to have stepped its budget since.
-  const aim = active.findLast(({ reason }) => reason !== 'adjustment' && reason !== 'drift');
+  const aim = active.findLast(({ reason }) => !STEPS.includes(reason));
   const pursuit = active.at(-1);
   const request = { ...file, scored, weight, today };
   if (!latest || !pursuit || !aim?.goalWeightKg) {
@@ -114,7 +123,13 @@ function reviewGoalPlan(review: Review, weight: WeightEntry, scored: Scored): Re
 export function reviewPlan(review: Review): Revision | null {
   const { file, today, timeZone } = review;
   const weight = file.weights.at(-1);
-  if (!weight) return null;
+  if (!weight || isHeld(file)) return null;
+  const vetKcal = file.plans.slice(-1).find(isVetsFigure)?.dailyKcal;
+  if (needsVet(file)) {
+    const terms = vetKcal ? vetTerms({ ...review, weight }, vetKcal) : pausedTerms(file, weight);
+    return { reason: 'health', terms };
+  }
   const scored = isGrowing(file.pet, today) ? null : adultScore(file, timeZone);
-  return scored ? reviewGoalPlan(review, weight, scored) : reviewOpenPlan(review, weight);
+  if (scored) return reviewGoalPlan(review, weight, scored);
+  return vetKcal ? null : reviewOpenPlan(review, weight);
 }

@@ -11,7 +11,14 @@ import { median } from '../numbers';
 import { differsBy, SCORE_WITHIN_DAYS } from '../weights/checks';
 import { TREND_WINDOW } from '../weights/trend';
 import { ownIdealKg } from './bodyCondition';
-import { gainBudget, lossBudget, maintenanceBudget, steppedBudget, type Budget } from './budget';
+import {
+  gainBudget,
+  isVetsFigure,
+  lossBudget,
+  maintenanceBudget,
+  steppedBudget,
+  type Budget,
+} from './budget';
 import { runningCourse } from './course';
 import { defaultGoalKg, goalLimitsKg, idealBandKg, type Scored } from './goal';
 import { isGrowing } from './growth';
@@ -68,7 +75,8 @@ export const isLargeChange = ({ startWeightKg, goalWeightKg }: PlanTerms) =>
 export function goalToReplan(terms: PlanTerms, pet: PetDetails, scored: Scored): number | null {
   const { goalWeightKg: goalKg, startWeightKg, dailyKcal } = terms;
   const { method, basisKg } = terms.working;
-  if (goalKg === null || method === 'growth' || method === 'lastBudget') return null;
+  if (goalKg === null || method === 'growth' || method === 'lastBudget' || method === 'vet')
+    return null;
   const isAllowed = method === 'maintenance' || within(goalKg, goalLimitsKg(scored, startWeightKg));
   if (!isAllowed) return defaultGoalKg(scored);
   // What the scale has shown outweighs what the formula would now say.
@@ -86,7 +94,7 @@ export const hasOutgrownWeight = ({ weights }: PetFile, plan: Plan | null, now: 
 /** A new diet, for a pet that has put on too much for 10% less to take off. */
 export function courseBackToGoal(request: GoalRequest): PlanTerms | null {
   const plan = request.plans.at(-1);
-  if (plan?.direction !== 'maintain' || !plan.goalWeightKg) return null;
+  if (plan?.direction !== 'maintain' || !plan.goalWeightKg || isVetsFigure(plan)) return null;
   const terms = goalTerms({ ...request, goalKg: plan.goalWeightKg });
   const hasStrayed = differsBy(request.weight.kg, plan.goalWeightKg) > 0.08;
   return hasStrayed && terms.direction === 'lose' ? terms : null;
@@ -104,7 +112,7 @@ export interface DriftOffer {
 /** 10% less or more, for a pet whose trend has left the weight that it is meant to hold. */
 export function driftOffer({ plans, weights }: PetFile): DriftOffer | null {
   const plan = plans.at(-1);
-  if (!plan?.goalWeightKg || plan.direction !== 'maintain') return null;
+  if (!plan?.goalWeightKg || plan.direction !== 'maintain' || isVetsFigure(plan)) return null;
   // Readings from the diet before would look like regain.
   const recent = weights.slice(-TREND_WINDOW).filter(({ at }) => at > plan.startsAt);
   if (recent.length < DRIFT_READINGS) return null;

@@ -46,7 +46,11 @@ export type EntryDetails = z.infer<typeof entryDetails>;
 export const ENTRY_KINDS = [...feedKind.options, 'weight'] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
-export const weightEntry = weightDetails.extend(authorship);
+export const weightEntry = weightDetails.extend({
+  ...authorship,
+  /** The import that brought it. Null for a weigh-in that someone logged. */
+  importId: id.nullable().default(null),
+});
 export type WeightEntry = z.infer<typeof weightEntry>;
 
 export const feedEntry = feedDetails.extend(authorship);

@@ -27,7 +27,20 @@ export const petDetails = z.object({
 });
 export type PetDetails = z.infer<typeof petDetails>;
 
-export const pet = petDetails.extend({ createdAt: instant, editedAt: instant });
+export const condition = z.enum(['pregnant', 'nursing', 'diabetic', 'ill', 'unexplainedLoss']);
+export type Condition = z.infer<typeof condition>;
+
+/** Kept apart from the details, so that no edit to those can put an ill pet back on a diet. */
+export const health = z.object({
+  conditions: z.array(condition).default([]),
+  /** When someone last said whether the pet is eating, and when it last ate if it is not. */
+  appetiteNotedAt: instant.nullable().default(null),
+  notEatingSince: instant.nullable().default(null),
+  /** Weight lost before this has a known cause, and raises no alert. */
+  lossExplainedAt: instant.nullable().default(null),
+});
+
+export const pet = petDetails.extend({ ...health.shape, createdAt: instant, editedAt: instant });
 export type Pet = z.infer<typeof pet>;
 
 /** 1 thin, 2 ideal, 3 heavy. */

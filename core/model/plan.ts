@@ -4,10 +4,10 @@ import { day, id, instant } from './fields';
 
 /** How a budget was reached, kept with it so that later edits to the pet cannot change the story. */
 const working = z.object({
-  method: z.enum(['loss', 'gain', 'maintenance', 'growth', 'lastBudget', 'adjusted']),
+  method: z.enum(['loss', 'gain', 'maintenance', 'growth', 'lastBudget', 'adjusted', 'vet']),
   /** The weight whose resting energy the sum starts from. */
   basisKg: z.number(),
-  /** Resting energy, or the previous budget for `lastBudget` and `adjusted`. */
+  /** Resting energy, the previous budget for `lastBudget` and `adjusted`, or the vet's figure. */
   baseKcal: z.number(),
   factor: z.number(),
   activityFactor: z.number(),
@@ -31,6 +31,11 @@ export const plan = z.object({
     'drift',
     'adjustment',
     'correction',
+    'tooFast',
+    'health',
+    'paused',
+    'resumed',
+    'vet',
   ]),
   /** The write that made this version. */
   writeId: id.nullable(),
@@ -38,7 +43,7 @@ export const plan = z.object({
   /** The weigh-in behind `startWeightKg`. */
   weightId: id,
   startWeightKg: z.number(),
-  /** Null for a growing pet and for one not yet assessed, whose plans follow each weigh-in. */
+  /** Null for a pet that is growing, not yet assessed, paused or in its vet's care. */
   goalWeightKg: z.number().nullable(),
   direction: z.enum(['lose', 'gain', 'maintain', 'grow']),
   weeklyRatePct: z.number().nullable(),
@@ -46,9 +51,10 @@ export const plan = z.object({
   dailyKcal: z.int(),
   /** As last fed under this version. Null with no food, or one not known by weight. */
   gramsPerDay: z.int().nullable(),
+  /** A paused version sets no budget. Its `dailyKcal` is the one that it stopped. */
   status: z.enum(['active', 'reached', 'paused']),
   working,
-  /** For an adjustment: the weigh-in that led to it, and the weekly change found, negative for a loss. */
+  /** For a step taken for the pace: the weigh-in that led to it, and the weekly change found, negative for a loss. */
   review: z.object({ weightId: id, weeklyChangePct: z.number() }).nullable().default(null),
 });
 export type Plan = z.infer<typeof plan>;

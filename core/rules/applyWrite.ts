@@ -7,8 +7,11 @@ import type { Change, Ledger } from '../model/ledger';
 import type { WriteContext } from './context';
 import { saveEntry } from './entries';
 import { saveFood } from './foods';
+import { explainLoss, noteAppetite, setHealth } from './health';
+import { setPlanStatus, setVetKcal } from './holds';
 import { savePet } from './pets';
-import { assess, correctDrift, keepPlanInStep, madeBy, setGoal, storeGrownUpPlan } from './plans';
+import { correctDrift, slowLoss } from './offers';
+import { assess, keepPlanInStep, madeBy, setGoal, storeGrownUpPlan } from './plans';
 import { requireWritable } from './readOnly';
 import { remove } from './remove';
 import { scopeOf } from './scope';
@@ -46,6 +49,18 @@ function changesOf(ledger: Ledger, write: RecordWrite, context: WriteContext): C
       return setGoal(ledger, write, context);
     case 'correctDrift':
       return correctDrift(ledger, write);
+    case 'slowLoss':
+      return slowLoss(ledger, write);
+    case 'setPlanStatus':
+      return setPlanStatus(ledger, write, context);
+    case 'setVetKcal':
+      return setVetKcal(ledger, write, context);
+    case 'setHealth':
+      return setHealth(ledger, write);
+    case 'noteAppetite':
+      return noteAppetite(ledger, write);
+    case 'explainLoss':
+      return explainLoss(ledger, write);
     case 'seeMilestones':
       return seeMilestones(ledger, write);
   }

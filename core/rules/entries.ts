@@ -36,7 +36,7 @@ export function saveEntry(
     userId: existing ? existing.userId : ledger.user.id,
     editedAt,
   };
-  return [
-    record.kind === 'weight' ? { collection: 'weights', record } : { collection: 'feeds', record },
-  ];
+  if (record.kind !== 'weight') return [{ collection: 'feeds', record }];
+  const importId = existing?.kind === 'weight' ? existing.importId : null;
+  return [{ collection: 'weights', record: { ...record, importId } }];
 }

@@ -4,7 +4,7 @@ import type { WriteOf } from '../api/writes';
 import { findBreed } from '../breeds/breeds';
 import { addDays, dayOf } from '../days';
 import { petRef, refKey, type Change, type Ledger } from '../model/ledger';
-import type { PetDetails } from '../model/pet';
+import { health, type PetDetails } from '../model/pet';
 import { requireOwner, requireRoomFor } from './access';
 import { isOutdated, type WriteContext } from './context';
 
@@ -41,5 +41,6 @@ export function savePet(
   if (!existing || (existing.archived && !pet.archived)) requireRoomFor(ledger, 'pets', now);
 
   const createdAt = existing?.createdAt ?? editedAt;
-  return [{ collection: 'pets', record: { ...pet, createdAt, editedAt } }];
+  const record = { ...pet, ...health.parse(existing ?? {}), createdAt, editedAt };
+  return [{ collection: 'pets', record }];
 }

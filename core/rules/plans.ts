@@ -2,15 +2,15 @@
 import { invalid, refusal } from '../api/errors';
 import type { Stamp, WriteOf } from '../api/writes';
 import { scoreFromSteps } from '../coaching/bodyCondition';
-import { isChosen } from '../coaching/course';
+import { isChosen, isHeld } from '../coaching/course';
 import { GOAL_STEP_KG, goalLimitsKg } from '../coaching/goal';
 import { isGrowing } from '../coaching/growth';
-import { grownUpVersion, nextVersion } from '../coaching/planHistory';
+import { needsVet } from '../coaching/health';
+import { gramsUnder, grownUpVersion, nextVersion } from '../coaching/planHistory';
 import { goalTerms } from '../coaching/planTerms';
 import { correctedAssessment, reviewPlan, type Revision } from '../coaching/review';
-import { adultScore, driftOffer } from '../coaching/standing';
+import { adultScore } from '../coaching/standing';
 import { dayOf } from '../days';
-import { gramsPerDay } from '../feeding/guide';
 import type { Instant } from '../model/fields';
 import type { Change, Ledger, PetFile } from '../model/ledger';
 import { within } from '../model/limits';
@@ -60,19 +60,26 @@ export function assess(ledger: Ledger, write: WriteOf<'assess'>, { now }: WriteC
   const changes: Change[] = [{ collection: 'assessments', record }];
   const isNewest = file.assessments.every(({ createdAt }) => createdAt <= editedAt);
   const basis = goalBasis({ ...file, assessments: [record] }, now, ledger.household.timeZone);
-  if (isNewest && basis) {
+  if (isNewest && basis && !isHeld(file) && !needsVet(basis)) {
     changes.push(newVersion(file, { reason: 'assessment', terms: goalTerms(basis) }, write));
   }
   return changes;
 }
 
-export function setGoal(ledger: Ledger, write: WriteOf<'setGoal'>, { now }: WriteContext) {
+/** The pet's file, for an owner's choice that is not older than the last. */
+export function fileToPlan(ledger: Ledger, { petId, editedAt }: Stamp & { petId: string }) {
   requireOwner(ledger);
-  const file = requireFile(ledger, write.petId);
+  const file = requireFile(ledger, petId);
   const lastChosen = file.plans.findLast(isChosen);
-  if (lastChosen && lastChosen.startsAt > write.editedAt) {
-    throw refusal('plan_changed', 'A newer goal has been set since');
+  if (lastChosen && lastChosen.startsAt > editedAt) {
+    throw refusal('plan_changed', 'A newer plan has been chosen since');
   }
+  return file;
+}
+
+export function setGoal(ledger: Ledger, write: WriteOf<'setGoal'>, { now }: WriteContext) {
+  const file = fileToPlan(ledger, write);
+  if (isHeld(file)) throw refusal('plan_paused', 'A plan on hold takes no goal');
   if (file.weights.length === 0) throw refusal('needs_weight', 'A goal needs a weight');
   const basis = goalBasis(file, now, ledger.household.timeZone);
   if (!basis) throw refusal('needs_assessment', 'A goal needs an assessment of the grown pet');
@@ -84,17 +91,6 @@ export function setGoal(ledger: Ledger, write: WriteOf<'setGoal'>, { now }: Writ
   }
   const terms = goalTerms({ ...basis, goalKg, ratePct: write.weeklyRatePct });
   return [newVersion(file, { reason: 'goal', terms }, write)];
-}
-
-export function correctDrift(ledger: Ledger, write: WriteOf<'correctDrift'>): Change[] {
-  requireOwner(ledger);
-  const file = requireFile(ledger, write.petId);
-  const current = file.plans.at(-1);
-  const offer = driftOffer(file);
-  if (!offer || current?.version !== write.planVersion) {
-    throw refusal('plan_changed', 'The plan or the trend has changed since this was offered');
-  }
-  return [newVersion(file, { reason: 'drift', terms: { ...current, ...offer.budget } }, write)];
 }
 
 /** Stores the adult plan that the calendar has already put in force. */
@@ -119,7 +115,7 @@ export function keepPlanInStep(ledger: Ledger, petId: string, write: Stamp, now:
   if (revision) return [...changes, newVersion(file, revision, write)];
 
   const current = file.plans.at(-1);
-  const grams = current ? gramsPerDay(current.dailyKcal, file.foods) : null;
+  const grams = current ? gramsUnder(current, file) : null;
   if (current && grams !== current.gramsPerDay) {
     changes.push({ collection: 'plans', record: { ...current, gramsPerDay: grams } });
   }

@@ -46,6 +46,12 @@ export function scopeOf(write: Write): WriteScope {
     case 'assess':
     case 'setGoal':
     case 'correctDrift':
+    case 'slowLoss':
+    case 'setPlanStatus':
+    case 'setVetKcal':
+    case 'setHealth':
+    case 'noteAppetite':
+    case 'explainLoss':
     case 'seeMilestones':
       return { target: null, plannedPetId: write.petId };
     case 'saveProfile':

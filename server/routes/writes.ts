@@ -15,6 +15,19 @@ const TYPE_AND_PET = { type: true, petId: true } as const;
 const petPath = z.object({ petId: id });
 const recordPath = recordRef.extend({ collection: recordRef.shape.collection.exclude(['pets']) });
 
+/** Those whose path names their pet. */
+const PET_WRITES = [
+  ['PUT', '/plans/:petId', 'setGoal'],
+  ['POST', '/plans/:petId/drift', 'correctDrift'],
+  ['POST', '/plans/:petId/slow-loss', 'slowLoss'],
+  ['PUT', '/plans/:petId/status', 'setPlanStatus'],
+  ['PUT', '/plans/:petId/vet-kcal', 'setVetKcal'],
+  ['PUT', '/pets/:petId/health', 'setHealth'],
+  ['PUT', '/pets/:petId/appetite', 'noteAppetite'],
+  ['POST', '/pets/:petId/loss-explained', 'explainLoss'],
+  ['POST', '/pets/:petId/milestones/seen', 'seeMilestones'],
+] as const;
+
 const takes = <Input extends object>(input: Input) => ({
   schema: { ...input, response: { 200: receipt } },
 });
@@ -37,21 +50,16 @@ export const writeRoutes: Routes = (app, services, done) => {
   app.post('/assessments', takes({ body: writes.assess.omit(TYPE) }), (request) =>
     commit(request, { type: 'assess', ...request.body }),
   );
-  app.put(
-    '/plans/:petId',
-    takes({ params: petPath, body: writes.setGoal.omit(TYPE_AND_PET) }),
-    (request) => commit(request, { type: 'setGoal', ...request.body, ...request.params }),
-  );
-  app.post(
-    '/plans/:petId/drift',
-    takes({ params: petPath, body: writes.correctDrift.omit(TYPE_AND_PET) }),
-    (request) => commit(request, { type: 'correctDrift', ...request.body, ...request.params }),
-  );
-  app.post(
-    '/pets/:petId/milestones/seen',
-    takes({ params: petPath, body: writes.seeMilestones.omit(TYPE_AND_PET) }),
-    (request) => commit(request, { type: 'seeMilestones', ...request.body, ...request.params }),
-  );
+  for (const [method, url, type] of PET_WRITES) {
+    const fields: z.ZodObject = writes[type];
+    app.route({
+      method,
+      url,
+      ...takes({ params: petPath, body: fields.omit(TYPE_AND_PET) }),
+      handler: (request) =>
+        commit(request, writes[type].parse({ type, ...request.body, ...request.params })),
+    });
+  }
   app.put('/household/active-pet', takes({ body: writes.setActivePet.omit(TYPE) }), (request) =>
     commit(request, { type: 'setActivePet', ...request.body }),
   );

@@ -17,6 +17,18 @@ export function callFor(write: Write): Call {
       return { method: 'PUT', path: `/plans/${petId}`, body };
     case 'correctDrift':
       return { method: 'POST', path: `/plans/${petId}/drift`, body };
+    case 'slowLoss':
+      return { method: 'POST', path: `/plans/${petId}/slow-loss`, body };
+    case 'setPlanStatus':
+      return { method: 'PUT', path: `/plans/${petId}/status`, body };
+    case 'setVetKcal':
+      return { method: 'PUT', path: `/plans/${petId}/vet-kcal`, body };
+    case 'setHealth':
+      return { method: 'PUT', path: `/pets/${petId}/health`, body };
+    case 'noteAppetite':
+      return { method: 'PUT', path: `/pets/${petId}/appetite`, body };
+    case 'explainLoss':
+      return { method: 'POST', path: `/pets/${petId}/loss-explained`, body };
     case 'seeMilestones':
       return { method: 'POST', path: `/pets/${petId}/milestones/seen`, body };
     case 'setActivePet':

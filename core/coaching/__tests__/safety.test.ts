@@ -5,9 +5,10 @@ import { Refusal } from '../../api/errors';
 import { BREEDS } from '../../breeds/breeds';
 import { addDays } from '../../days';
 import { plan as planSchema } from '../../model/plan';
-import { floorKcal } from '../budget';
+import { floorKcal, restingKcal } from '../budget';
 import { defaultGoalKg, goalLimitsKg } from '../goal';
 import { isGrowing } from '../growth';
+import { needsVet } from '../health';
 import { heldMilestones } from '../milestones';
 import { adultScore } from '../standing';
 
@@ -48,11 +49,22 @@ const step = fc.oneof(
     ),
   fc.integer({ min: 95, max: 104 }).map((share) => (home) => home.weighWeekly(near(home, share))),
   fc.nat(200).map((days) => (home) => home.pass(days)),
+  fc.constantFrom(
+    (home) => home.pause(),
+    (home) => home.resume(),
+    (home) => home.setHealth() && home.resume(),
+    (home) => home.setHealth('ill'),
+    (home) => home.setHealth('pregnant', 'unexplainedLoss'),
+    (home) => (home.vetKcal = home.setVetKcal(Math.round(restingKcal(near(home, 100)))).dailyKcal),
+  ),
 );
 
 function expectSafe(home) {
   const { plan, file } = home;
+  if (!plan) return expect(file.plans.at(-1).status).toBe('paused');
   expect(planSchema.safeParse(plan).error).toBeUndefined();
+  if (plan.working.method === 'vet') return expect(plan.dailyKcal).toBe(home.vetKcal);
+  if (file.weights.length > 0) expect(needsVet(file)).toBe(false);
   const { baseKcal, factor, activityFactor, breedFactor, basisKg } = plan.working;
   const floor = floorKcal(plan.goalWeightKg ?? basisKg);
   const unrounded = Math.max(floor, baseKcal * factor * activityFactor * breedFactor);
@@ -85,9 +97,9 @@ test('no history tells a heavy pet to gain or a thin one to lose, or goes under 
     }
     // Once settled, a plan must not make a new version of itself at every write.
     home.editPet({});
-    const { version } = home.plan;
+    const { length } = home.file.plans;
     home.editPet({});
-    expect(home.plan.version).toBe(version);
+    expect(home.file.plans).toHaveLength(length);
   });
   fc.assert(property, { seed: 20270108, numRuns: 1000 });
 });

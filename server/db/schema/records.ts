@@ -40,6 +40,10 @@ export const pets = pgTable(
     activity: text().$type<Pet['activity']>().notNull(),
     mealsPerDay: smallint().notNull(),
     archived: boolean().notNull(),
+    conditions: text().array().$type<Pet['conditions']>().notNull().default([]),
+    appetiteNotedAt: instant(),
+    notEatingSince: instant(),
+    lossExplainedAt: instant(),
     createdAt: instant().notNull(),
     editedAt: instant().notNull(),
   },
@@ -155,7 +159,7 @@ const entry = () => ({
 
 export const weights = pgTable(
   'weights',
-  { ...entry(), kg: doublePrecision().notNull() },
+  { ...entry(), kg: doublePrecision().notNull(), importId: uuid() },
   (table) => [...petRecordKeys(table), index().on(table.userId)],
 );
 

@@ -14,6 +14,7 @@ export function Working({ pet, terms }: { pet: Pet; terms: PlanTerms }) {
   const [isOpen, setOpen] = useState(false);
   const { method, basisKg, baseKcal, factor, activityFactor, breedFactor, raisedToFloor } =
     terms.working;
+  if (method === 'vet') return null;
   const times = (by: number) => `× ${format.number(by)}`;
   const base = format.kcal(Math.round(baseKcal));
 

@@ -34,8 +34,14 @@ export function lostInRestore(held: Ledger, restored: Confirmed, newId: () => st
     // An entry cannot go back without its pet.
     const pets = missingOrNewer([file.pet], kept && [kept.pet]);
     const foods = missingOrNewer(file.foods, kept?.foods);
+    const { conditions } = file.pet;
+    const isUnwell = conditions.some((condition) => !kept?.pet.conditions.includes(condition));
+    // It is stamped as the plan that it stopped, and goes before the weights that would start one.
+    const stoppedAt = file.plans.findLast(({ reason }) => reason === 'health')?.startsAt;
+    const health = { id, editedAt: stoppedAt ?? file.pet.editedAt };
     return [
       ...pets.map((pet) => again({ type: 'savePet', pet }, pet)),
+      ...(isUnwell ? [again({ type: 'setHealth', petId: id, conditions }, health)] : []),
       ...foods.map((food) => again({ type: 'saveFood', food }, food)),
       ...entries,
     ];

@@ -12,6 +12,11 @@ export const progress = {
       goalReached: '{{name}} reached {{goal}}, and the plan now holds that weight.',
       drift: '{{name}}’s weight had drifted from {{goal}}.',
       correction: 'A weigh-in behind the last version turned out to be wrong.',
+      tooFast: '{{name}} was losing weight too fast, so the budget went up by 10%.',
+      health: 'Put on hold, as only a vet can say what {{name}} needs now.',
+      paused: 'The plan was paused.',
+      resumed: 'The plan was resumed, at {{weight}}.',
+      vet: 'The vet gave this figure.',
     },
     pace: {
       losing: '{{name}} is losing {{rate}} a week',

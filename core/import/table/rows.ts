@@ -1,0 +1,79 @@
+// Has Papa Parse split text into rows, a stretch at a time, and notes the line that each starts on.
+import Papa from 'papaparse';
+import type { Reading } from '../../input/number';
+import { readCountedDate, readDate } from '../cells/date';
+import { readWeightCell } from '../cells/weight';
+import { MAX_ROWS, type FileFault } from '../limits';
+import type { Work } from '../work';
+
+export interface Row {
+  /** From 1, counting blank lines and those inside a cell, as an editor does. */
+  line: number;
+  cells: string[];
+}
+
+/** How far down a title and the like can push the header. */
+export const LEADING_ROWS = 50;
+const MAX_COLUMNS = 100;
+const STRETCH_CHARACTERS = 64_000;
+const TRIAL_CHARACTERS = 8000;
+/** The last three are for lists kept in a notes app. */
+const SEPARATORS = ['\t', ';', ',', '|', ': ', ' - ', ' '];
+
+type Newline = '\n' | '\r';
+
+/** Papa's own guess goes by even rows, which a title or a decimal comma upsets. */
+function separatorOf(text: string, newline: Newline) {
+  const scores = SEPARATORS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text.slice(0, TRIAL_CHARACTERS), { delimiter, newline });
+    const dated = data.filter(
+      (cells) => cells.length > 1 && cells.some((cell) => readDate(cell) ?? readCountedDate(cell)),
+    );
+    // A long log may open with dates alone.
+    const score = dated.filter((cells) => cells.some(readWeightCell)).length + dated.length / 10;
+    // Spaces also part a date from its time, and a figure from its unit.
+    return delimiter.includes(' ') ? score / 2 : score;
+  });
+  const best = Math.max(...scores);
+  return SEPARATORS.find((_, index) => best > 0 && scores[index] === best) ?? ',';
+}
+
+export function* splitRows(
+  text: string,
+): Work<Reading<{ rows: Row[]; separator: string }, FileFault>> {
+  // The \r of a Windows line end goes when cells are trimmed, so a file may have both kinds.
+  const newline: Newline = /\r\n?|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n';
+  const separator = separatorOf(text.trimStart(), newline);
+  const rows: Row[] = [];
+  let [line, start] = [1, 0];
+
+  while (start < text.length) {
+    yield start / text.length;
+    // Papa would drop the mark without counting it.
+    while (text[start] === Papa.BYTE_ORDER_MARK) start++;
+    const stretch = text.slice(start, start + STRETCH_CHARACTERS);
+    const isLast = start + stretch.length === text.length;
+    const found: Papa.ParseStepResult<string[]>[] = [];
+    Papa.parse<string[]>(stretch, {
+      delimiter: separator,
+      newline,
+      step: (row) => found.push(row),
+    });
+    const cutShort = isLast ? undefined : found.pop();
+    if (cutShort && found.length === 0) {
+      return { fault: cutShort.errors[0] ? { reason: 'openQuote', line } : { reason: 'notTable' } };
+    }
+
+    for (const { data, errors } of found) {
+      // Two ditto marks make one quoted cell of all the rows between them.
+      const swallowsRows = data.some((cell) => /^[\r\n]/.test(cell) && cell.includes(separator));
+      if (errors[0] ?? swallowsRows) return { fault: { reason: 'openQuote', line } };
+      const cells = data.slice(0, MAX_COLUMNS).map((cell) => cell.trim());
+      if (cells.some(Boolean)) rows.push({ line, cells });
+      line += data.join('').split(newline).length;
+    }
+    if (rows.length > MAX_ROWS + LEADING_ROWS) return { fault: { reason: 'tooManyRows' } };
+    start += isLast ? stretch.length : (found.at(-1)?.meta.cursor ?? stretch.length);
+  }
+  return { value: { rows, separator } };
+}

@@ -1,0 +1,34 @@
+// Long work that can be put down and taken up again, so that a screen can draw meanwhile.
+
+/** Yields the share of it that is done. */
+export type Work<Result> = Generator<number, Result, void>;
+
+const STEP_ITEMS = 250;
+
+export function* eachOf<Item>(
+  items: readonly Item[],
+  visit: (item: Item, index: number) => void,
+): Work<void> {
+  for (let start = 0; start < items.length; start += STEP_ITEMS) {
+    yield start / items.length;
+    items.slice(start, start + STEP_ITEMS).forEach((item, index) => visit(item, start + index));
+  }
+}
+
+/** Does `work` as the stretch of a larger one that lies between two shares of it. */
+export function* between<Result>(from: number, to: number, work: Work<Result>): Work<Result> {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+    yield from + step.value * (to - from);
+  }
+}
+
+/** Most of what a long file holds is repeats. */
+export function remembering<Key, Value>(find: (key: Key) => Value) {
+  const known = new Map<Key, Value>();
+  return (key: Key) => {
+    if (!known.has(key)) known.set(key, find(key));
+    return known.get(key) as Value;
+  };
+}

@@ -1,6 +1,6 @@
 // Everything that a person can change with no network. Each is safe to send twice.
 import { z } from 'zod';
-import { entryDetails } from '../model/entry';
+import { entryDetails, importedWeight } from '../model/entry';
 import { id, instant, timeZone } from '../model/fields';
 import { foodDetails } from '../model/food';
 import { displayName, weightUnit } from '../model/household';
@@ -20,11 +20,23 @@ export type Stamp = z.infer<typeof stamp>;
 const writeOf = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
   z.object({ ...stamp.shape, type: z.literal(type), ...shape });
 
+export const MAX_BATCH_ENTRIES = 500;
+
 export const writes = {
   savePet: writeOf('savePet', { pet: petDetails }),
   /** `correctsPast` says that the energy was mistyped, so what was logged by it is put right. */
   saveFood: writeOf('saveFood', { food: foodDetails, correctsPast: z.boolean().optional() }),
   saveEntry: writeOf('saveEntry', { entry: entryDetails }),
+  /** Adds past weights that the pet does not have, and moves no plan or milestone. */
+  importWeights: writeOf('importWeights', {
+    petId: id,
+    /** Shared by the batches of one import. */
+    importId: id,
+    /** Whether a weight on the same day counts as the same, or only one at the same time. */
+    oneADay: z.boolean().default(true),
+    weights: z.array(importedWeight).min(1).max(MAX_BATCH_ENTRIES),
+  }),
+  undoImport: writeOf('undoImport', { petId: id, importId: id }),
   /** Carries the three answers or a vet's score, never both. The write's id is the assessment's. */
   assess: writeOf('assess', { petId: id, steps: steps.optional(), vetScore: score.optional() }),
   setGoal: writeOf('setGoal', {
@@ -65,6 +77,8 @@ export const write = z.discriminatedUnion('type', [
   writes.savePet,
   writes.saveFood,
   writes.saveEntry,
+  writes.importWeights,
+  writes.undoImport,
   writes.assess,
   writes.setGoal,
   writes.correctDrift,
@@ -92,8 +106,6 @@ export const receipt = z.object({
   revision: z.int(),
 });
 export type Receipt = z.infer<typeof receipt>;
-
-export const MAX_BATCH_ENTRIES = 500;
 
 export const entryBatch = z.object({
   writes: z

@@ -22,9 +22,17 @@ const compare = (a: string | number, b: string | number) => (a < b ? -1 : a > b 
 function withEdits<Name extends ListName>(file: PetFile, name: Name, edits: Edits<Name>): PetFile {
   const keyOf = sortKeys[name];
   const before: Item<Name>[] = file[name];
-  const list = before.filter((item) => !edits.has(item.id));
-  for (const item of edits.values()) if (item) list.push(item);
-  list.sort((a, b) => compare(keyOf(a), keyOf(b)) || compare(a.id, b.id));
+  const order = (a: Item<Name>, b: Item<Name>) =>
+    compare(keyOf(a), keyOf(b)) || compare(a.id, b.id);
+  // The list is in order and may be long, so only what is new to it is sorted, last first.
+  const waiting = [...edits.values()].filter((item) => item !== null).sort((a, b) => order(b, a));
+  const list: Item<Name>[] = [];
+  let next = waiting.pop();
+  for (const item of before) {
+    for (; next && order(next, item) < 0; next = waiting.pop()) list.push(next);
+    if (!edits.has(item.id)) list.push(item);
+  }
+  for (; next; next = waiting.pop()) list.push(next);
   return { ...file, [name]: list };
 }
 

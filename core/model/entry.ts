@@ -23,6 +23,8 @@ export type FeedKind = z.infer<typeof feedKind>;
 
 const weightDetails = z.object({ ...logged, kind: z.literal('weight'), kg: weightKg });
 
+export const importedWeight = weightDetails.omit({ petId: true, kind: true });
+
 const kcal = z.int().min(ENTRY_KCAL.min).max(ENTRY_KCAL.max);
 
 /** Name and kcal are copied from the food, so that changing or deleting it leaves history alone. */

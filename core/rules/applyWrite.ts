@@ -9,6 +9,7 @@ import { saveEntry } from './entries';
 import { saveFood } from './foods';
 import { explainLoss, noteAppetite, setHealth } from './health';
 import { setPlanStatus, setVetKcal } from './holds';
+import { importWeights, undoImport } from './imports';
 import { savePet } from './pets';
 import { correctDrift, slowLoss } from './offers';
 import { assess, keepPlanInStep, madeBy, setGoal, storeGrownUpPlan } from './plans';
@@ -41,6 +42,10 @@ function changesOf(ledger: Ledger, write: RecordWrite, context: WriteContext): C
       return saveFood(ledger, write, context);
     case 'saveEntry':
       return saveEntry(ledger, write, context);
+    case 'importWeights':
+      return importWeights(ledger, write, context);
+    case 'undoImport':
+      return undoImport(ledger, write);
     case 'remove':
       return remove(ledger, write, context);
     case 'assess':
@@ -90,9 +95,9 @@ export function applyWrite(before: Ledger, sent: Write, context: WriteContext): 
   if (file && madeBy(file, write)) return { ledger: before, changes: [] };
 
   let ledger = before;
-  const changes: Change[] = [];
+  let changes: Change[] = [];
   const apply = (step: Change[]) => {
-    changes.push(...step);
+    changes = changes.concat(step);
     ledger = { ...ledger, files: applyChanges(ledger.files, step) };
   };
 
@@ -101,9 +106,10 @@ export function applyWrite(before: Ledger, sent: Write, context: WriteContext): 
   if (ownChanges.length === 0) return { ledger: before, changes: [] };
   apply(ownChanges);
   if (plannedPetId) apply(keepPlanInStep(ledger, plannedPetId, write, now));
-  if (file && target?.collection === 'weights') {
-    const { petId, id } = target;
-    const wasAmended = file.weights.some((weight) => weight.id === id);
+  const isUndo = write.type === 'undoImport';
+  if (file && (isUndo || target?.collection === 'weights')) {
+    const petId = file.pet.id;
+    const wasAmended = isUndo || file.weights.some((weight) => weight.id === target?.id);
     apply(undoMistakenAdjustments(ledger, petId, write, wasAmended));
     apply(adjustPlan(ledger, petId, write, now));
     apply(amendMilestones(ledger, petId));

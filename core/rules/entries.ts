@@ -1,8 +1,9 @@
 // Logging and editing a weigh-in or a feed.
 import { invalid } from '../api/errors';
 import type { Intent, WriteOf } from '../api/writes';
-import { DAY_MS } from '../days';
+import { daysBetween } from '../days';
 import type { Entry, EntryDetails } from '../model/entry';
+import type { Instant } from '../model/fields';
 import { refKey, type Change, type Ledger } from '../model/ledger';
 import { requireOwnEntry } from './access';
 import { isOutdated, requireFile, type WriteContext } from './context';
@@ -13,6 +14,13 @@ export const entryRef = ({ kind, petId, id }: EntryDetails) =>
 export const toSave = (entry: EntryDetails): Intent => ({ type: 'saveEntry', entry });
 export const toRemove = (entry: EntryDetails): Intent => ({ type: 'remove', ref: entryRef(entry) });
 
+/** Less than a day ahead is a slip of time zone, not worth losing the entry over. */
+export function notAfterNow(at: Instant, now: Instant, field: string) {
+  if (at <= now) return at;
+  if (daysBetween(now, at) > 1) throw invalid(field, 'Must not be in the future');
+  return now;
+}
+
 export function saveEntry(
   ledger: Ledger,
   write: WriteOf<'saveEntry'>,
@@ -21,9 +29,7 @@ export function saveEntry(
   const { entry, editedAt } = write;
   const ref = entryRef(entry);
   const siblings: Entry[] = requireFile(ledger, entry.petId)[ref.collection];
-  if (Date.parse(entry.at) - Date.parse(now) > DAY_MS) {
-    throw invalid('entry.at', 'Must not be in the future');
-  }
+  const at = notAfterNow(entry.at, now, 'entry.at');
 
   const existing = siblings.find(({ id }) => id === entry.id);
   if (existing) requireOwnEntry(ledger, existing);
@@ -31,8 +37,7 @@ export function saveEntry(
 
   const record = {
     ...entry,
-    // Less than a day ahead is a slip of time zone, not worth losing the entry over.
-    at: entry.at > now ? now : entry.at,
+    at,
     userId: existing ? existing.userId : ledger.user.id,
     editedAt,
   };

@@ -2,12 +2,13 @@
 import type { Write } from '../api/writes';
 import { REVIEWED_FEED_DAYS } from '../coaching/dynamicPlan';
 import { DAY_MS } from '../days';
+import { NEARBY_DAYS } from '../import/alreadyHeld';
 import type { Instant } from '../model/fields';
 import { petRef, type RecordRef } from '../model/ledger';
 import { entryRef } from './entries';
 import { isFreshWeighIn } from './weighIns';
 
-/** Beyond this, rules read only the user, the household and its pets. */
+/** Beyond this and what an import looks at, rules read only the user, the household and its pets. */
 export interface WriteScope {
   /** The record that the write saves or deletes: its row and its tombstone are read. */
   target: RecordRef | null;
@@ -17,6 +18,13 @@ export interface WriteScope {
   feedsFrom?: Instant;
   /** That pet's feeds of this food are read, however old. */
   fedFoodId?: string;
+}
+
+/** A pet's weights between two times. */
+export interface WeightSpan {
+  petId: string;
+  from: Instant;
+  to: Instant;
 }
 
 const scopeOfRecord = (target: RecordRef): WriteScope => ({
@@ -52,8 +60,10 @@ export function scopeOf(write: Write): WriteScope {
     case 'setHealth':
     case 'noteAppetite':
     case 'explainLoss':
+    case 'undoImport':
     case 'seeMilestones':
       return { target: null, plannedPetId: write.petId };
+    case 'importWeights':
     case 'saveProfile':
     case 'setTimeZone':
     case 'setActivePet':
@@ -61,7 +71,25 @@ export function scopeOf(write: Write): WriteScope {
   }
 }
 
+/** Those whose rows and tombstones are read. */
+export function recordsNamedBy(write: Write): RecordRef[] {
+  if (write.type === 'importWeights') {
+    return write.weights.map(({ id }) => ({ collection: 'weights', petId: write.petId, id }));
+  }
+  const { target } = scopeOf(write);
+  return target ? [target] : [];
+}
+
+/** Where an import looks for the weights that it would double. */
+export function weightsNear(write: Write): WeightSpan[] {
+  if (write.type !== 'importWeights') return [];
+  const times = write.weights.map(({ at }) => Date.parse(at));
+  const from = new Date(Math.min(...times) - NEARBY_DAYS * DAY_MS).toISOString();
+  const to = new Date(Math.max(...times) + NEARBY_DAYS * DAY_MS).toISOString();
+  return [{ petId: write.petId, from, to }];
+}
+
 export function petIdOf(write: Write) {
-  const { target, plannedPetId } = scopeOf(write);
-  return target?.petId ?? plannedPetId;
+  if ('petId' in write) return write.petId;
+  return scopeOf(write).target?.petId ?? null;
 }

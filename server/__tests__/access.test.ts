@@ -1,4 +1,5 @@
 // Every route, called with one household's ids by a stranger, an outsider, a member and its owner.
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { editOf, feedBody, foodBody, petBody, stamp, weightBody } from './support/bodies';
 import { advance, fromNow } from './support/clock';
@@ -14,6 +15,11 @@ const { server, stranger, person, family, rowsHolding } = await serverForFile({
 
 const FOOD_NAME = 'Fed only here';
 
+const pastWeight = (days) => ({
+  ...stamp(),
+  weights: [{ id: randomUUID(), at: fromNow({ days }), kg: 4.4 }],
+});
+
 /** A Pro household with something for every route to act on. */
 async function furnishedHome() {
   const { owner, member, petId } = await family();
@@ -25,9 +31,11 @@ async function furnishedHome() {
   await owner.ok('POST /assessments', { ...stamp(), petId, steps: [2, 2, 2] });
   advance({ minutes: 1 });
   await owner.ok('POST /entries/batch', { writes: times(3, () => weightBody(petId, { kg: 4.7 })) });
+  const importId = randomUUID();
+  await owner.ok(`POST /pets/${petId}/imports/${importId}`, pastWeight(-300));
   const { pets } = await owner.ok('GET /pets');
   const invite = await owner.ok('POST /invites');
-  return { owner, member, petId, cursor, food, meal, invite, plan: pets[0].plan };
+  return { owner, member, petId, cursor, food, meal, invite, importId, plan: pets[0].plan };
 }
 
 const day = (days) => fromNow({ days }).slice(0, 10);
@@ -40,6 +48,8 @@ const READS = signedIn('nothing', 'reads', 'reads');
 const OWN_ACCOUNT = signedIn('nothing', 'changes', 'changes');
 const OWN_HOUSEHOLD = signedIn('nothing', 'owner_only', 'changes');
 const OWNERS_RECORD = signedIn('not_found', 'owner_only', 'changes');
+
+let daysImported = 0;
 
 const ROUTES = [
   ['GET /health', OPEN],
@@ -81,6 +91,16 @@ const ROUTES = [
     'POST /entries/batch',
     signedIn('not_found', 'not_your_entry', 'changes'),
     ({ meal }) => ({ body: { writes: [editOf(meal, { kcal: 1 })] } }),
+  ],
+  [
+    'POST /pets/:petId/imports/:importId',
+    signedIn('not_found', 'changes', 'changes'),
+    () => ({ importId: randomUUID(), body: pastWeight(-200 - daysImported++) }),
+  ],
+  [
+    'POST /pets/:petId/imports/:importId/undo',
+    signedIn('nothing', 'not_your_entry', 'changes'),
+    ({ importId }) => ({ importId, body: stamp() }),
   ],
   [
     'POST /assessments',

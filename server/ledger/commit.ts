@@ -2,7 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import type { BatchReceipt, Receipt, Write } from '@core/api/writes';
 import { applyWrite, type Outcome } from '@core/rules/applyWrite';
-import { scopeOf } from '@core/rules/scope';
+import { recordsNamedBy, scopeOf, weightsNear } from '@core/rules/scope';
 import type { Caller } from '../auth/caller';
 import { underLock } from '../households/lock';
 import type { Services } from '../services';
@@ -15,7 +15,8 @@ export const commitWrites = (services: Services, seen: Caller, writes: Write[]) 
     const { db, caller, now } = locked;
     const scopes = writes.map(scopeOf);
     const { ledger, tombstones, appliedWriteIds } = await loadLedger(db, caller, {
-      targets: scopes.flatMap(({ target }) => target ?? []),
+      targets: writes.flatMap(recordsNamedBy),
+      weightSpan: writes.flatMap(weightsNear)[0],
       plannedPetIds: [...new Set(scopes.flatMap(({ plannedPetId }) => plannedPetId ?? []))],
       feedsFrom: scopes.flatMap(({ feedsFrom }) => feedsFrom ?? []).sort()[0],
       fedFoodIds: scopes.flatMap(({ fedFoodId }) => fedFoodId ?? []),
@@ -31,7 +32,7 @@ export const commitWrites = (services: Services, seen: Caller, writes: Write[]) 
       try {
         const outcome = applyWrite(total.ledger, write, { now, tombstones });
         total.ledger = outcome.ledger;
-        total.changes.push(...outcome.changes);
+        for (const change of outcome.changes) total.changes.push(change);
         // A delete has a new id each time that it is sent. Its tombstone is its record.
         if (write.type !== 'remove') toRecord.add(writeId);
       } catch (error) {

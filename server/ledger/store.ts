@@ -7,6 +7,7 @@ import { households, users } from '../db/schema/households';
 import { appliedWrites, feeds, foods, pets, tombstones, weights } from '../db/schema/records';
 import type { Locked } from '../households/lock';
 import { collections } from './collections';
+import { isAmong } from './load';
 
 function keyOf({ collection, record }: Change) {
   if (collection === 'tombstones') return `${collection}/${refKey(record)}`;
@@ -17,13 +18,19 @@ const lastFormOfEach = (changes: Change[]) => [
   ...new Map(changes.map((change) => [keyOf(change), change])).values(),
 ];
 
-async function deleteRecord(db: Database, householdId: string, ref: RecordRef) {
-  if (ref.collection !== 'pets') {
-    const table = { foods, weights, feeds }[ref.collection];
-    const ofPet = and(eq(table.householdId, householdId), eq(table.petId, ref.petId));
-    await db.delete(table).where(and(ofPet, eq(table.id, ref.id)));
-    return;
+/** One statement a table, since undoing an import deletes thousands. */
+async function deleteRecords(db: Database, householdId: string, refs: RecordRef[]) {
+  for (const [name, table] of Object.entries({ foods, weights, feeds })) {
+    const own = refs.filter(({ collection }) => collection === name);
+    if (own.length === 0) continue;
+    const [petIds, ids] = [own.map(({ petId }) => petId), own.map(({ id }) => id)];
+    const isNamed = isAmong(table, sql.param(petIds), sql.param(ids));
+    await db.delete(table).where(and(eq(table.householdId, householdId), isNamed));
   }
+  for (const ref of refs) if (ref.collection === 'pets') await deletePet(db, householdId, ref);
+}
+
+async function deletePet(db: Database, householdId: string, ref: RecordRef) {
   // The pet's records go with its row, and its own tombstone stands for all of theirs.
   const ofPet = and(eq(tombstones.householdId, householdId), eq(tombstones.petId, ref.petId));
   await db.delete(pets).where(and(eq(pets.householdId, householdId), eq(pets.id, ref.petId)));
@@ -61,9 +68,10 @@ export async function storeOutcome(
   for (const collection of Object.values(collections)) {
     await collection.store(db, household.id, revised);
   }
-  for (const { collection, record } of changes) {
-    if (collection === 'tombstones') await deleteRecord(db, household.id, record);
-  }
+  const deleted = changes.flatMap(({ collection, record }) =>
+    collection === 'tombstones' ? record : [],
+  );
+  await deleteRecords(db, household.id, deleted);
   if (user !== caller.user) {
     const { displayName, units } = user;
     await db.update(users).set({ displayName, units }).where(eq(users.id, user.id));

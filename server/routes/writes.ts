@@ -11,8 +11,10 @@ import { commitWrite, commitWrites } from '../ledger/commit';
 
 const TYPE = { type: true } as const;
 const TYPE_AND_PET = { type: true, petId: true } as const;
+const TYPE_AND_IMPORT = { ...TYPE_AND_PET, importId: true } as const;
 
 const petPath = z.object({ petId: id });
+const importPath = petPath.extend({ importId: id });
 const recordPath = recordRef.extend({ collection: recordRef.shape.collection.exclude(['pets']) });
 
 /** Those whose path names their pet. */
@@ -46,6 +48,16 @@ export const writeRoutes: Routes = (app, services, done) => {
   );
   app.post('/entries', takes({ body: writes.saveEntry.omit(TYPE) }), (request) =>
     commit(request, { type: 'saveEntry', ...request.body }),
+  );
+  app.post(
+    '/pets/:petId/imports/:importId',
+    takes({ params: importPath, body: writes.importWeights.omit(TYPE_AND_IMPORT) }),
+    (request) => commit(request, { type: 'importWeights', ...request.body, ...request.params }),
+  );
+  app.post(
+    '/pets/:petId/imports/:importId/undo',
+    takes({ params: importPath, body: writes.undoImport.omit(TYPE_AND_IMPORT) }),
+    (request) => commit(request, { type: 'undoImport', ...request.body, ...request.params }),
   );
   app.post('/assessments', takes({ body: writes.assess.omit(TYPE) }), (request) =>
     commit(request, { type: 'assess', ...request.body }),

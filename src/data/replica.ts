@@ -4,7 +4,7 @@ import type { FeedSpan, SyncPage } from '@core/api/sync';
 import type { Intent, Write } from '@core/api/writes';
 import type { FeedEntry } from '@core/model/entry';
 import { refKey } from '@core/model/ledger';
-import { scopeOf } from '@core/rules/scope';
+import { recordsNamedBy } from '@core/rules/scope';
 import { Unreachable } from '@/services/backend';
 import { createDiskCache } from './cache/diskCache';
 import type { Context } from './context';
@@ -12,7 +12,7 @@ import { hasReached, withHistory, withNews, type Confirmed } from './ledger/conf
 import { keepIfEqual } from './ledger/keepUnchanged';
 import { lostInRestore } from './ledger/lostInRestore';
 import { replay, withIntents, type View } from './ledger/view';
-import { idOf, withDependents } from './queue/item';
+import { idOf, withDependents, withoutLaterBatches } from './queue/item';
 import { createWriteQueue } from './queue/writeQueue';
 import { coalesced } from './tasks';
 
@@ -37,7 +37,10 @@ export function createReplica(context: Context, userId: string) {
       basis = { confirmed, writes };
     }
     const pending = queue.at('storing', 'waiting').map(({ write }) => write);
-    const failed = queue.at('failed').map(({ write, problem }) => ({ write, problem }));
+    const failed = withoutLaterBatches(queue.at('failed')).map(({ write, problem }) => ({
+      write,
+      problem,
+    }));
     const shown = context.store.getState();
     context.show({
       session: 'signedIn',
@@ -51,7 +54,7 @@ export function createReplica(context: Context, userId: string) {
   /** After a restart, only a tombstone that a queued write names can matter. */
   function withNeededTombstones(records: Confirmed): Confirmed {
     const items = queue.at('storing', 'waiting', 'failed', 'acknowledged', 'pulled');
-    const named = new Set(items.flatMap(({ write }) => scopeOf(write).target ?? []).map(refKey));
+    const named = new Set(items.flatMap(({ write }) => recordsNamedBy(write)).map(refKey));
     return { ...records, tombstones: records.tombstones.filter((key) => named.has(key)) };
   }
 

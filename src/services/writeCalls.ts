@@ -3,7 +3,7 @@ import type { Write } from '@core/api/writes';
 import type { Call } from './httpBackend';
 
 export function callFor(write: Write): Call {
-  const { type, petId, ...body } = { petId: '', ...write };
+  const { type, petId, importId, ...body } = { petId: '', importId: '', ...write };
   switch (write.type) {
     case 'savePet':
       return { method: 'POST', path: '/pets', body };
@@ -11,6 +11,10 @@ export function callFor(write: Write): Call {
       return { method: 'POST', path: '/foods', body };
     case 'saveEntry':
       return { method: 'POST', path: '/entries', body };
+    case 'importWeights':
+      return { method: 'POST', path: `/pets/${petId}/imports/${importId}`, body };
+    case 'undoImport':
+      return { method: 'POST', path: `/pets/${petId}/imports/${importId}/undo`, body };
     case 'assess':
       return { method: 'POST', path: '/assessments', body: { ...body, petId } };
     case 'setGoal':

@@ -3,7 +3,7 @@ import { parseOrRefuse, Refusal } from '@core/api/errors';
 import { entryBatch, write as writeSchema, type BatchReceipt, type Write } from '@core/api/writes';
 import { refKey, type Change } from '@core/model/ledger';
 import { applyWrite } from '@core/rules/applyWrite';
-import { scopeOf } from '@core/rules/scope';
+import { recordsNamedBy } from '@core/rules/scope';
 import type { Database } from './database';
 
 function logKey({ collection, record }: Change) {
@@ -22,9 +22,8 @@ export function storeWrite(db: Database, userId: string, sent: Write) {
   if (account.writeIds[write.writeId]) return receiptFor(db, userId);
 
   const row = db.householdOf(userId);
-  const { target } = scopeOf(write);
-  const isDeleted = target && row.log[refKey(target)]?.change.collection === 'tombstones';
-  const tombstones = new Set(isDeleted ? [refKey(target)] : []);
+  const isDeleted = (key) => row.log[key]?.change.collection === 'tombstones';
+  const tombstones = new Set(recordsNamedBy(write).map(refKey).filter(isDeleted));
   const { ledger, changes } = applyWrite(db.ledgerOf(userId), write, { now: db.now(), tombstones });
 
   account.writeIds[write.writeId] = true;

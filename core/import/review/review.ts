@@ -1,7 +1,6 @@
 // Works out what a table would add to the household's pets, as far as the first open question.
 import type { Instant } from '../../model/fields';
 import type { PetFile } from '../../model/ledger';
-import { sum } from '../../numbers';
 import type { Table } from '../table/readTable';
 import { between, type Work } from '../work';
 import { judgeFor } from './believable';
@@ -32,9 +31,6 @@ export interface Review {
   imports: PetImport[];
   skipped: SkipGroup[];
 }
-
-export const weightCount = (imports: Pick<PetImport, 'weights'>[]) =>
-  sum(imports.map(({ weights }) => weights.length));
 
 function assignPets(all: Series[], pets: Pets, decide: Decide, skip: Skip) {
   const assigned = new Map<Series, PetFile>();

@@ -160,7 +160,11 @@ const entry = () => ({
 export const weights = pgTable(
   'weights',
   { ...entry(), kg: doublePrecision().notNull(), importId: uuid() },
-  (table) => [...petRecordKeys(table), index().on(table.userId)],
+  (table) => [
+    ...petRecordKeys(table),
+    index().on(table.userId),
+    index().on(table.householdId, table.petId, table.at),
+  ],
 );
 
 export const feeds = pgTable(

@@ -54,9 +54,12 @@ function chunkOf(list: ListName, records: [ListItem, ...ListItem[]]): Chunk {
   return chunk;
 }
 
-/** Feeds are also cut every ten days, so that letting go of the oldest leaves the rest in place. */
+/**
+ * Feeds are also cut every ten days, so that letting go of the oldest leaves the rest in place, and
+ * weights every year, so that importing older ones does.
+ */
 const periodOf = (record: ListItem) =>
-  'kcal' in record ? record.at.slice(0, 'YYYY-MM-D'.length) : '';
+  'at' in record ? record.at.slice(0, ('kcal' in record ? 'YYYY-MM-D' : 'YYYY').length) : '';
 
 function cut(list: ListName, records: ListItem[]): Chunk[] {
   const runs: [ListItem, ...ListItem[]][] = [];

@@ -18,17 +18,30 @@ export type Item = { write: Write; order: number } & Progress;
 
 export const idOf = ({ write }: Item) => write.writeId;
 
-/** The item, and if it adds a pet that is not in `files`, every other write about that pet. */
+const isBatchOf = (write: Write, { importId, petId }: { importId: string; petId: string }) =>
+  write.type === 'importWeights' && write.importId === importId && write.petId === petId;
+
+/** The item, with the rest of its import or, if it adds a pet not in `files`, all about that pet. */
 export function withDependents(item: Item, items: Item[], files: PetFiles): Item[] {
   const { write } = item;
+  if (write.type === 'importWeights') return items.filter((other) => isBatchOf(other.write, write));
   if (write.type !== 'savePet' || write.pet.id in files) return [item];
   return items.filter((other) => petIdOf(other.write) === write.pet.id);
 }
 
 /** Whether `write` deletes the record, or the pet, that `other` is about. */
 export function deletesSubjectOf(write: Write, other: Write) {
+  if (write.type === 'undoImport') return isBatchOf(other, write);
   if (write.type !== 'remove') return false;
   if (write.ref.collection === 'pets') return petIdOf(other) === write.ref.petId;
   const { target } = scopeOf(other);
   return target !== null && refKey(target) === refKey(write.ref);
 }
+
+/** An import's batches fail as one, so the first stands for them all. */
+export const withoutLaterBatches = <Failed extends Item>(failed: Failed[]) =>
+  failed.filter(
+    ({ write }, index) =>
+      write.type !== 'importWeights' ||
+      failed.findIndex((other) => isBatchOf(other.write, write)) === index,
+  );

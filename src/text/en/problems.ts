@@ -106,6 +106,8 @@ export const problems = {
     write: {
       savePet: 'Pet details',
       saveFood: 'Food',
+      importWeights: 'Imported weights',
+      undoImport: 'Undoing an import',
       assess: 'Body check',
       setGoal: 'New goal',
       correctDrift: 'Budget change',

@@ -1,0 +1,1 @@
+CREATE INDEX "weights_household_id_pet_id_at_index" ON "weights" USING btree ("household_id","pet_id","at");

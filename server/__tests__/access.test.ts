@@ -72,6 +72,7 @@ const ROUTES = [
   ['DELETE /auth/session', signedIn('nothing', 'nothing', 'nothing')],
   ['GET /sync', READS, ({ cursor }) => ({ query: `?since=${cursor}` })],
   ['GET /entries', READS, theseDays],
+  ['GET /export', READS, ({ cursor }) => ({ query: `?since=${cursor}` })],
   ['GET /household', READS],
   ['GET /pets', READS],
   ['GET /pets/:petId/intake', signedIn('pro_only', 'reads', 'reads'), theseDays],

@@ -1,5 +1,6 @@
 // The routes that read the caller's household.
 import { z } from 'zod';
+import { exportPage, exportQuery } from '@core/api/export';
 import { intake, period } from '@core/api/intake';
 import { feedHistory, feedSpan, syncPage, syncQuery } from '@core/api/sync';
 import { id } from '@core/model/fields';
@@ -9,6 +10,7 @@ import { plan } from '@core/model/plan';
 import { callerOf } from '../http/bearer';
 import type { Routes } from '../http/schemas';
 import { readFeedHistory, readIntake, readPets } from '../ledger/reads';
+import { readExportPage } from '../sync/export';
 import { pull } from '../sync/pull';
 
 const petList = z.object({ pets: z.array(pet.extend({ plan: plan.nullable() })) });
@@ -24,6 +26,12 @@ export const readRoutes: Routes = (app, services, done) => {
     '/entries',
     { schema: { querystring: feedSpan, response: { 200: feedHistory } } },
     (request) => readFeedHistory(services, callerOf(request), request.query),
+  );
+
+  app.get(
+    '/export',
+    { schema: { querystring: exportQuery, response: { 200: exportPage } } },
+    (request) => readExportPage(services, callerOf(request), request.query),
   );
 
   app.get(

@@ -22,7 +22,7 @@ import type { Position } from './cursor';
 
 export type ChangePage = Pick<SyncPage, 'changes' | 'revision' | 'more'>;
 
-const DEFAULT_PAGE_SIZE = 1000;
+export const DEFAULT_PAGE_SIZE = 1000;
 
 const after = sql.placeholder('after');
 /** What changed after this is sent whatever it is. Only in a fresh pull is it beyond `after`. */
@@ -51,14 +51,17 @@ const recentFeeds = listOf(
   sql`order by ${feedRevision} limit ${limit}`,
 );
 
+/** An edit moves a pet behind its records, so pets are sent however far ahead they are. */
+export const newerPets = listOf(
+  pets,
+  and(inHousehold(pets), gt(pets.revision, after)),
+  sql`order by ${pets.createdAt}, ${pets.id}`,
+);
+
 const selectChanges = prepared((db) =>
   db
     .select({
-      pets: listOf(
-        pets,
-        and(inHousehold(pets), gt(pets.revision, after)),
-        sql`order by ${pets.createdAt}, ${pets.id}`,
-      ),
+      pets: newerPets,
       assessments: nextOf(assessments, after),
       foods: nextOf(foods, after),
       plans: nextOf(plans, after),
@@ -97,7 +100,6 @@ export async function readChanges(
   ].sort((a, b) => a.revision - b.revision);
   const firstLeftOver = candidates[pageSize];
   return {
-    // An edit moves a pet behind its records, so pets are sent however far ahead they are.
     changes: changesOf([...collections.pets.read(lists.pets), ...candidates.slice(0, pageSize)]),
     revision: firstLeftOver ? firstLeftOver.revision - 1 : caller.revision,
     more: firstLeftOver !== undefined,

@@ -1,6 +1,7 @@
 // What the app needs of Tuckwell's server. A call that the server turns down throws a `Refusal`;
 // one that gets no answer from it throws `Unreachable`.
 import type { MailRequest, Session, SessionRequest } from '@core/api/auth';
+import type { ExportPage, ExportQuery } from '@core/api/export';
 import type { Intake, Period } from '@core/api/intake';
 import type { NewInvite } from '@core/api/invites';
 import type { BillingStatus } from '@core/api/subscription';
@@ -16,6 +17,7 @@ export interface Backend {
 
 export interface SignedInBackend {
   pull(query: SyncQuery, signal?: AbortSignal): Promise<SyncPage>;
+  exportPage(query: ExportQuery, signal?: AbortSignal): Promise<ExportPage>;
   feedHistory(span: FeedSpan): Promise<FeedHistory>;
   intake(petId: string, period: Period): Promise<Intake>;
   write(write: Write): Promise<Receipt>;

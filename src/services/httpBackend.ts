@@ -2,6 +2,7 @@
 import type { z } from 'zod';
 import { session } from '@core/api/auth';
 import { errorReply, Refusal, STATUS_BY_CODE } from '@core/api/errors';
+import { exportPage } from '@core/api/export';
 import { intake } from '@core/api/intake';
 import { newInvite } from '@core/api/invites';
 import { feedHistory, syncPage } from '@core/api/sync';
@@ -89,6 +90,11 @@ function signedInBackend(apiUrl: string, token: string): SignedInBackend {
     pull({ since, wait }, signal) {
       const path = `/sync?wait=${wait}${since ? `&since=${encodeURIComponent(since)}` : ''}`;
       return request({ method: 'GET', path, timeoutMs: SLOW_TIMEOUT_MS, signal }, syncPage);
+    },
+    exportPage({ since, only }, signal) {
+      const query = new URLSearchParams({ ...(only && { only }), ...(since && { since }) });
+      const path = `/export?${query.toString()}`;
+      return request({ method: 'GET', path, timeoutMs: SLOW_TIMEOUT_MS, signal }, exportPage);
     },
     feedHistory({ from, to }) {
       const path = `/entries?from=${from}&to=${to}`;

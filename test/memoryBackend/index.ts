@@ -7,7 +7,7 @@ import type { PurchaseVerifier } from '../../server/pro/purchases';
 import { copyOf, Database } from './database';
 import { withFaults } from './faults';
 import { acceptInvite, createInvite, deleteAccount, removeMember, revokeInvite } from './members';
-import { nextChange, readFeeds, readIntake, readPage } from './reads';
+import { nextChange, readExportPage, readFeeds, readIntake, readPage } from './reads';
 import { createSession, openSession, writeMail, type Mail } from './signIn';
 import { storeSubscription } from './subscription';
 import { storeEntries, storeWrite } from './writes';
@@ -51,6 +51,7 @@ export function createMemoryBackend(options: Options = {}) {
         }
         return copyOf(page);
       },
+      exportPage: async (query) => copyOf(readExportPage(db, caller(), query, pageSize)),
       feedHistory: route(readFeeds),
       intake: route(readIntake),
       write: route(storeWrite),

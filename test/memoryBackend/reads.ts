@@ -1,5 +1,6 @@
-// Answers pulls, in pages, and requests for old feeding.
+// Answers pulls and exports, in pages, and requests for old feeding.
 import { parseOrRefuse } from '@core/api/errors';
+import { collection, exportQuery, type ExportQuery } from '@core/api/export';
 import { period, type Period } from '@core/api/intake';
 import { feedSpan, RECENT_FEED_DAYS, type FeedSpan, type SyncPage } from '@core/api/sync';
 import { addDays, dayBounds, dayOf } from '@core/days';
@@ -21,22 +22,20 @@ function readCursor(db: Database, row: HouseholdRow, since: string | undefined) 
   return { reset: null, after: Number(revision), isFresh: stage === 'fresh' };
 }
 
-export function readPage(
+function pageOf(
   db: Database,
   userId: string,
   since: string | undefined,
   pageSize: number,
+  isWanted: (change: Change, isFresh: boolean) => boolean,
 ): SyncPage {
   const row = db.householdOf(userId);
   const { user, household, files } = db.ledgerOf(userId);
   const { reset, after, isFresh } = readCursor(db, row, since);
-  const feedsSince = isFresh
-    ? dayBounds(addDays(dayOf(db.now(), row.timeZone), 1 - RECENT_FEED_DAYS), row.timeZone).start
-    : '';
 
-  const isSent = ({ collection, record }: Change) => {
-    if (collection === 'pets' || collection === 'tombstones') return true;
-    return record.petId in files && (collection !== 'feeds' || record.at >= feedsSince);
+  const isSent = (change: Change) => {
+    if (change.collection === 'pets' || change.collection === 'tombstones') return true;
+    return change.record.petId in files && isWanted(change, isFresh);
   };
   const news = Object.values(row.log)
     .filter(({ revision, change }) => revision > after && isSent(change))
@@ -58,6 +57,28 @@ export function readPage(
     household,
     changes: page.map(({ change }) => change),
   };
+}
+
+export function readPage(
+  db: Database,
+  userId: string,
+  since: string | undefined,
+  pageSize: number,
+) {
+  const { timeZone } = db.householdOf(userId);
+  const { start } = dayBounds(addDays(dayOf(db.now(), timeZone), 1 - RECENT_FEED_DAYS), timeZone);
+  const isWanted = (change: Change, isFresh: boolean) =>
+    !isFresh || change.collection !== 'feeds' || change.record.at >= start;
+  return pageOf(db, userId, since, pageSize, isWanted);
+}
+
+export function readExportPage(db: Database, userId: string, query: ExportQuery, pageSize: number) {
+  const { since, only } = parseOrRefuse(exportQuery, query);
+  const wanted: string[] = only ? [only] : collection.options;
+  const page = pageOf(db, userId, since, pageSize, (change) => wanted.includes(change.collection));
+  const files = Object.values(db.householdOf(userId).files);
+  const records = files.flatMap((file) => wanted.flatMap((name) => file[name]));
+  return { ...page, total: page.reset && records.length };
 }
 
 /** Resolves to true at the next change to the database, or to false once the time is up. */

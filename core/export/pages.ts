@@ -1,0 +1,16 @@
+// Folds an export's pages into pets' files, one pet at a time so that no step is long.
+// eslint-disable-next-line no-restricted-imports -- `expo*` also matches core's own `export`.
+import type { ExportPage } from '../api/export';
+import { applyChanges } from '../model/applyChanges';
+import type { Change, PetFile } from '../model/ledger';
+
+export function* filesIn(pages: readonly ExportPage[]): Generator<PetFile> {
+  const changesByPet = new Map<string, Change[]>();
+  for (const change of pages.flatMap((page) => page.changes)) {
+    const petId = change.collection === 'pets' ? change.record.id : change.record.petId;
+    const changes = changesByPet.get(petId);
+    if (changes) changes.push(change);
+    else changesByPet.set(petId, [change]);
+  }
+  for (const changes of changesByPet.values()) yield* Object.values(applyChanges({}, changes));
+}

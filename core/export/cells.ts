@@ -8,6 +8,9 @@ export type Cell = string | number | null;
 
 export const textCell = (text: string | null) => text && guardText(text);
 
+/** `goalReached` reads `goal reached`. */
+export const wordsCell = (name: string) => name.replace(/[A-Z]/g, ' $&').toLowerCase();
+
 const toTheGram = (kg: number) => roundTo(kg, KG_PER.g);
 
 /** Pounds get the fewest digits that come back as the same gram, so 11.3 typed reads 11.3. */

@@ -14,3 +14,27 @@ export async function shareFile(uri: string, fileName: string, type: FileType): 
   await new File(uri).copy(named, { overwrite: true });
   await shareAsync(named.uri, FILE_TYPES[type]);
 }
+
+export const handsOverBy = 'share' as 'share' | 'download';
+
+/** A text file that is written a piece at a time, since it may be too large for one string. */
+export interface Draft {
+  name: string;
+  append(text: string): void;
+  /** Opens the share sheet on a phone, and downloads in a browser. It can be called again. */
+  handOver(): Promise<void>;
+  discard(): void;
+}
+
+export function startDraft(fileName: string, type: FileType): Draft {
+  const name = safeFileName(fileName, type);
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  return {
+    name,
+    // As bytes, so that no conversion to a native string can drop a leading byte order mark.
+    append: (text) => file.write(new TextEncoder().encode(text), { append: true }),
+    handOver: () => shareAsync(file.uri, FILE_TYPES[type]),
+    discard: () => file.delete(),
+  };
+}

@@ -26,3 +26,24 @@ export const shareFile: typeof Native.shareFile = async (uri, fileName, type) =>
     download(uri, name);
   }
 };
+
+export const handsOverBy: typeof Native.handsOverBy = 'download';
+
+/** Nothing tells when a download has begun, and Safari first asks whether it may. */
+const KEEP_ADDRESS_MS = 60_000;
+
+export const startDraft: typeof Native.startDraft = (fileName, type) => {
+  const name = safeFileName(fileName, type);
+  const parts: Blob[] = [];
+  return {
+    name,
+    append: (text) => void parts.push(new Blob([text])),
+    handOver() {
+      const uri = URL.createObjectURL(new Blob(parts, { type: FILE_TYPES[type].mimeType }));
+      download(uri, name);
+      setTimeout(() => URL.revokeObjectURL(uri), KEEP_ADDRESS_MS);
+      return Promise.resolve();
+    },
+    discard: () => void parts.splice(0),
+  };
+};

@@ -1,5 +1,7 @@
 // What a shared file is called, and the kinds there are.
 export const FILE_TYPES = {
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  json: { mimeType: 'application/json', UTI: 'public.json' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   png: { mimeType: 'image/png', UTI: 'public.png' },
 };

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { AccountRows } from '@/components/settings/AccountRows';
+import { DataRows } from '@/components/settings/DataRows';
 import { HouseholdRows } from '@/components/settings/HouseholdRows';
 import { ProfileRows } from '@/components/settings/ProfileRows';
 import { ProRows } from '@/components/settings/ProRows';
@@ -23,6 +24,9 @@ export default function Settings() {
       </Section>
       <Section label={t('pro.title')}>
         <ProRows />
+      </Section>
+      <Section label={t('exporting.yourData')}>
+        <DataRows />
       </Section>
       <Section label={t('settings.account')}>
         <AccountRows />

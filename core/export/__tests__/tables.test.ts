@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { homeWith, MEMBER, OWNER } from '../../__tests__/home';
+import { dogOnADiet, homeWith, MEMBER, OWNER } from '../../__tests__/home';
 import { textOf } from '../pieces';
-import { weightsCsv } from '../tables';
+import { bodyChecksCsv, feedingCsv, plansCsv, weightsCsv } from '../tables';
 
 const rowsOf = (pieces) => Papa.parse(textOf(pieces), { header: true, skipEmptyLines: true }).data;
 
@@ -69,5 +69,65 @@ describe('the weights file', () => {
     const weights = notes.map((note) => ({ ...file.weights[0], note }));
     const rows = rowsOf(weightsCsv({ ...ledger, files: { [petId]: { ...file, weights } } }));
     expect(rows.map((row) => row.Note)).toEqual(notes);
+  });
+});
+
+/** Without the four columns that every file starts with. */
+const ownColumnsOf = (pieces) =>
+  Papa.parse(textOf(pieces).trim()).data.map((cells) => cells.slice(4).join('|'));
+
+it('writes feeding with what was served, eaten and left', () => {
+  const home = withAnn(homeWith({}));
+  const portion = { amount: 0.5, unit: 'can' };
+  home.log({ kind: 'meal', mealNumber: 1, foodName: '@Home', portion, kcal: 30, uneatenKcal: 10 });
+  home.log({ kind: 'supplement', kcal: 0, note: '1/2' });
+  expect(ownColumnsOf(feedingCsv(home.ledger))).toEqual([
+    'Type|Meal number|Food|Amount served|Unit|Eaten (kcal)|Uneaten (kcal)|Note|Logged by',
+    "meal|1|'@Home|0.5|can|30|10||Ann",
+    "supplement|||||0|0|'1/2|Ann",
+  ]);
+});
+
+it('writes body checks, with no answers for a vet’s score', () => {
+  const home = withAnn(dogOnADiet());
+  home.score(5);
+  expect(ownColumnsOf(bodyChecksCsv(home.ledger))).toEqual([
+    'Score (1-9)|Band|Scored by|Ribs|Waist|Tuck|Weight (kg)|Logged by',
+    '8|over|owner|heavy|heavy|ideal|20|Ann',
+    '5|ideal|vet||||20|Ann',
+  ]);
+});
+
+describe('the plans file', () => {
+  function rowFor(changes) {
+    const { ledger, file, petId } = dogOnADiet();
+    const plans = [{ ...file.plans.at(-1), ...changes }];
+    return rowsOf(plansCsv({ ...ledger, files: { [petId]: { ...file, plans } } }))[0];
+  }
+
+  it('has a row for each version', () => {
+    expect(rowsOf(plansCsv(dogOnADiet().ledger))).toMatchObject([
+      { Version: '1', Reason: 'estimate', 'Goal weight (kg)': '' },
+      {
+        Version: '2',
+        Reason: 'body check',
+        'Goal weight (kg)': '16',
+        'Budget (kcal a day)': '560',
+      },
+    ]);
+  });
+
+  it('keeps a negative number a number', () => {
+    const row = rowFor({ reason: 'goalReached', review: { weeklyChangePct: -1.234 } });
+    expect(row).toMatchObject({ Reason: 'goal reached', 'Measured change (% a week)': '-1.23' });
+  });
+
+  it('gives a paused version no budget', () => {
+    const row = rowFor({ status: 'paused', gramsPerDay: 144 });
+    expect(row).toMatchObject({
+      Status: 'paused',
+      'Budget (kcal a day)': '',
+      'Food (g a day)': '',
+    });
   });
 });

@@ -1,0 +1,25 @@
+// Bringing history in, and taking it out.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { links } from '@/links';
+import { ListRow, RowGroup } from '../ui/Rows';
+
+export function DataRows() {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="upload"
+        title={t('exporting.importRow')}
+        detail={t('exporting.importHint')}
+        onPress={() => router.push(links.importWeights())}
+      />
+      <ListRow
+        icon="download"
+        title={t('exporting.title')}
+        detail={t('exporting.hint')}
+        onPress={() => router.push(links.exportData)}
+      />
+    </RowGroup>
+  );
+}

@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { fetchExportPage } from '@/components/export/fetchExportPage';
 import { CREDENTIALS_KEY } from '@/data/stored';
 import { WRITES } from '../memoryBackend/faults';
-import { daysAgo, logMeal, removePet, stamped, times } from '../sync/support/intents';
+import { addPet, daysAgo, logMeal, removePet, stamped, times } from '../sync/support/intents';
 import { choose, createWorld, sees, tap } from './app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -22,7 +22,8 @@ async function openExport() {
   const { token } = JSON.parse(world.device.disk.values.get(CREDENTIALS_KEY));
   fetchExportPage.mockImplementation(world.device.network.as(token).exportPage);
   await tap(/Export data/);
-  return { device: world.device, petId: world.petId, server: world.backend.as(token) };
+  const { backend, device, petId } = world;
+  return { backend, device, petId, server: backend.as(token) };
 }
 
 async function submit(device, intent) {
@@ -132,4 +133,14 @@ test('with no pets, the account can still be exported', async () => {
   sees('No history yet');
   await tap('Share or save JSON');
   expect(JSON.parse(await sharedText())).toMatchObject({ user: { displayName: 'Ann' }, pets: [] });
+});
+
+test('when the server starts over, nothing from before stays in the file', async () => {
+  const { backend } = await openExport();
+  const formerHome = backend.as((await backend.signIn('kit@example.com')).token);
+  await act(() => formerHome.write(stamped(addPet())));
+  fetchExportPage.mockResolvedValueOnce({ ...(await formerHome.exportPage({})), more: true });
+  await choose(/Everything/);
+  await tap('Share or save JSON');
+  expect(JSON.parse(await sharedText()).pets).toMatchObject([{ pet: { name: 'Biscuit' } }]);
 });

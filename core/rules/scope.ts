@@ -1,5 +1,5 @@
 // What a write's rules read, so that the server can load just that.
-import type { Write } from '../api/writes';
+import type { Write, WriteOf } from '../api/writes';
 import { REVIEWED_FEED_DAYS } from '../coaching/dynamicPlan';
 import { DAY_MS } from '../days';
 import { NEARBY_DAYS } from '../import/alreadyHeld';
@@ -8,7 +8,7 @@ import { petRef, type RecordRef } from '../model/ledger';
 import { entryRef } from './entries';
 import { isFreshWeighIn } from './weighIns';
 
-/** Beyond this and what an import looks at, rules read only the user, the household and its pets. */
+/** Beyond this, rules read only the user, the household and its pets. */
 export interface WriteScope {
   /** The record that the write saves or deletes: its row and its tombstone are read. */
   target: RecordRef | null;
@@ -18,13 +18,22 @@ export interface WriteScope {
   feedsFrom?: Instant;
   /** That pet's feeds of this food are read, however old. */
   fedFoodId?: string;
+  imported?: ImportScope;
 }
 
-/** A pet's weights between two times. */
-export interface WeightSpan {
+/** A pet's weights with these ids, their tombstones, and the weights between two times. */
+export interface ImportScope {
   petId: string;
+  ids: string[];
   from: Instant;
   to: Instant;
+}
+
+function scopeOfImport({ petId, weights }: WriteOf<'importWeights'>): ImportScope {
+  const times = weights.map(({ at }) => Date.parse(at));
+  const from = new Date(Math.min(...times) - NEARBY_DAYS * DAY_MS).toISOString();
+  const to = new Date(Math.max(...times) + NEARBY_DAYS * DAY_MS).toISOString();
+  return { petId, ids: weights.map(({ id }) => id), from, to };
 }
 
 const scopeOfRecord = (target: RecordRef): WriteScope => ({
@@ -64,6 +73,7 @@ export function scopeOf(write: Write): WriteScope {
     case 'seeMilestones':
       return { target: null, plannedPetId: write.petId };
     case 'importWeights':
+      return { target: null, plannedPetId: null, imported: scopeOfImport(write) };
     case 'saveProfile':
     case 'setTimeZone':
     case 'setActivePet':
@@ -71,22 +81,13 @@ export function scopeOf(write: Write): WriteScope {
   }
 }
 
-/** Those whose rows and tombstones are read. */
+/** Those whose tombstones bear on the write. */
 export function recordsNamedBy(write: Write): RecordRef[] {
   if (write.type === 'importWeights') {
     return write.weights.map(({ id }) => ({ collection: 'weights', petId: write.petId, id }));
   }
   const { target } = scopeOf(write);
   return target ? [target] : [];
-}
-
-/** Where an import looks for the weights that it would double. */
-export function weightsNear(write: Write): WeightSpan[] {
-  if (write.type !== 'importWeights') return [];
-  const times = write.weights.map(({ at }) => Date.parse(at));
-  const from = new Date(Math.min(...times) - NEARBY_DAYS * DAY_MS).toISOString();
-  const to = new Date(Math.max(...times) + NEARBY_DAYS * DAY_MS).toISOString();
-  return [{ petId: write.petId, from, to }];
 }
 
 export function petIdOf(write: Write) {

@@ -2,7 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import type { BatchReceipt, Receipt, Write } from '@core/api/writes';
 import { applyWrite, type Outcome } from '@core/rules/applyWrite';
-import { recordsNamedBy, scopeOf, weightsNear } from '@core/rules/scope';
+import { scopeOf } from '@core/rules/scope';
 import type { Caller } from '../auth/caller';
 import { underLock } from '../households/lock';
 import type { Services } from '../services';
@@ -15,8 +15,8 @@ export const commitWrites = (services: Services, seen: Caller, writes: Write[]) 
     const { db, caller, now } = locked;
     const scopes = writes.map(scopeOf);
     const { ledger, tombstones, appliedWriteIds } = await loadLedger(db, caller, {
-      targets: writes.flatMap(recordsNamedBy),
-      weightSpan: writes.flatMap(weightsNear)[0],
+      targets: scopes.flatMap(({ target }) => target ?? []),
+      imports: scopes.flatMap(({ imported }) => imported ?? []),
       plannedPetIds: [...new Set(scopes.flatMap(({ plannedPetId }) => plannedPetId ?? []))],
       feedsFrom: scopes.flatMap(({ feedsFrom }) => feedsFrom ?? []).sort()[0],
       fedFoodIds: scopes.flatMap(({ fedFoodId }) => fedFoodId ?? []),

@@ -1,16 +1,17 @@
 // Loads, in one statement, as much of a household's ledger as some rules will read.
-import { and, between, eq, gte, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { applyChanges } from '@core/model/applyChanges';
 import type { Instant } from '@core/model/fields';
 import { refKey, type Ledger, type RecordRef } from '@core/model/ledger';
-import type { WeightSpan } from '@core/rules/scope';
+import type { ImportScope } from '@core/rules/scope';
 import type { Caller } from '../auth/caller';
 import { listOf } from '../db/bulk';
 import { onlyRow, prepared, type Database } from '../db/database';
 import { households } from '../db/schema/households';
 import * as tables from '../db/schema/records';
 import { changesOf, collections, petRecordsIn } from './collections';
+import { loadForImport } from './loadForImport';
 
 interface Wanted {
   /** Records whose rows and tombstones to load. */
@@ -21,8 +22,7 @@ interface Wanted {
   feedsFrom?: Instant;
   /** Foods of those pets whose feeds to load, however old. */
   fedFoodIds?: string[];
-  /** Weights to load without the rest of their pet's. An import comes alone, so one will do. */
-  weightSpan?: WeightSpan;
+  imports?: ImportScope[];
   /** Writes to look for among those already applied. */
   writeIds?: string[];
 }
@@ -36,14 +36,12 @@ type PetTable = Record<'householdId' | 'petId' | 'id', PgColumn>;
 const ofPlannedPets = (table: PetTable) =>
   and(inHousehold(table), sql`${table.petId} = any(${sql.placeholder('plannedPetIds')})`);
 
-/** The two lists are of equal length, and name one record at each place. */
-export const isAmong = (table: PetTable, petIds: SQLWrapper, ids: SQLWrapper) =>
-  sql`(${table.petId}, ${table.id}) in (select * from unnest(${petIds}::uuid[], ${ids}::uuid[]))`;
-
 const targeted = (table: PetTable) =>
   and(
     inHousehold(table),
-    isAmong(table, sql.placeholder('targetPetIds'), sql.placeholder('targetIds')),
+    sql`(${table.petId}, ${table.id}) in (select * from unnest(
+      ${sql.placeholder('targetPetIds')}::uuid[], ${sql.placeholder('targetIds')}::uuid[]
+    ))`,
   );
 
 const selectLedger = prepared((db) => {
@@ -53,10 +51,6 @@ const selectLedger = prepared((db) => {
   const foodIds = sql`${sql.placeholder('fedFoodIds')}::uuid[]`;
   // The first test is made once, and spares every other write a walk through years of feeds.
   const isOfFood = sql`cardinality(${foodIds}) > 0 and ${feeds.foodId} = any(${foodIds})`;
-  const isInSpan = and(
-    eq(weights.petId, sql.placeholder('spanPetId')),
-    between(weights.at, sql.placeholder('spanFrom'), sql.placeholder('spanTo')),
-  );
   const isAskedFor = sql`${appliedWrites.writeId} = any(${sql.placeholder('writeIds')})`;
   return db
     .select({
@@ -66,8 +60,6 @@ const selectLedger = prepared((db) => {
       plans: listOf(plans, ofPlannedPets(plans)),
       milestones: listOf(milestones, ofPlannedPets(milestones)),
       weights: listOf(weights, ofPlannedPets(weights)),
-      namedWeights: listOf(weights, targeted(weights)),
-      nearWeights: listOf(weights, and(inHousehold(weights), isInSpan)),
       feeds: listOf(feeds, targeted(feeds)),
       recentFeeds: listOf(feeds, and(ofPlannedPets(feeds), isRecent)),
       feedsOfFoods: listOf(feeds, and(ofPlannedPets(feeds), isOfFood)),
@@ -88,7 +80,7 @@ export async function loadLedger(
     plannedPetIds = [],
     feedsFrom = 'infinity',
     fedFoodIds = [],
-    weightSpan,
+    imports = [],
     writeIds = [],
   }: Wanted = {},
 ) {
@@ -100,17 +92,17 @@ export async function loadLedger(
       plannedPetIds,
       feedsFrom,
       fedFoodIds,
-      spanPetId: weightSpan?.petId ?? null,
-      spanFrom: weightSpan?.from ?? null,
-      spanTo: weightSpan?.to ?? null,
       writeIds,
     })
     .then(onlyRow);
+  for (const scope of imports) {
+    const { named, near, deleted } = await loadForImport(db, household.id, scope);
+    lists.weights = lists.weights.concat(named, near);
+    lists.tombstones = lists.tombstones.concat(deleted);
+  }
   const records = [
     ...collections.pets.read(lists.pets),
     ...petRecordsIn(lists),
-    ...collections.weights.read(lists.namedWeights),
-    ...collections.weights.read(lists.nearWeights),
     ...collections.feeds.read(lists.recentFeeds),
     ...collections.feeds.read(lists.feedsOfFoods),
   ];

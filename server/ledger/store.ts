@@ -7,7 +7,6 @@ import { households, users } from '../db/schema/households';
 import { appliedWrites, feeds, foods, pets, tombstones, weights } from '../db/schema/records';
 import type { Locked } from '../households/lock';
 import { collections } from './collections';
-import { isAmong } from './load';
 
 function keyOf({ collection, record }: Change) {
   if (collection === 'tombstones') return `${collection}/${refKey(record)}`;
@@ -18,14 +17,15 @@ const lastFormOfEach = (changes: Change[]) => [
   ...new Map(changes.map((change) => [keyOf(change), change])).values(),
 ];
 
-/** One statement a table, since undoing an import deletes thousands. */
+/** One statement for each of a pet's lists, since undoing an import deletes thousands. */
 async function deleteRecords(db: Database, householdId: string, refs: RecordRef[]) {
   for (const [name, table] of Object.entries({ foods, weights, feeds })) {
     const own = refs.filter(({ collection }) => collection === name);
-    if (own.length === 0) continue;
-    const [petIds, ids] = [own.map(({ petId }) => petId), own.map(({ id }) => id)];
-    const isNamed = isAmong(table, sql.param(petIds), sql.param(ids));
-    await db.delete(table).where(and(eq(table.householdId, householdId), isNamed));
+    for (const petId of new Set(own.map((ref) => ref.petId))) {
+      const ids = own.filter((ref) => ref.petId === petId).map(({ id }) => id);
+      const ofPet = and(eq(table.householdId, householdId), eq(table.petId, petId));
+      await db.delete(table).where(and(ofPet, sql`${table.id} = any(${sql.param(ids)})`));
+    }
   }
   for (const ref of refs) if (ref.collection === 'pets') await deletePet(db, householdId, ref);
 }

@@ -1,4 +1,4 @@
-// Long work that can be put down and taken up again, so that a screen can draw meanwhile.
+// Ways through a long file: in steps that a screen can draw between, by sample, and from memory.
 
 /** Yields the share of it that is done. */
 export type Work<Result> = Generator<number, Result, void>;
@@ -31,4 +31,10 @@ export function remembering<Key, Value>(find: (key: Key) => Value) {
     if (!known.has(key)) known.set(key, find(key));
     return known.get(key) as Value;
   };
+}
+
+/** About `count` items, evenly spread, with the first and the last. */
+export function sampleOf<Item>(items: readonly Item[], count: number) {
+  const stride = Math.ceil(items.length / count);
+  return items.filter((_, index) => index % stride === 0 || index === items.length - 1);
 }

@@ -20,7 +20,14 @@ export function finish(work) {
 /** Its id is its name. It was weighed this morning, if `kg` is given. */
 export function petOf(name, kg, details = {}) {
   const cat = { species: 'cat', breedId: null, customMinKg: 3.5, customMaxKg: 5.5 };
-  const file = emptyFile({ id: name, name, birthDate: '2015-05-01', ...cat, ...details });
+  const file = emptyFile({
+    id: name,
+    name,
+    createdAt: NOW,
+    birthDate: '2015-05-01',
+    ...cat,
+    ...details,
+  });
   return { ...file, weights: kg ? [{ at: '2027-01-08T13:00:00.000Z', kg }] : [] };
 }
 

@@ -161,6 +161,12 @@ describe('a doubt is raised', () => {
     expect(doubt).toEqual({ kind: 'jump', line: 7, fromKg: 4.3, kg: 9.5 });
   });
 
+  it('where a pet of unknown age would have been a kitten for years', () => {
+    const text = 'Date,lb\n2023-01-20,4.3\n2024-01-20,4.4\n2025-01-20,4.35';
+    const [{ doubt }] = read(text, { open: [petOf('Miso', 4.4, { birthDate: null })] }).imports;
+    expect(doubt).toEqual({ kind: 'unlikely', kg: 1.973 });
+  });
+
   it('where the weights are another animal’s', () => {
     expect(read(fixture('german')).imports[0].doubt).toEqual({ kind: 'unlikely', kg: 33.85 });
   });

@@ -5,7 +5,7 @@ import { DAY_MS } from '../../days';
 import type { PetFile } from '../../model/ledger';
 import { WEIGHT_KG } from '../../model/limits';
 import { isUnlikelyFor } from '../../weights/checks';
-import { sampleOf } from '../table/readTable';
+import { sampleOf } from '../work';
 
 export interface Point {
   ms: number;
@@ -22,18 +22,28 @@ const mostGrowthIn = (days: number) => (1 + days / 20) ** 2 - 1;
 const NEIGHBOURS_A_SIDE = 3;
 const SAMPLE_WEIGHTS = 200;
 
-export function judgeFor({ pet, weights }: PetFile) {
+/** By this age even a giant breed has most of its weight. */
+const GROWING_MS = 450 * DAY_MS;
+/** An adult has had most of its weight for at least this long. */
+const NEARLY_GROWN_MS = 90 * DAY_MS;
+
+/** `series` is what the file holds for the pet, oldest first. */
+export function judgeFor({ pet, weights }: PetFile, series: { ms: number }[]) {
   const range = adultRangeKg(pet) ?? WEIGHT_KG;
   const grownUp = grownUpOn(pet);
   const grownUpMs = grownUp === null ? null : Date.parse(grownUp);
-  const known = [...sampleOf(weights, SAMPLE_WEIGHTS), ...weights.slice(-1)].map(({ at, kg }) => ({
+  const known = sampleOf(weights, SAMPLE_WEIGHTS).map(({ at, kg }) => ({
     ms: Date.parse(at),
     kg,
   }));
 
-  // An adult of unknown age was young once.
+  // An adult of unknown age was young once: before it was added, and early in its file.
+  const youngUntilMs = Math.min(
+    Date.parse(pet.createdAt) - NEARLY_GROWN_MS,
+    (series[0]?.ms ?? 0) + GROWING_MS,
+  );
   const mayBeGrowing = ({ ms, kg }: Point) =>
-    grownUpMs === null ? kg < range.min * 0.75 : ms < grownUpMs;
+    grownUpMs === null ? ms < youngUntilMs && kg < range.min * 0.75 : ms < grownUpMs;
 
   function agree(a: Point, b: Point) {
     const [earlier, later] = a.ms <= b.ms ? [a, b] : [b, a];

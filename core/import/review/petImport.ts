@@ -26,8 +26,8 @@ interface Terms {
 
 export function* petImport(file: PetFile, all: Weighing[], terms: Terms): Work<PetImport> {
   const { isOwnExport, keepsFarOff, timeZone, skip } = terms;
-  const judge = judgeFor(file);
   const inOrder = [...all].sort((a, b) => a.ms - b.ms);
+  const judge = judgeFor(file, inOrder);
   const sound: Weighing[] = [];
   const sift = eachOf(inOrder, (weighing, index) => {
     const isSlip = !isOwnExport && judge.isFarOff(weighing, index, inOrder) && !keepsFarOff();

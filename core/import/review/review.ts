@@ -64,7 +64,7 @@ function* importsOf(table: Table, setting: Setting, decide: Decide, skip: Skip):
     const bornOn = birthDateIsRough || table.isOurs ? null : birthDate;
     const calendar = { order, years, clock, nowMs, todayMs };
     const timed = yield* between(0.5, 0.65, placeInTime(series.written, calendar, bornOn, skip));
-    const unit = chooseUnit(series, timed, judgeFor(file), decide);
+    const unit = chooseUnit(series, timed, judgeFor(file, timed), decide);
     if (!unit) return [];
     const weighings = yield* between(0.65, 0.8, weigh(timed, unit, skip));
     byPet.set(file, weighings.concat(byPet.get(file) ?? []));

@@ -1,7 +1,7 @@
 // Tells the unit of bare figures: by what the file says, or as the only one that suits the pet.
 import type { MassUnit } from '../../input/unitWords';
 import { kgOf } from '../cells/weight';
-import { sampleOf } from '../table/readTable';
+import { sampleOf } from '../work';
 import type { Judge } from './believable';
 import { soleOf, type Decide } from './decisions';
 import type { Timed } from './moments';

@@ -1,7 +1,7 @@
 // Turns a file's text into a table with dates and weights in it, or says why it is not one.
 import type { Reading } from '../../input/number';
 import { MAX_FILE_BYTES, MAX_ROWS, type FileFault } from '../limits';
-import { between, type Work } from '../work';
+import { between, sampleOf, type Work } from '../work';
 import { describeColumn, type Column } from './columns';
 import { findHeader, findSecondTable } from './header';
 import { isOwnExport, ownRoleOf } from './ownExport';
@@ -21,12 +21,6 @@ export interface Table {
 }
 
 const SAMPLE_ROWS = 200;
-
-/** About `count` items, from end to end. */
-export function sampleOf<Item>(items: readonly Item[], count: number) {
-  const stride = Math.ceil(items.length / count);
-  return items.filter((_, index) => index % stride === 0);
-}
 
 /** How other kinds of file begin, once they have been read as UTF-8. */
 function faultOfKind(text: string): FileFault | null {

@@ -1,17 +1,19 @@
 // The plan that adapts: 5% less or more after a weigh-in, or the reason for leaving it be.
+import { rapidLoss } from '../alerts/rapidLoss';
 import { addDays, calendarDaysBetween, dayOf } from '../days';
 import { dayTotals } from '../feeding/dayTotals';
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
 import { ceilTo, mean, roundTo } from '../numbers';
-import { withoutSpikes } from '../weights/checks';
+import { fitOf, type Trend } from '../scale/fit';
+import { lastWeeks, levelOf, seriesOf, type Series } from '../scale/series';
 import { adjustedBudget, floorKcal, isAdjusted, isVetsFigure } from './budget';
 import { runningCourse, type Course } from './course';
-import { expectedPace, paceOver, shownPace, type CheckUp, type MeasuredPace } from './measuredPace';
+import { measuredPace, type CheckUp, type MeasuredPace, type Verdict } from './measuredPace';
 import { goalDateFrom } from './pace';
 import type { PlanTerms } from './planTerms';
 
-const REVIEW_DAYS = 7;
+export const REVIEW_DAYS = 7;
 /** How many days of feeding, before the weigh-in's own, a review reads. */
 export const REVIEWED_FEED_DAYS = 14;
 
@@ -20,21 +22,38 @@ const WELL_OVER_BUDGET = 1.1;
 /** Raises stop at this much of the formula's budget, which for a diet is about maintenance. */
 const CEILING = 1.5;
 const STALLED_DAYS = 56;
-const LATELY_DAYS = 13;
+/** A goal this many weeks away is not worth a change of portions. */
+const ALMOST_THERE_WEEKS = 4;
 const FUTILE_RAISES = 3;
 
-function stepFor({ direction }: Course, pace: MeasuredPace | null) {
-  if (!pace?.verdict) return null;
-  return (pace.verdict === 'slow') === (direction === 'lose') ? 'cut' : 'raise';
+interface Review extends CheckUp {
+  timeZone: string;
 }
+
+function stepFor({ direction }: Course, verdict: Verdict | null | undefined) {
+  if (!verdict) return null;
+  return (verdict === 'slow') === (direction === 'lose') ? 'cut' : 'raise';
+}
+
+/** One step from this budget towards the right pace. */
+export function budgetFor(verdict: Verdict, course: Course, lastKcal: number) {
+  const factor = STEPS[stepFor(course, verdict) ?? 'raise'];
+  const { dailyKcal, working } = adjustedBudget(lastKcal, factor, course.goalKg);
+  // Rounding to the nearest 5 must not take a cut under the floor.
+  const least = Math.min(lastKcal, ceilTo(floorKcal(course.goalKg), 5));
+  return { dailyKcal: Math.max(dailyKcal, least), working };
+}
+
+export const ceilingKcal = ({ versions, first }: Course) =>
+  CEILING * (versions.findLast((plan) => !isAdjusted(plan)) ?? first).dailyKcal;
 
 const stepOf = ({ review, working }: Plan) => review && (working.factor < 1 ? 'cut' : 'raise');
 
-const daysOn = (plan: Plan, { weight, timeZone }: CheckUp) =>
+const daysOn = (plan: Plan, { weight, timeZone }: Review) =>
   calendarDaysBetween(plan.startsAt, weight.at, timeZone);
 
 /** The mean of the logged days, if it is well over their budgets. A day with no meal is unknown. */
-function overeating({ file, course, weight, timeZone }: CheckUp) {
+function overeating({ file, course, weight, timeZone }: Review) {
   const [today, firstDay] = [dayOf(weight.at, timeZone), dayOf(course.first.startsAt, timeZone)];
   const logged = Array.from({ length: REVIEWED_FEED_DAYS }, (_, back) => addDays(today, -1 - back))
     .filter((day) => day > firstDay)
@@ -45,29 +64,29 @@ function overeating({ file, course, weight, timeZone }: CheckUp) {
   return eatenKcal > budgetKcal * WELL_OVER_BUDGET ? roundTo(eatenKcal, 1) : null;
 }
 
-function steppedTerms(checkUp: CheckUp, factor: number, { weeklyChangePct }: MeasuredPace) {
+function steppedTerms(checkUp: Review, verdict: Verdict, weeklyChangePct: number) {
   const { course, weight, timeZone } = checkUp;
   const { goalKg, weeklyRatePct, last } = course;
-  const { dailyKcal, working } = adjustedBudget(last.dailyKcal, factor, goalKg);
   return {
     ...last,
-    // Rounding to the nearest 5 must not take a cut under the floor.
-    dailyKcal: Math.max(dailyKcal, ceilTo(floorKcal(goalKg), 5)),
-    working,
+    ...budgetFor(verdict, course, last.dailyKcal),
     goalDate: goalDateFrom(dayOf(weight.at, timeZone), weight.kg, goalKg, weeklyRatePct),
     review: { weightId: weight.id, weeklyChangePct },
   } satisfies PlanTerms;
 }
 
-function hasStalled(checkUp: CheckUp) {
+function hasStalled(checkUp: Review, series: Series) {
   const { versions, last } = checkUp.course;
   const onFloorFrom = versions[versions.findLastIndex((v) => v.dailyKcal > last.dailyKcal) + 1];
-  const recent = paceOver(STALLED_DAYS, checkUp);
+  const recent = fitOf(lastWeeks(STALLED_DAYS / 7, series));
   return (
     daysOn(onFloorFrom ?? last, checkUp) >= STALLED_DAYS &&
-    -(recent?.weeklyChangePct ?? 0) < checkUp.course.weeklyRatePct / 2
+    -(recent?.slope ?? 0) < checkUp.course.weeklyRatePct / 2
   );
 }
+
+const isAlmostThere = ({ goalKg }: Course, { level, slope }: Trend) =>
+  level + slope * ALMOST_THERE_WEEKS <= levelOf(goalKg);
 
 export type Finding = MeasuredPace &
   (
@@ -76,33 +95,30 @@ export type Finding = MeasuredPace &
     | { outcome: 'atFloor' | 'stalled' | 'raisesFutile' }
   );
 
-function findingOf(checkUp: CheckUp): Finding | null {
+function findingOf(checkUp: Review): Finding | null {
   const { course } = checkUp;
   if (daysOn(course.last, checkUp) < REVIEW_DAYS) return null;
-  const step = stepFor(course, expectedPace(checkUp));
-  const pace = step && shownPace(checkUp);
-  if (!pace) return null;
+  const pace = measuredPace(checkUp);
+  if (!pace?.verdict) return null;
 
-  const terms = steppedTerms(checkUp, STEPS[step], pace);
-  if (step === 'raise') {
-    const formula = course.versions.findLast((plan) => !isAdjusted(plan)) ?? course.first;
-    const isPastCeiling = terms.dailyKcal > formula.dailyKcal * CEILING;
+  const terms = steppedTerms(checkUp, pace.verdict, pace.weeklyChangePct);
+  if (stepFor(course, pace.verdict) === 'raise') {
+    const isPastCeiling = terms.dailyKcal > ceilingKcal(course);
     return {
       ...pace,
       ...(isPastCeiling ? { outcome: 'raisesFutile' } : { outcome: 'adjust', terms }),
     };
   }
   // Even a drop that is too new to be sure of is reason enough not to cut.
-  const isDropping =
-    course.direction === 'lose' && paceOver(LATELY_DAYS, checkUp)?.verdict === 'fast';
-  if (isDropping) return null;
+  const isLosingEnough = pace.isFastLately || isAlmostThere(course, pace.fit);
+  if (course.direction === 'lose' && isLosingEnough) return null;
   const eatenKcal = overeating(checkUp);
   if (eatenKcal) return { ...pace, outcome: 'overfed', eatenKcal };
   if (terms.dailyKcal < course.last.dailyKcal) return { ...pace, outcome: 'adjust', terms };
-  return { ...pace, outcome: hasStalled(checkUp) ? 'stalled' : 'atFloor' };
+  return { ...pace, outcome: hasStalled(checkUp, pace.series) ? 'stalled' : 'atFloor' };
 }
 
-function newestCheckUp(file: PetFile, timeZone: string): CheckUp | null {
+function newestCheckUp(file: PetFile, timeZone: string): Review | null {
   const [course, weight] = [runningCourse(file), file.weights.at(-1)];
   return course && weight && !isVetsFigure(course.last) ? { file, course, weight, timeZone } : null;
 }
@@ -115,14 +131,14 @@ export function adjustedTerms(file: PetFile, timeZone: string): PlanTerms | null
   return terms?.dailyKcal === checkUp?.course.last.dailyKcal ? null : terms;
 }
 
-function futileRaises(checkUp: CheckUp): Finding | null {
+function futileRaises(checkUp: Review): Finding | null {
   const tried = checkUp.course.versions
     .filter((plan) => plan.review ?? !isAdjusted(plan))
     .slice(-FUTILE_RAISES - 1)
     .filter((plan) => daysOn(plan, checkUp) >= REVIEW_DAYS);
   const raises = tried.slice(-FUTILE_RAISES).filter((plan) => stepOf(plan) === 'raise');
-  const pace = raises.length === FUTILE_RAISES ? shownPace(checkUp) : null;
-  const needsAnother = pace && stepFor(checkUp.course, pace) === 'raise';
+  const pace = raises.length === FUTILE_RAISES ? measuredPace(checkUp) : null;
+  const needsAnother = pace && stepFor(checkUp.course, pace.verdict) === 'raise';
   return needsAnother ? { ...pace, outcome: 'raisesFutile' } : null;
 }
 
@@ -137,16 +153,24 @@ export function reviewAdvice(file: PetFile, timeZone: string) {
  * The version to go back to, if the latest adjustments rest on a weigh-in that is gone or has proved
  * a slip. They are worked out again only if a weigh-in `wasAmended`, so filling in history moves none.
  */
-export function versionBeforeMistake(file: PetFile, timeZone: string, wasAmended: boolean) {
+export function versionBeforeMistake(file: PetFile, wasAmended: boolean) {
   const course = runningCourse(file);
   if (!course?.last.review) return null;
-  const trusted = withoutSpikes(file.weights);
+  const trustedAt = new Set(
+    seriesOf(file.weights.filter(({ at }) => at >= course.first.startsAt)).readings.map(
+      ({ at }) => at,
+    ),
+  );
   const sound = course.versions.findLast((plan, index) => {
-    const weight = trusted.findLast(({ id }) => id === plan.review?.weightId);
+    const weight = file.weights.findLast(
+      ({ id, at }) => id === plan.review?.weightId && trustedAt.has(at),
+    );
     if (!weight) return !plan.review;
-    const then = { ...course, versions: course.versions.slice(0, index) };
-    const checkUp = { file, course: then, weight, timeZone };
-    return !wasAmended || stepFor(course, expectedPace(checkUp)) === stepOf(plan);
+    if (!wasAmended) return true;
+    if (plan.reason === 'tooFast') return rapidLoss(file, weight) !== null;
+    const versions = course.versions.slice(0, index);
+    const then = { ...course, versions, last: versions.at(-1) ?? plan };
+    return stepFor(course, measuredPace({ file, course: then, weight })?.verdict) === stepOf(plan);
   });
   return sound === course.last ? null : sound;
 }

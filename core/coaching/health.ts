@@ -1,18 +1,38 @@
 // The pets for whom no formula holds, and only their vet can say what to feed.
-import type { PetFile } from '../model/ledger';
-import type { Condition } from '../model/pet';
+import { condition, type Condition, type Pet } from '../model/pet';
+
+interface Patient {
+  pet: Pick<Pet, 'conditions'>;
+  assessments: { score: number }[];
+}
 
 export const isVeryThin = (score: number) => score <= 2;
 
-export const isBreeding = (condition: Condition) =>
-  condition === 'pregnant' || condition === 'nursing';
+export const isBreeding = (answer: Condition) => answer === 'pregnant' || answer === 'nursing';
 
 /** The health answers that rule out a worked-out plan. */
-export function reasonsForVet({ pet, assessments }: Pick<PetFile, 'pet' | 'assessments'>) {
+export function reasonsForVet({ pet, assessments }: Patient) {
   const latest = assessments.at(-1);
   const isWasting = latest !== undefined && isVeryThin(latest.score);
-  return pet.conditions.filter((condition) => condition !== 'unexplainedLoss' || isWasting);
+  return pet.conditions.filter((answer) => answer !== 'unexplainedLoss' || isWasting);
 }
 
-export const needsVet = (file: Pick<PetFile, 'pet' | 'assessments'>) =>
-  reasonsForVet(file).length > 0;
+export const needsVet = (file: Patient) => reasonsForVet(file).length > 0;
+
+/** The questions worth asking of this pet, and any that it already has. */
+export function possibleConditions(pet: {
+  sex: Pet['sex'] | null;
+  neutered: boolean | null;
+  conditions: Condition[];
+}) {
+  const isRuledOut = (option: Condition) =>
+    isBreeding(option) && (pet.sex !== 'female' || (option === 'pregnant' && pet.neutered));
+  return condition.options.filter(
+    (option) => pet.conditions.includes(option) || !isRuledOut(option),
+  );
+}
+
+export const withCondition = (conditions: Condition[], changed: Condition, applies: boolean) =>
+  condition.options.filter((option) =>
+    option === changed ? applies : conditions.includes(option),
+  );

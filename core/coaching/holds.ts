@@ -4,7 +4,15 @@ import type { Day } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import type { Bounds } from '../model/limits';
 import { ceilTo } from '../numbers';
-import { adjustedBudget, isAdjusted, maintenanceBudget, restingKcal, vetBudget } from './budget';
+import { differsBy } from '../weights/checks';
+import {
+  adjustedBudget,
+  isAdjusted,
+  isVetsFigure,
+  maintenanceBudget,
+  restingKcal,
+  vetBudget,
+} from './budget';
 import { isOnHold } from './course';
 import { isNear } from './goal';
 import { isGrowing } from './growth';
@@ -87,4 +95,18 @@ export function vetTerms(moment: Moment, dailyKcal: number): PlanTerms {
     ...vetBudget(dailyKcal, weight.kg),
     review: null,
   };
+}
+
+/** Whether the pet has changed since its vet gave the figure that it is fed by. */
+export function hasOutlivedVetsFigure(file: PetFile) {
+  const { plans, weights } = file;
+  const [plan, weight] = [plans.at(-1), weights.at(-1)];
+  if (!plan || !weight || !isVetsFigure(plan)) return false;
+  const hold = plans.slice(plans.findLastIndex((version) => !isOnHold(version)) + 1);
+  const hasRecovered = !needsVet(file) && hold.some(({ reason }) => reason === 'health');
+  return (
+    hasRecovered ||
+    plan.reason === 'goalReached' ||
+    (plan.direction === 'maintain' && differsBy(weight.kg, plan.working.basisKg) > 0.1)
+  );
 }

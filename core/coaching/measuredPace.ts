@@ -1,87 +1,139 @@
 // Whether the weigh-ins show a course going too slowly or too fast, beyond what the scale could fake.
-import { calendarDaysBetween, daysBetween } from '../days';
 import type { WeightEntry } from '../model/entry';
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
 import { roundTo } from '../numbers';
-import { weightBehind, withoutSpikes } from '../weights/checks';
-import type { Course } from './course';
+import { errorOf, fitOf, weeklyChangePct, type Fit } from '../scale/fit';
+import {
+  halfYearTo,
+  lastWeeks,
+  SCALE_STEP_KG,
+  seriesOf,
+  spansWeeks,
+  type Series,
+} from '../scale/series';
+import { weightBehind } from '../weights/checks';
+import { isOnHold, type Course } from './course';
 import { safeRates } from './pace';
-import { weeklyChangePct, type ScaleReading } from './weeklyChange';
 
-const SCALE_STEP_KG = 0.1;
-/** Older readings no longer move the fit. */
-const FITTED_DAYS = 182;
 /** After a break this long, what went before says little of the pace now. */
-const BREAK_DAYS = 42;
-const SETTLED_DAYS = 6;
-/** Three weeks are few readings, so they must be past the limit by this share of the weight. */
-const SUDDEN = { days: 20, share: 0.025 };
+const BREAK_WEEKS = 6;
+const RECENT_WEEKS = [3, 6, 12];
+/** By how many standard errors recent weeks must differ to count as a new pace. */
+const NEW_PACE_ERRORS = 3.3;
+/** Two readings must lie past a bound by this share of the weight, in percent. */
+const PAIR_MARGIN = { slow: 0.5, fast: 1 };
+/** About what a diet slows by in two weeks, in percent a week. A cut that is sure comes that early. */
+const HEAD_START = 0.03;
+const FAST_ERRORS = 0.3;
 
 /** A course as one weigh-in found it. */
 export interface CheckUp {
   file: PetFile;
   course: Course;
   weight: WeightEntry;
-  timeZone: string;
 }
 
-/** The course's readings over the `days` up to the weigh-in, from the last one before those days. */
-function readingsOver(days: number, { file, course, weight }: CheckUp): ScaleReading[] {
-  const { weightId, startsAt } = course.first;
+/** A paused pet is fed who knows what, so its pace counts from when the plan was taken up again. */
+function unbrokenVersions({ file, course: { versions, last } }: CheckUp) {
+  const hold = file.plans.findLast((plan) => plan.version < last.version && isOnHold(plan));
+  return versions.filter(({ version }) => version > (hold?.version ?? 0));
+}
+
+function seriesUnder({ weightId, startsAt }: Plan, { file, weight }: CheckUp): Series {
   const start = weightBehind(file.weights, weightId, startsAt);
-  const readings = [
-    // The plan took this as the weight at its start, however much earlier it was read.
-    ...(start && start.at < startsAt ? [{ ...start, at: startsAt }] : []),
-    ...file.weights.filter(({ at }) => at >= startsAt && at <= weight.at),
-  ];
-  const first = readings.findLastIndex(({ at }, index) => {
-    const followsBreak = daysBetween(readings[index - 1]?.at ?? at, at) > BREAK_DAYS;
-    return daysBetween(at, weight.at) >= (followsBreak ? SETTLED_DAYS : days);
-  });
-  return withoutSpikes(readings.slice(Math.max(0, first)));
+  // The plan took this as the weight at its start, however much earlier it was read.
+  const opening = start && start.at < startsAt ? [{ ...start, at: startsAt }] : [];
+  const series = seriesOf([
+    ...halfYearTo(opening, weight.at),
+    ...halfYearTo(file.weights, weight.at, startsAt),
+  ]);
+  const { readings } = series;
+  const afterBreak = readings.findLastIndex(
+    (reading, index) =>
+      reading.week - (readings[index - 1] ?? reading).week > BREAK_WEEKS &&
+      spansWeeks(1, reading, readings.at(-1) ?? reading),
+  );
+  return { ...series, readings: readings.slice(Math.max(0, afterBreak)) };
+}
+
+/** Two readings a week apart give their difference, whatever the hours at which they were taken. */
+function byWholeWeek(fit: Fit): Fit {
+  const weeks = fit.last.week - fit.first.week;
+  return Math.abs(weeks - 1) < 1 / 7 ? { ...fit, slope: fit.slope * weeks } : fit;
+}
+
+/** The scale has the last word: if it clearly ignores the budget, so does the fit. */
+function bestFit(series: Series | null, budgets: Plan[]) {
+  const [plain, told] = [fitOf(series), fitOf(series, budgets)];
+  if (plain?.count === 2) return byWholeWeek(plain);
+  return plain && told && told.misfit < 2 * plain.misfit ? told : plain;
+}
+
+/** The fit of all the readings, unless recent weeks alone tell another story. */
+function currentFit(series: Series, budgets: Plan[]) {
+  const whole = bestFit(series, budgets);
+  const isNewPace = (recent: Fit | null) =>
+    whole && recent && Math.abs(recent.slope - whole.slope) > NEW_PACE_ERRORS * errorOf(recent);
+  return (
+    RECENT_WEEKS.map((weeks) => bestFit(lastWeeks(weeks, series), budgets)).find(isNewPace) ?? whole
+  );
+}
+
+const VERDICTS = ['slow', 'fast'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+/** How far a weekly change is past each bound of the course's pace, in percent a week. */
+export function pastBounds(changePct: number, { file, course }: Omit<CheckUp, 'weight'>) {
+  const progressPct = course.direction === 'lose' ? -changePct : changePct;
+  return {
+    slow: course.weeklyRatePct / 2 - progressPct,
+    fast: progressPct - safeRates(file.pet.species, course.direction).max,
+    offPlan: Math.abs(progressPct - course.weeklyRatePct),
+  };
+}
+
+/** The rule itself, for a change that is known for sure. */
+export function plainVerdict(changePct: number, checkUp: Omit<CheckUp, 'weight'>) {
+  const past = pastBounds(changePct, checkUp);
+  return VERDICTS.find((way) => past[way] > 0) ?? null;
+}
+
+function verdictOn(fit: Fit, checkUp: CheckUp): Verdict | null {
+  const past = pastBounds(weeklyChangePct(fit), checkUp);
+  const weeks = Math.max(1, fit.last.week - fit.first.week);
+  if (roundTo((past.offPlan / 100) * weeks * fit.last.kg, 0.01) < SCALE_STEP_KG) return null;
+  // While readings are few, slow takes more proving than fast: waiting harms only a fast loser.
+  const margin =
+    fit.count > 2
+      ? { slow: 2 * fit.slopeVariance - HEAD_START, fast: FAST_ERRORS * errorOf(fit) }
+      : { slow: PAIR_MARGIN.slow / weeks, fast: PAIR_MARGIN.fast / weeks };
+  return VERDICTS.find((way) => past[way] > margin[way] - 1e-6) ?? null;
 }
 
 export interface MeasuredPace {
+  series: Series;
+  fit: Fit;
   /** Negative for a loss. */
   weeklyChangePct: number;
   /** Null if it is on pace, or too early to tell. */
-  verdict: 'slow' | 'fast' | null;
+  verdict: Verdict | null;
+  /** Whether the last two weeks alone, few as they are, look too fast. */
+  isFastLately: boolean;
 }
 
-function paceOf(checkUp: CheckUp, days: number, budgets: Plan[], leastKg = 0): MeasuredPace | null {
-  const { file, course, weight, timeZone } = checkUp;
-  const readings = readingsOver(days, checkUp);
-  const changePct = weeklyChangePct(readings, budgets);
-  if (changePct === null || !readings[0]) return null;
-
-  const progressPct = course.direction === 'lose' ? -changePct : changePct;
-  const offByPct = {
-    slow: course.weeklyRatePct / 2 - progressPct,
-    fast: progressPct - safeRates(file.pet.species, course.direction).max,
-  };
-  const weeks = calendarDaysBetween(readings[0].at, weight.at, timeZone) / 7;
-  const isShown = (verdict: keyof typeof offByPct) =>
-    roundTo((offByPct[verdict] / 100) * weeks * weight.kg, 0.01) >=
-    Math.max(SCALE_STEP_KG, leastKg);
+/** Null within a day of the start, and for a weigh-in so unlikely that it needs another. */
+export function measuredPace(checkUp: CheckUp): MeasuredPace | null {
+  const versions = unbrokenVersions(checkUp);
+  const series = seriesUnder(versions[0] ?? checkUp.course.last, checkUp);
+  const fit = currentFit(series, versions);
+  if (fit?.last.at !== checkUp.weight.at) return null;
+  const lately = fitOf(lastWeeks(2, series));
   return {
-    weeklyChangePct: roundTo(changePct, 0.01) || 0,
-    verdict: (['slow', 'fast'] as const).find(isShown) ?? null,
+    series,
+    fit,
+    weeklyChangePct: roundTo(weeklyChangePct(fit), 0.01) || 0,
+    verdict: verdictOn(fit, checkUp),
+    isFastLately: lately !== null && verdictOn(lately, checkUp) === 'fast',
   };
 }
-
-/** The long fit is slow to see a loss that has only just become too fast. */
-function suddenDrop(checkUp: CheckUp) {
-  const pace = paceOf(checkUp, SUDDEN.days, [], checkUp.weight.kg * SUDDEN.share);
-  return checkUp.course.direction === 'lose' && pace?.verdict === 'fast' ? pace : null;
-}
-
-export const paceOver = (days: number, checkUp: CheckUp) => paceOf(checkUp, days, []);
-
-/** What the scale has shown, which is what the household is told. */
-export const shownPace = (checkUp: CheckUp) =>
-  suddenDrop(checkUp) ?? paceOver(FITTED_DAYS, checkUp);
-
-/** The pace once the changes of budget so far have taken effect, which is what a review acts on. */
-export const expectedPace = (checkUp: CheckUp) =>
-  suddenDrop(checkUp) ?? paceOf(checkUp, FITTED_DAYS, checkUp.course.versions);

@@ -1,5 +1,6 @@
 // The marks on the way to a goal: which a weigh-in passes, and which no longer stand.
 import { dequal } from 'dequal/lite';
+import { rapidLoss } from '../alerts/rapidLoss';
 import type { WeightEntry } from '../model/entry';
 import type { Member } from '../model/household';
 import type { PetFile } from '../model/ledger';
@@ -10,7 +11,7 @@ import { roundTo } from '../numbers';
 import { withoutSpikes } from '../weights/checks';
 import { latestCourse, runningCourse, startError, WORTH_REPLANNING, type Course } from './course';
 import { GOAL_STEP_KG, idealBandKg } from './goal';
-import { shownPace } from './measuredPace';
+import { measuredPace } from './measuredPace';
 import { adultScore } from './standing';
 
 const FIRST_SHARE = 0.05;
@@ -114,11 +115,11 @@ export function amendedMilestones(file: PetFile): Milestone[] {
 }
 
 /** Whether the newest milestone came faster than is safe, and so must not be cheered on. */
-export function cameTooFast(file: PetFile, timeZone: string) {
+export function cameTooFast(file: PetFile) {
   const [course, weight] = [latestCourse(file), file.weights.at(-1)];
-  const pace = course && weight && shownPace({ file, course, weight, timeZone });
-  // With no pace at all, it came within a day.
-  return !pace || pace.verdict === 'fast';
+  const pace = course && weight && measuredPace({ file, course, weight });
+  // With no pace at all, it came within a day or in one leap.
+  return !pace || pace.verdict === 'fast' || rapidLoss(file) !== null;
 }
 
 /** Nobody is shown a celebration from before they joined. */

@@ -14,15 +14,19 @@ export type Occasion = Pick<Plan, 'reason' | 'writeId' | 'startsAt'>;
 export const gramsUnder = ({ status, dailyKcal }: PlanTerms, { foods }: PetFile) =>
   status === 'paused' ? null : gramsPerDay(dailyKcal, foods);
 
+export const keepingVetsFigure = (terms: PlanTerms, last: Plan | undefined): PlanTerms =>
+  last && isVetsFigure(last)
+    ? { ...terms, dailyKcal: last.dailyKcal, working: last.working, review: null }
+    : terms;
+
 const ENDS_VETS_FIGURE: Plan['reason'][] = ['vet', 'health', 'paused', 'resumed'];
 
 /** Every version is made here, so no new goal, score or weigh-in can move a vet's figure. */
 export function nextVersion(file: PetFile, wanted: PlanTerms, occasion: Occasion): Plan {
   const last = file.plans.at(-1);
-  const terms =
-    last && isVetsFigure(last) && !ENDS_VETS_FIGURE.includes(occasion.reason)
-      ? { ...wanted, dailyKcal: last.dailyKcal, working: last.working, review: null }
-      : wanted;
+  const terms = ENDS_VETS_FIGURE.includes(occasion.reason)
+    ? wanted
+    : keepingVetsFigure(wanted, last);
   const version = (last?.version ?? 0) + 1;
   return {
     ...terms,
@@ -70,3 +74,8 @@ export function planNews({ plans }: PetFile, now: Instant): Plan | null {
   if (!plan?.goalWeightKg || isChosen(plan) || before?.dailyKcal === plan.dailyKcal) return null;
   return daysBetween(plan.startsAt, now) < NEWS_DAYS ? plan : null;
 }
+
+export const budgetOf = ({ status, dailyKcal }: PlanTerms) =>
+  status === 'paused' ? null : dailyKcal;
+
+export const isPaused = ({ plans }: PetFile) => plans.at(-1)?.status === 'paused';

@@ -2,27 +2,17 @@
 import { adultRangeKg } from '../breeds/breeds';
 import { dayOf, daysBetween } from '../days';
 import type { WeightEntry } from '../model/entry';
-import type { Day, Instant } from '../model/fields';
+import type { Day } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import { clamp, within, type Bounds } from '../model/limits';
 import type { Assessment, PetDetails } from '../model/pet';
-import type { Plan } from '../model/plan';
-import { median } from '../numbers';
 import { differsBy, SCORE_WITHIN_DAYS } from '../weights/checks';
-import { TREND_WINDOW } from '../weights/trend';
 import { ownIdealKg } from './bodyCondition';
-import {
-  gainBudget,
-  isVetsFigure,
-  lossBudget,
-  maintenanceBudget,
-  steppedBudget,
-  type Budget,
-} from './budget';
+import { gainBudget, lossBudget, maintenanceBudget } from './budget';
 import { runningCourse } from './course';
 import { defaultGoalKg, goalLimitsKg, idealBandKg, type Scored } from './goal';
-import { isGrowing } from './growth';
-import { goalTerms, type GoalRequest, type PlanTerms } from './planTerms';
+import { grownUpOn, isGrowing } from './growth';
+import type { PlanTerms } from './planTerms';
 
 /** No diet takes a pet this far from its score, so one of the two weights is mistyped. */
 function contradicts({ kg, at }: WeightEntry, { weightKg, score, createdAt }: Assessment) {
@@ -47,6 +37,13 @@ export function chartBandKg(file: PetFile, today: Day, timeZone: string): Bounds
   if (isGrowing(file.pet, today)) return null;
   const scored = adultScore(file, timeZone);
   return scored ? idealBandKg(scored) : adultRangeKg(file.pet);
+}
+
+/** The index of its first weight as an adult, or past the end. */
+export function firstAdultIndex({ pet, weights }: PetFile) {
+  const grownOn = grownUpOn(pet) ?? '';
+  const index = weights.findIndex(({ at }) => at >= grownOn);
+  return index < 0 ? weights.length : index;
 }
 
 export interface Progress {
@@ -83,42 +80,4 @@ export function goalToReplan(terms: PlanTerms, pet: PetDetails, scored: Scored):
   if (method === 'adjusted') return null;
   const budgetBy = { loss: lossBudget, gain: gainBudget, maintenance: maintenanceBudget }[method];
   return budgetBy(pet, basisKg, goalKg).dailyKcal === dailyKcal ? null : goalKg;
-}
-
-const GROWTH_WEIGH_IN_DAYS = 14;
-
-export const hasOutgrownWeight = ({ weights }: PetFile, plan: Plan | null, now: Instant) =>
-  plan?.direction === 'grow' &&
-  daysBetween(weights.at(-1)?.at ?? plan.startsAt, now) > GROWTH_WEIGH_IN_DAYS;
-
-/** A new diet, for a pet that has put on too much for 10% less to take off. */
-export function courseBackToGoal(request: GoalRequest): PlanTerms | null {
-  const plan = request.plans.at(-1);
-  if (plan?.direction !== 'maintain' || !plan.goalWeightKg || isVetsFigure(plan)) return null;
-  const terms = goalTerms({ ...request, goalKg: plan.goalWeightKg });
-  const hasStrayed = differsBy(request.weight.kg, plan.goalWeightKg) > 0.08;
-  return hasStrayed && terms.direction === 'lose' ? terms : null;
-}
-
-const DRIFT = 0.03;
-/** Fewer readings than this mostly measure the scale. */
-const DRIFT_READINGS = 3;
-
-export interface DriftOffer {
-  drift: 'above' | 'below';
-  budget: Budget;
-}
-
-/** 10% less or more, for a pet whose trend has left the weight that it is meant to hold. */
-export function driftOffer({ plans, weights }: PetFile): DriftOffer | null {
-  const plan = plans.at(-1);
-  if (!plan?.goalWeightKg || plan.direction !== 'maintain' || isVetsFigure(plan)) return null;
-  // Readings from the diet before would look like regain.
-  const recent = weights.slice(-TREND_WINDOW).filter(({ at }) => at > plan.startsAt);
-  if (recent.length < DRIFT_READINGS) return null;
-  const offBy = median(recent.map(({ kg }) => kg)) / plan.goalWeightKg - 1;
-  if (Math.abs(offBy) < DRIFT) return null;
-  const budget = steppedBudget(plan.dailyKcal, offBy > 0 ? 0.9 : 1.1, plan.goalWeightKg);
-  if (budget.dailyKcal === plan.dailyKcal) return null;
-  return { drift: offBy > 0 ? 'above' : 'below', budget };
 }

@@ -23,7 +23,7 @@ export interface DayTotals {
   kcalByKind: Record<FeedKind, number>;
   /** Eaten or not. */
   servedMealsKcal: number;
-  /** Null before the pet's first weight. */
+  /** Null before the pet's first weight, and while its plan is paused. */
   budgetKcal: number | null;
   /** Negative when over budget. */
   leftKcal: number | null;

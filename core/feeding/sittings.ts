@@ -1,11 +1,15 @@
 // A sitting is one meal as it was given: the foods that one person logged together.
+import { isPaused } from '../coaching/planHistory';
 import { dayOf, daysBetween } from '../days';
 import type { FeedEntry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import type { Pet } from '../model/pet';
+import { roundTo } from '../numbers';
 import { dayTotals, type DayTotals } from './dayTotals';
+import type { Helping } from './guide';
 import { givenMealNumbers, nextMeal } from './meals';
+import { kcalIn } from './portions';
 
 export type Sitting = [FeedEntry, ...FeedEntry[]];
 
@@ -13,6 +17,7 @@ const TOGETHER_HOURS = 0.25;
 const JUST_GIVEN_HOURS = 2;
 /** Last night's bowl is found in the morning. */
 const BOWL_STANDS_HOURS = 24;
+const REPEATABLE_HOURS = 48;
 
 const hoursApart = (a: Instant, b: Instant) => Math.abs(daysBetween(a, b)) * 24;
 
@@ -73,4 +78,17 @@ export function doubledMeal(pet: Pet, { feeds, leftKcal }: DayTotals, timeZone: 
     if (second) return [first, second];
   }
   return null;
+}
+
+/** With no budget to go by, the last meal again. One from before the pause may have been a diet's. */
+export function mealToRepeat(file: PetFile, now: Instant): Helping[] {
+  const pausedAt = isPaused(file) && file.plans.at(-1)?.startsAt;
+  const sitting = pausedAt && sittingsAround(now, REPEATABLE_HOURS, file).at(-1);
+  if (!sitting || sitting[0].at < pausedAt) return [];
+  const helpings = sitting.flatMap(({ foodId, portion }) => {
+    const food = file.foods.find(({ id }) => id === foodId);
+    const kcal = food && portion && kcalIn(food, portion);
+    return kcal ? { food, portion, kcal: roundTo(kcal, 1) } : [];
+  });
+  return helpings.length === sitting.length ? helpings : [];
 }

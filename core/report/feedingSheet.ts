@@ -1,6 +1,6 @@
 // What a sitter needs to know of one pet's day: its meals, the treats that fit, and supplements.
+import { isWeighInOverdue } from '../alerts/weighIns';
 import { planOn } from '../coaching/planHistory';
-import { hasOutgrownWeight } from '../coaching/standing';
 import { lastPortionOf } from '../feeding/extras';
 import { feedingGuide, type Ration } from '../feeding/guide';
 import { mostOf, servingsIn } from '../feeding/portions';
@@ -22,7 +22,7 @@ export function petDiet(file: PetFile, today: Day, timeZone: string) {
     pet,
     plan,
     guide,
-    isOutgrown: hasOutgrownWeight(file, plan, today),
+    isOutgrown: plan?.direction === 'grow' && isWeighInOverdue(file, plan, today),
     treats: guide ? treats.map((food) => ({ food, most: mostOf(food, guide.treatKcal) })) : [],
     supplements: foods
       .filter(({ kind }) => kind === 'supplement')

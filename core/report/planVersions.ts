@@ -26,6 +26,7 @@ export function planRows(plans: DatedPlan[], days: IntakeDay[]) {
 /** The mean budget of the logged days. Null if there are none, or one had no plan. */
 export function meanBudgetKcal(rows: ReturnType<typeof planRows>, days: IntakeDay[]) {
   if (!rows[0] || !days[0] || days[0].day < rows[0].day) return null;
+  if (rows.some(({ status, eaten }) => status === 'paused' && eaten)) return null;
   const kcal = sum(rows.map(({ dailyKcal, eaten }) => dailyKcal * (eaten?.dayCount ?? 0)));
   return roundTo(kcal / days.length, 1);
 }

@@ -1,7 +1,7 @@
 // The facts of a vet report: a pet's records over a period, and where it stood at the end of it.
 import type { Intake, LoggedFood, Period } from '../api/intake';
-import { grownUpVersion } from '../coaching/planHistory';
-import { chartBandKg } from '../coaching/standing';
+import { budgetOf, grownUpVersion } from '../coaching/planHistory';
+import { chartBandKg, firstAdultIndex } from '../coaching/standing';
 import { during } from '../feeding/dayTotals';
 import { feedingGuide } from '../feeding/guide';
 import { feedKind } from '../model/entry';
@@ -54,6 +54,7 @@ export function vetReport(request: ReportRequest) {
   const { pet, foods } = file;
   const weights = during(file.weights, bounds);
   const plan = file.plans.at(-1) ?? null;
+  const budgetKcal = plan && budgetOf(plan);
   const endsToday = period.to >= today;
   const versions = standingFrom(bounds.start, file.plans, ({ startsAt }) => startsAt).map(
     (version) => ({ ...version, day: dayOf(version.startsAt) }),
@@ -73,11 +74,12 @@ export function vetReport(request: ReportRequest) {
     chart: {
       weights: file.weights,
       first: file.weights.length - weights.length,
+      firstAdult: firstAdultIndex(file),
       goalKg: plan?.goalWeightKg ?? null,
       bandKg: chartBandKg(file, period.to, timeZone),
     },
     /** Saved foods keep no history, so only the logs tell what a past period was fed. */
-    guide: plan && endsToday ? feedingGuide(plan.dailyKcal, foods, pet.mealsPerDay) : null,
+    guide: budgetKcal && endsToday ? feedingGuide(budgetKcal, foods, pet.mealsPerDay) : null,
     lastFed: intake.foods.filter(({ kind, lastDay }) => kind === 'meal' && lastDay === lastMealDay),
     eaten: meanIntake(intake.days),
     /** Logged days with a meal missing, which may make the mean too low. */

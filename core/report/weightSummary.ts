@@ -1,7 +1,8 @@
 // What a run of weigh-ins comes to: from what, to what, and how fast.
-import { weeklyChangePct } from '../coaching/weeklyChange';
 import { calendarDaysBetween, daysBetween } from '../days';
 import type { WeightEntry } from '../model/entry';
+import { fitOf, weeklyChangePct } from '../scale/fit';
+import { readingOf } from '../scale/series';
 import { withoutSpikes } from '../weights/checks';
 
 /** Over fewer days, a weekly rate only magnifies the scale's noise. */
@@ -18,8 +19,8 @@ export interface WeeklyRate {
 function rateOver(readings: WeightEntry[], timeZone: string): WeeklyRate | null {
   const [since, last] = [readings[0], readings.at(-1)];
   if (!since || !last || calendarDaysBetween(since.at, last.at, timeZone) < LEAST_DAYS) return null;
-  const pct = weeklyChangePct(readings, []);
-  return pct === null ? null : { pct, since };
+  const fit = fitOf({ readings: readings.map(readingOf), noiseVariance: 1 });
+  return fit && { pct: weeklyChangePct(fit), since };
 }
 
 export function weightSummary(weights: WeightEntry[], timeZone: string) {

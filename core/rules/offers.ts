@@ -1,9 +1,9 @@
 // Taking up an offer of 10% more or less. Each holds only for the version that it was made on.
+import { driftOffer } from '../alerts/drift';
+import { moreFoodOffer } from '../alerts/rapidLoss';
 import { refusal } from '../api/errors';
 import type { WriteOf } from '../api/writes';
 import type { PlanTerms } from '../coaching/planTerms';
-import { slowerLossTerms } from '../coaching/rapidLoss';
-import { driftOffer } from '../coaching/standing';
 import type { Change, Ledger, PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
 import { requireOwner } from './access';
@@ -26,7 +26,7 @@ function takeUp(
 }
 
 export const correctDrift = (ledger: Ledger, write: WriteOf<'correctDrift'>) =>
-  takeUp(ledger, write, 'drift', (file) => driftOffer(file)?.budget);
+  takeUp(ledger, write, 'drift', driftOffer);
 
 export const slowLoss = (ledger: Ledger, write: WriteOf<'slowLoss'>) =>
-  takeUp(ledger, write, 'tooFast', slowerLossTerms);
+  takeUp(ledger, write, 'tooFast', moreFoodOffer);

@@ -43,6 +43,9 @@ export function assess(ledger: Ledger, write: WriteOf<'assess'>, { now }: WriteC
   const score = steps ? scoreFromSteps(steps) : vetScore;
   if (!score || (steps && vetScore)) throw invalid('steps', 'Give either steps or vetScore');
   if (file.assessments.some(({ id }) => id === writeId)) return [];
+  if (file.pet.conditions.includes('pregnant')) {
+    throw refusal('needs_vet', "A score would take the litter's weight for the pet's own");
+  }
   requireRoomFor(ledger, 'assessments', now);
   const weight = weightToScore(file.weights, editedAt);
   if (!weight) throw refusal('needs_weight', 'A score needs a weight from the last 30 days');

@@ -27,7 +27,7 @@ export function undoMistakenAdjustments(
   wasAmended: boolean,
 ): Change[] {
   const file = requireFile(ledger, petId);
-  const terms = versionBeforeMistake(file, ledger.household.timeZone, wasAmended);
+  const terms = versionBeforeMistake(file, wasAmended);
   return terms ? [newVersion(file, { reason: 'correction', terms }, write)] : [];
 }
 

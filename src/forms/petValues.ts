@@ -5,7 +5,7 @@ import { day, type Day } from '@core/model/fields';
 import type { WeightUnit } from '@core/model/household';
 import type { PetFile } from '@core/model/ledger';
 import { MAX_AGE_YEARS, MAX_CHARACTERS } from '@core/model/limits';
-import type { Pet, PetDetails, Species } from '@core/model/pet';
+import type { Condition, Pet, PetDetails, Species } from '@core/model/pet';
 import { t } from '@/text/i18n';
 import { required, textIn, typedWeight, weightIn, type Worded } from './readers';
 import type { Take } from './useTextForm';
@@ -27,6 +27,7 @@ export interface PetValues {
   birthDate: string;
   activity: Pet['activity'];
   weight: string;
+  conditions: Condition[];
 }
 
 export interface PetContext {
@@ -52,6 +53,7 @@ export function petValues({ file, units, today }: PetContext): PetValues {
     birthDate: pet?.birthDate ?? today,
     activity: pet?.activity ?? 'normal',
     weight: typedWeight(file?.weights.at(-1)?.kg, units),
+    conditions: [],
   };
 }
 

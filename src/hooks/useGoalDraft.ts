@@ -1,6 +1,8 @@
 // A goal and rate that the owner is trying out, and the plan that they would give.
 import { useState } from 'react';
+import { isOnHold } from '@core/coaching/course';
 import { goalLimitsKg } from '@core/coaching/goal';
+import { keepingVetsFigure } from '@core/coaching/planHistory';
 import { goalTerms } from '@core/coaching/planTerms';
 import type { PetFile } from '@core/model/ledger';
 import type { Plan } from '@core/model/plan';
@@ -22,11 +24,14 @@ export function useGoalDraft(file: PetFile, plan: Plan) {
   const submit = useSubmit();
   const basis = goalBasis(file, useNow(), useTimeZone());
   const [wish, setWish] = useState<Wish | null>(null);
-  if (!useMayManage(file.pet.id) || !basis) return null;
+  if (!useMayManage(file.pet.id) || !basis || isOnHold(plan)) return null;
 
   const terms =
     wish &&
-    goalTerms({ ...basis, goalKg: plan.goalWeightKg, ratePct: plan.weeklyRatePct, ...wish });
+    keepingVetsFigure(
+      goalTerms({ ...basis, goalKg: plan.goalWeightKg, ratePct: plan.weeklyRatePct, ...wish }),
+      plan,
+    );
 
   async function save() {
     if (!terms?.goalWeightKg) return false;

@@ -29,6 +29,9 @@ export function age({ birthDate }: Pet, today: Day) {
     : t('units.years', { count: Math.floor(months / 12) });
 }
 
+export const conditions = (pet: Pet) =>
+  joined(...pet.conditions.map((condition) => t(`health.condition.${condition}`)));
+
 export const score = (value: number) =>
   t('assessment.scoreAndBand', { score: value, band: t(`assessment.band.${bandOf(value)}`) });
 

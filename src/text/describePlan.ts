@@ -10,6 +10,9 @@ import { roundTo } from '@core/numbers';
 import * as format from './format';
 import { t } from './i18n';
 
+export const describeBudget = (plan: Plan) =>
+  plan.status === 'paused' ? format.number(null) : format.kcal(plan.dailyKcal);
+
 export function describePace({ name }: Pet, plan: Plan, weeklyChangePct: number) {
   const rate = roundTo(Math.abs(weeklyChangePct), 0.1);
   const trend = rate === 0 ? 'steady' : weeklyChangePct < 0 ? 'losing' : 'gaining';
@@ -53,7 +56,7 @@ export function portionChange(file: PetFile, plan: Plan) {
  */
 function describeChange(file: PetFile, plan: Plan) {
   const before = versionBefore(file, plan);
-  if (!before || before.dailyKcal === plan.dailyKcal) return null;
+  if (!before || before.status === 'paused' || before.dailyKcal === plan.dailyKcal) return null;
   // Nobody fed by the estimate that lasted from adding the pet to checking its body.
   if (before.version === 1 && daysBetween(before.startsAt, plan.startsAt) < 1) return null;
   const inKcal = { from: format.kcal(before.dailyKcal), to: format.kcal(plan.dailyKcal) };

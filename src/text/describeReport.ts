@@ -1,6 +1,8 @@
 // The vet report's first page in words, for the paper and for the screen that shows what it holds.
 import type { Period } from '@core/api/intake';
 import { bandOf } from '@core/coaching/bodyCondition';
+import { isVetsFigure } from '@core/coaching/budget';
+import { isOnHold } from '@core/coaching/course';
 import { calendarDaysBetween, dayOf } from '@core/days';
 import type { WeightEntry } from '@core/model/entry';
 import type { WeightUnit } from '@core/model/household';
@@ -10,6 +12,7 @@ import { dayCount } from '@core/report/period';
 import type { VetReport } from '@core/report/vetReport';
 import * as describe from './describe';
 import { describeEnergy } from './describeFood';
+import { describeBudget } from './describePlan';
 import * as format from './format';
 import { t } from './i18n';
 
@@ -53,14 +56,18 @@ export function describePatient(report: VetReport) {
     t(`report.sex.${pet.sex}.${pet.neutered ? 'neutered' : 'intact'}`),
     ageAtEnd(report),
     t('report.activity', { level: t(`petForm.activityLevel.${pet.activity}`) }),
+    report.endsToday && describe.conditions(pet),
   );
 }
 
-export const describeAim = (plan: Plan, unit: WeightUnit) =>
-  t(`report.aim.${plan.direction}`, {
+export function describeAim(plan: Plan, unit: WeightUnit) {
+  if (plan.status === 'paused') return t('report.aim.paused');
+  const aim = t(`report.aim.${plan.direction}`, {
     rate: format.percent(plan.weeklyRatePct ?? 0),
     goal: format.roughWeight(plan.goalWeightKg ?? plan.startWeightKg, unit),
   });
+  return describe.joined(!isOnHold(plan) && aim, isVetsFigure(plan) && t('report.aim.vet'));
+}
 
 export function weightHeadlines(report: VetReport, unit: WeightUnit): Headline[] {
   const { weightBefore, timeZone } = report;
@@ -125,11 +132,7 @@ export function careHeadlines(report: VetReport, unit: WeightUnit): Headline[] {
           )
         : t('assessment.none'),
     ),
-    headline(
-      t('report.plan'),
-      plan && format.kcal(plan.dailyKcal),
-      plan && describeAim(plan, unit),
-    ),
+    headline(t('report.plan'), plan && describeBudget(plan), plan && describeAim(plan, unit)),
   ];
 }
 

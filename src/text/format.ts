@@ -88,6 +88,7 @@ function dayFormat(options: Intl.DateTimeFormatOptions) {
 export const date = dayFormat({ day: 'numeric', month: 'short', year: 'numeric' });
 export const dayAndMonth = dayFormat({ day: 'numeric', month: 'short' });
 export const longDate = dayFormat({ weekday: 'long', day: 'numeric', month: 'long' });
+export const month = dayFormat({ month: 'long', year: 'numeric' });
 export const year = dayFormat({ year: 'numeric' });
 export const weekdayInitial = dayFormat({ weekday: 'narrow' });
 

@@ -76,8 +76,14 @@ export const test = base.extend({
         (await api.pull({ wait: 0 })).changes.flatMap(({ collection, record }) =>
           collection === name ? record : [],
         );
+      async function weighEvery(days, petId, ...kgs) {
+        for (const kg of kgs) {
+          time.passHours(days * 24);
+          await log({ petId, kind: 'weight', kg });
+        }
+      }
       await send({ type: 'saveProfile', displayName });
-      return { email, user, api, send, log, stored };
+      return { email, user, api, send, log, stored, weighEvery };
     });
   },
 
@@ -109,7 +115,7 @@ export const test = base.extend({
   async phoneOf({ newPhone }, provide) {
     await provide(async ({ email }, tab = 'Today', options?) => {
       const phone = await (await newPhone(options)).signIn(email);
-      await phone.openTab(tab);
+      if (tab) await phone.openTab(tab);
       return phone;
     });
   },

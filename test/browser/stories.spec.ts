@@ -108,7 +108,7 @@ test('a kitten goes straight to a growth plan, which asks for a new weight as it
 
   time.passHours(20 * 24);
   await phone.page.goto('/today');
-  await phone.tap('Weigh now');
+  await phone.tap(/^Time to weigh/);
   await phone.type('Weight', '1,5');
   await phone.tap('Save');
   await phone.sees('0 of 235 kcal');

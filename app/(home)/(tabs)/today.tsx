@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { HouseholdAlerts } from '@/components/alerts/HouseholdAlerts';
 import { AddPetButton, NoPets } from '@/components/pets/NoPets';
 import { PetLinks } from '@/components/pets/PetLinks';
 import { ActivePetChoice } from '@/components/pro/ActivePetChoice';
@@ -52,6 +53,7 @@ export default function Today() {
       footer={mayLog && actions}
     >
       <WeekDays {...shown} />
+      {day === today && <HouseholdAlerts />}
       <UnsentNotice />
       <ActivePetChoice />
       <ReadOnlyMember />

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { dogOnADiet, homeWith, MEMBER, refusedWith, thrownBy } from '../../__tests__/home';
+import { driftOffer } from '../../alerts/drift';
 import { addDays } from '../../days';
 import { dayTotals } from '../../feeding/dayTotals';
 import { heldMilestones } from '../milestones';
-import { driftOffer, progressOf } from '../standing';
+import { progressOf } from '../standing';
 
 const newest = (home) => home.file.plans.at(-1);
 

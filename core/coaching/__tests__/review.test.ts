@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { dogOnADiet, homeWith, refusedWith, thrownBy } from '../../__tests__/home';
 import { goalBasis } from '../../rules/plans';
-import { adultScore, courseBackToGoal, driftOffer, goalToReplan, progressOf } from '../standing';
+import { courseBackToGoal, driftOf, driftOffer } from '../../alerts/drift';
+import { adultScore, goalToReplan, progressOf } from '../standing';
 
 test('a plan with a goal is fixed as the weight moves', () => {
   const home = dogOnADiet();
@@ -187,7 +188,7 @@ describe('one wrong reading', () => {
 test('a pet that overshoots keeps its goal, and is offered more food', () => {
   const home = dogOnADiet();
   home.weighWeekly(13.5, 13.2, 13, 13);
-  expect(driftOffer(home.file).drift).toBe('below');
+  expect(driftOf(home.file).way).toBe('below');
   home.setGoal(16);
   expect(home.plan).toMatchObject({ direction: 'maintain', goalWeightKg: 16 });
 });

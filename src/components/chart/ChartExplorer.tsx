@@ -1,65 +1,23 @@
 // The full chart: a figure that follows the finger, the range switch, the plot and its legend.
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
-import { chartBandKg } from '@core/coaching/standing';
+import { firstAdultIndex } from '@core/coaching/standing';
 import { dayOf } from '@core/days';
 import { shownWeight } from '@core/units';
 import { CHART_RANGES, type ChartRange } from '@core/weights/chart';
 import { trendKgAt } from '@core/weights/trend';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
-import { useToday } from '@/hooks/useClock';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { size, space } from '@/theme/tokens';
-import { usePalette } from '@/theme/usePalette';
 import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
 import { SegmentedSwitch } from '../ui/Choices';
 import { Hero } from '../ui/Figures';
-import { Column, Row } from '../ui/Layout';
-import { markStyles } from './marks';
+import { Column } from '../ui/Layout';
+import { Legend } from './Legend';
 import { WeightPlot } from './WeightPlot';
-
-function Key({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <Row style={styles.key}>
-      <Svg aria-hidden width={16} height={12}>
-        {children}
-      </Svg>
-      <AppText kind="caption">{label}</AppText>
-    </Row>
-  );
-}
-
-function Legend({ file }: PetProps) {
-  const { t } = useTranslation();
-  const units = useUnits();
-  const marks = markStyles(usePalette());
-  const goalKg = file.plans.at(-1)?.goalWeightKg;
-  const bandKg = chartBandKg(file, useToday(), useTimeZone());
-  return (
-    <Row wraps>
-      <Key label={t('chart.weighIn')}>
-        <Path {...marks.readings} d="M8 6h0.01" />
-      </Key>
-      <Key label={t('chart.trendKey')}>
-        <Path {...marks.trend} d="M0 6h16" />
-      </Key>
-      {goalKg ? (
-        <Key label={t('pets.goal', { weight: format.roughWeight(goalKg, units) })}>
-          <Path {...marks.goal} d="M1 6h16" />
-        </Key>
-      ) : null}
-      {bandKg && (
-        <Key label={t('chart.ideal', { range: format.weightRange(bandKg, units) })}>
-          <Rect {...marks.band} stroke={marks.band.fill} width={16} height={12} />
-        </Key>
-      )}
-    </Row>
-  );
-}
 
 interface Props extends PetProps {
   first: number;
@@ -76,6 +34,7 @@ export function ChartExplorer({ file, first, range, onRange }: Props) {
   const index = pickedIndex >= first ? pickedIndex : weights.length - 1;
   const shown = weights[index];
   const hasTrend = weights.length - first >= 2;
+  const firstAdult = firstAdultIndex(file);
 
   return (
     <Column gap="lg" style={styles.explorer}>
@@ -89,7 +48,10 @@ export function ChartExplorer({ file, first, range, onRange }: Props) {
             {describe.joined(
               format.date(dayOf(shown.at, timeZone)),
               hasTrend &&
-                t('chart.trend', { weight: format.roughWeight(trendKgAt(weights, index), units) }),
+                index >= firstAdult &&
+                t('chart.trend', {
+                  weight: format.roughWeight(trendKgAt(weights, index, firstAdult), units),
+                }),
             )}
           </AppText>
         )}
@@ -104,6 +66,7 @@ export function ChartExplorer({ file, first, range, onRange }: Props) {
       <WeightPlot
         file={file}
         first={first}
+        range={range}
         height={size.chart}
         picked={shown}
         onPick={({ id }) => setPickedId(id)}
@@ -120,6 +83,5 @@ export function ChartExplorer({ file, first, range, onRange }: Props) {
 
 const styles = StyleSheet.create({
   explorer: { paddingBottom: space.sm },
-  key: { minWidth: '40%' },
   listLabel: { marginTop: space.sm },
 });

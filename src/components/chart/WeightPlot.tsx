@@ -3,11 +3,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { chartBandKg } from '@core/coaching/standing';
+import { chartBandKg, firstAdultIndex } from '@core/coaching/standing';
 import type { WeightEntry } from '@core/model/entry';
-import { chartGeometry, nearestPoint } from '@core/weights/chart';
+import { chartGeometry, nearestPoint, type ChartRange } from '@core/weights/chart';
+import { modelledOf } from '@core/weights/modelled';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
+import { useForecast } from '@/hooks/useCoaching';
 import * as format from '@/text/format';
 import { space } from '@/theme/tokens';
 import { Scale } from '../drawings/Scale';
@@ -20,26 +22,31 @@ import { PlotMarks } from './PlotMarks';
 interface Props extends PetProps {
   /** The index of the oldest weight to show. */
   first: number;
+  /** With a range, it also shows what lies ahead. */
+  range?: ChartRange;
   height: number;
   picked?: WeightEntry;
   onPick?: (weight: WeightEntry) => void;
 }
 
-export function WeightPlot({ file, first, height, picked, onPick }: Props) {
+export function WeightPlot({ file, first, range, height, picked, onPick }: Props) {
   const { t } = useTranslation();
   const [unit, today, timeZone] = [useUnits(), useToday(), useTimeZone()];
   const [width, setWidth] = useState(0);
+  const forecast = useForecast(file);
   const geometry = useMemo(
     () =>
       chartGeometry({
         weights: file.weights,
         first,
+        firstAdult: firstAdultIndex(file),
+        modelled: range && modelledOf(file, forecast, { range, today, timeZone }),
         unit,
         goalKg: file.plans.at(-1)?.goalWeightKg ?? null,
         bandKg: chartBandKg(file, today, timeZone),
         plot: plotWithin(width, height),
       }),
-    [file, first, unit, today, timeZone, width, height],
+    [file, first, range, forecast, unit, today, timeZone, width, height],
   );
 
   if (!geometry) {

@@ -69,7 +69,6 @@ export function Celebration() {
   const { t } = useTranslation();
   const styles = useStyles();
   const submit = useSubmit();
-  const timeZone = useTimeZone();
   const { top, bottom } = useSafeAreaInsets();
   const segments: string[] = useSegments();
   // So that it closes even if the device cannot store that it was seen.
@@ -83,7 +82,7 @@ export function Celebration() {
   const isCalm = segments.includes('(tabs)') || ['[id]', 'chart'].includes(segments.at(-1) ?? '');
   if (!milestone || !file || !isCalm) return null;
 
-  const isTooFast = cameTooFast(file, timeZone);
+  const isTooFast = cameTooFast(file);
   const closeFor = (link?: (petId: string) => string) => () => {
     setClosed([...closed, ...passed.map(keyOf)]);
     void submit({

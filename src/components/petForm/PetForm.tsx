@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Intent } from '@core/api/writes';
 import { isGrowing } from '@core/coaching/growth';
+import { needsVet } from '@core/coaching/health';
 import { daysBetween } from '@core/days';
 import { petDetails } from '@core/model/pet';
 import { MIXED, petValues, readPet, type PetAnswers } from '@/forms/petValues';
@@ -20,6 +21,7 @@ import { FormPage } from '../shell/FormPage';
 import type { PetProps } from '../shell/withPet';
 import { AgeFields } from './AgeFields';
 import { BreedField } from './BreedField';
+import { HealthField } from './HealthField';
 import { SpeciesTiles } from './SpeciesTiles';
 import { CurrentWeightField, RangeFields } from './WeightFields';
 
@@ -43,6 +45,9 @@ export function PetForm({ file }: Partial<PetProps>) {
   async function save({ details, kg }: PetAnswers) {
     const pet = petDetails.parse({ id: ids.pet, ...file?.pet, ...details });
     const intents: Intent[] = [{ type: 'savePet', pet }];
+    const { conditions } = values;
+    // Before the first weight, which would otherwise start a plan.
+    if (conditions.length > 0) intents.push({ type: 'setHealth', petId: pet.id, conditions });
     const last = opened?.weights.at(-1);
     if (kg !== last?.kg) {
       const at = client.now();
@@ -61,7 +66,9 @@ export function PetForm({ file }: Partial<PetProps>) {
       intents.push({ type: 'saveEntry', entry });
     }
     if (!(await submit(...intents))) return;
-    const next = isGrowing(pet, today) ? links.plan(pet.id) : links.assess(pet.id);
+    const needsNoScore =
+      isGrowing(pet, today) || needsVet({ pet: { conditions }, assessments: [] });
+    const next = needsNoScore ? links.plan(pet.id) : links.assess(pet.id);
     leave(() => (file ? goBack(parent) : router.replace(next)));
   }
 
@@ -110,6 +117,7 @@ export function PetForm({ file }: Partial<PetProps>) {
         options={['low', 'normal', 'high']}
         labelOf={(level) => t(`petForm.activityLevel.${level}`)}
       />
+      {!file && <HealthField form={form} values={values} />}
     </FormPage>
   );
 }

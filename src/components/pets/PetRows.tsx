@@ -1,16 +1,19 @@
 // The rows on a pet's page: where to go from it, and what its owner can do to it.
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { planOn } from '@core/coaching/planHistory';
+import { isPaused, planOn } from '@core/coaching/planHistory';
 import { dayOf } from '@core/days';
 import { petRef } from '@core/model/ledger';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useTimeZone } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
-import { useMayManage, useTierAllows } from '@/hooks/useTier';
+import { useMayLog, useMayManage, useTierAllows } from '@/hooks/useTier';
 import { goToTab, links } from '@/links';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
+import { NotEatingSheet } from '../alerts/NotEatingSheet';
+import { HealthRow } from '../health/HealthRow';
 import type { PetProps } from '../shell/withPet';
 import { confirm } from '../ui/Confirm';
 import { ListRow, RowGroup } from '../ui/Rows';
@@ -28,7 +31,11 @@ export function PetRows({ file }: PetProps) {
       <ListRow
         icon="goal"
         title={t('plan.row')}
-        detail={plan && t('plan.aDay', { amount: format.kcal(plan.dailyKcal) })}
+        detail={
+          isPaused(file)
+            ? t('hold.isPaused')
+            : plan && t('plan.aDay', { amount: format.kcal(plan.dailyKcal) })
+        }
         onPress={opens(links.plan)}
       />
       <ListRow
@@ -53,6 +60,27 @@ export function PetRows({ file }: PetProps) {
       <ListRow icon="chart" title={t('chart.row')} onPress={opens(links.chart)} />
       <ListRow icon="history" title={t('history.title')} onPress={opens(links.history)} />
     </RowGroup>
+  );
+}
+
+export function HealthRows({ file: { pet } }: PetProps) {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <HealthRow pet={pet} />
+        {useMayLog(pet) && pet.species === 'cat' && (
+          <ListRow
+            icon="meal"
+            title={t('alerts.isItEating')}
+            detail={t('alerts.notEatingHint')}
+            onPress={() => setAsking(true)}
+          />
+        )}
+      </RowGroup>
+      {isAsking && <NotEatingSheet pet={pet} onClose={() => setAsking(false)} />}
+    </>
   );
 }
 

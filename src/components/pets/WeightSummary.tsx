@@ -11,6 +11,7 @@ import { links } from '@/links';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { dataTones } from '@/theme/tokens';
+import { PetAlerts } from '../alerts/PetAlerts';
 import { WeightPlot } from '../chart/WeightPlot';
 import { PetPortrait } from '../drawings/PetPortrait';
 import type { PetProps } from '../shell/withPet';
@@ -18,6 +19,7 @@ import { AppText } from '../ui/AppText';
 import { Bar, Hero } from '../ui/Figures';
 import { Column, Row, usePanelStyles } from '../ui/Layout';
 import { Tappable } from '../ui/Tappable';
+import { Standing } from './Standing';
 
 const RECENT_READINGS = 26;
 
@@ -68,7 +70,9 @@ export function WeightSummary({ file, children }: PetProps & { children: ReactNo
           </AppText>
         )}
       </Column>
+      <PetAlerts file={file} />
       <GoalProgress file={file} />
+      <Standing file={file} />
       {children}
       <Tappable
         aria-label={t('chart.open')}
@@ -78,6 +82,7 @@ export function WeightSummary({ file, children }: PetProps & { children: ReactNo
         <WeightPlot
           file={file}
           first={Math.max(0, weights.length - RECENT_READINGS)}
+          range="all"
           height={132}
         />
       </Tappable>

@@ -2,6 +2,7 @@
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isVetsFigure } from '@core/coaching/budget';
 import { directionTo, GOAL_STEP_KG, isBreedSize } from '@core/coaching/goal';
 import { safeRates } from '@core/coaching/pace';
 import type { PlanTerms } from '@core/coaching/planTerms';
@@ -103,7 +104,7 @@ function Pace({ pet, terms, draft }: Omit<Props, 'goalKg'>) {
         ) : null}
         <AppText kind="caption">{t('plan.rateMeaning')}</AppText>
       </Panel>
-      <Adapting pet={pet} />
+      {!isVetsFigure(terms) && <Adapting pet={pet} />}
     </Section>
   );
 }

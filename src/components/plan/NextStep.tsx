@@ -1,20 +1,19 @@
 // The one thing, if any, that a pet's plan needs from its household now.
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { isVetsFigure } from '@core/coaching/budget';
 import { isNear } from '@core/coaching/goal';
 import { planNews, planOn } from '@core/coaching/planHistory';
-import { courseBackToGoal, driftOffer, hasOutgrownWeight } from '@core/coaching/standing';
 import { goalBasis } from '@core/rules/plans';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useIsOwner, useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
+import { useWeightAlerts } from '@/hooks/useCoaching';
 import { useReadOnlyReason } from '@/hooks/useTier';
 import { links } from '@/links';
-import * as format from '@/text/format';
 import { ReadOnlyMember, ReadOnlyPet } from '../pro/ReadOnly';
 import type { PetProps } from '../shell/withPet';
 import { Notice } from '../ui/Notice';
-import { WeighInDue } from './WeighInDue';
 
 export function NextStep({ file }: PetProps) {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ export function NextStep({ file }: PetProps) {
   const readOnly = useReadOnlyReason(pet.id);
   const timeZone = useTimeZone();
   const plan = planOn(file, useToday(), timeZone);
-  const offer = driftOffer(file);
+  const isOffGoal = Object.values(useWeightAlerts(file)).some(Boolean);
   const forOwner = (label: string, onPress: () => unknown) => isOwner && { label, onPress };
 
   if (pet.archived) {
@@ -40,34 +39,12 @@ export function NextStep({ file }: PetProps) {
   }
   if (readOnly === 'member_read_only') return <ReadOnlyMember />;
   if (readOnly) return <ReadOnlyPet pet={pet} />;
-  if (!plan) return null;
-  if (hasOutgrownWeight(file, plan, now)) return <WeighInDue pet={pet} />;
+  if (!plan || isVetsFigure(plan)) return null;
   const basis = goalBasis(file, now, timeZone);
-  const diet = basis && courseBackToGoal(basis);
-  if (diet?.goalWeightKg) {
-    const goal = { type: 'setGoal', petId: pet.id, goalWeightKg: diet.goalWeightKg } as const;
-    const text = t('plan.regained', { name: pet.name, kcal: format.kcal(diet.dailyKcal) });
-    return (
-      <Notice icon="chart" text={text} action={forOwner(t('plan.dietAgain'), () => submit(goal))} />
-    );
-  }
-  if (offer) {
-    const accept = () => submit({ type: 'correctDrift', petId: pet.id, planVersion: plan.version });
-    const text = t(`plan.drift.${offer.drift}`, {
-      name: pet.name,
-      kcal: format.kcal(offer.budget.dailyKcal),
-    });
-    return (
-      <Notice
-        icon="chart"
-        text={text}
-        action={forOwner(t(`plan.driftAction.${offer.drift}`), accept)}
-      />
-    );
-  }
   if (
     plan.status === 'reached' &&
     !planNews(file, now) &&
+    !isOffGoal &&
     plan.goalWeightKg &&
     basis &&
     isNear(plan.goalWeightKg, basis.weight.kg)

@@ -6,7 +6,7 @@ import type { Plan } from '@core/model/plan';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
-import { describeVersion } from '@/text/describePlan';
+import { describeBudget, describeVersion } from '@/text/describePlan';
 import * as format from '@/text/format';
 import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
@@ -22,7 +22,7 @@ export function VersionCard({ file, plan }: PetProps & { plan: Plan }) {
     <Panel gap="xs" testID="version">
       <Row spread wraps>
         <AppText kind="caption">{describe.joined(t('versions.version', plan), date)}</AppText>
-        <AppText kind="figure">{format.kcal(plan.dailyKcal)}</AppText>
+        <AppText kind="figure">{describeBudget(plan)}</AppText>
       </Row>
       <AppText>{describeVersion(file, plan, useUnits())}</AppText>
     </Panel>

@@ -1,6 +1,7 @@
 // A pet's plan: what to feed, towards what goal, and how that was worked out.
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { isVetsFigure } from '@core/coaching/budget';
 import { goalToReplan, isLargeChange } from '@core/coaching/standing';
 import { feedingGuide } from '@core/feeding/guide';
 import type { Plan } from '@core/model/plan';
@@ -8,6 +9,12 @@ import { useGoalDraft, type GoalDraft } from '@/hooks/useGoalDraft';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMayManage } from '@/hooks/useTier';
 import { goToTab, links } from '@/links';
+import { DriftNotice } from '../alerts/DriftNotice';
+import { PetAlerts } from '../alerts/PetAlerts';
+import { WeighInDue } from '../alerts/WeighInDue';
+import { HealthRow } from '../health/HealthRow';
+import { HoldNotice } from '../health/HoldNotice';
+import { HoldRows } from '../health/HoldRows';
 import { FeedingSheetRow } from '../sheet/FeedingSheetRow';
 import { Page } from '../shell/Page';
 import type { PetProps } from '../shell/withPet';
@@ -16,6 +23,7 @@ import { ActionButton } from '../ui/Buttons';
 import { Disclaimer } from '../ui/Disclaimer';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { RowGroup } from '../ui/Rows';
 import { showToast } from '../ui/Toast';
 import { DailyAmount, MealSplit } from './DailyAmount';
 import { GoalPanel } from './GoalPanel';
@@ -61,12 +69,17 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
       footer={draft?.terms ? <SaveGoal draft={draft} /> : <ActionButton {...onward} />}
     >
       <DailyAmount pet={pet} dailyKcal={terms.dailyKcal} guide={guide} />
-      {isLargeChange(plan) && (
+      <PetAlerts file={file} />
+      <HoldNotice file={file} />
+      {isVetsFigure(plan) && <Notice icon="vet" text={t('hold.byVet')} />}
+      {isLargeChange(plan) && !isVetsFigure(plan) && (
         <Notice icon="vet" title={t('plan.vetFirstTitle')} text={t('plan.vetFirst', pet)} />
       )}
       {!draft?.terms && <PlanNews file={file} />}
       <ReviewAdvice file={file} />
+      <DriftNotice file={file} />
       <NextStep file={file} />
+      <WeighInDue file={file} />
       {draft && replanKg !== null && (
         <Notice
           text={t('plan.detailsChanged', pet)}
@@ -84,11 +97,17 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
         <Notice title={t('plan.growingTitle')} text={t('plan.growing', pet)} />
       )}
       <Working pet={pet} terms={terms} />
-      <Notice icon="vet" text={t('plan.vet', pet)}>
-        {pet.species === 'cat' && terms.direction === 'lose' && (
-          <AppText>{t('plan.catsMustEat', pet)}</AppText>
-        )}
-      </Notice>
+      {!isVetsFigure(plan) && (
+        <Notice icon="vet" text={t('plan.vet', pet)}>
+          {pet.species === 'cat' && terms.direction === 'lose' && (
+            <AppText>{t('plan.catsMustEat', pet)}</AppText>
+          )}
+        </Notice>
+      )}
+      <RowGroup>
+        <HealthRow pet={pet} />
+      </RowGroup>
+      <HoldRows file={file} />
       {guide && <FeedingSheetRow />}
       <PlanVersions file={file} />
       <Disclaimer />

@@ -14,10 +14,11 @@ const ICONS = { overfed: 'meal', atFloor: 'info', stalled: 'vet', raisesFutile: 
 export function ReviewAdvice({ file, vetOnly }: PetProps & { vetOnly?: boolean }) {
   const { t } = useTranslation();
   const [timeZone, adapts] = [useTimeZone(), useTierAllows('dynamicPlans')];
-  const advice = useMemo(() => adapts && reviewAdvice(file, timeZone), [adapts, file, timeZone]);
+  const advice = useMemo(() => reviewAdvice(file, timeZone), [file, timeZone]);
   const plan = file.plans.at(-1);
   if (!advice || !plan || file.pet.archived) return null;
-  if (vetOnly && ICONS[advice.outcome] !== 'vet') return null;
+  // A call for the vet is for every tier.
+  if ((vetOnly ?? !adapts) && ICONS[advice.outcome] !== 'vet') return null;
 
   const next = t(`review.${advice.outcome}.text`, {
     eaten: format.kcal('eatenKcal' in advice ? advice.eatenKcal : null),

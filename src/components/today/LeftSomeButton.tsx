@@ -10,6 +10,7 @@ import { useSubmit } from '@/hooks/useAttempt';
 import { useLedger, useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
 import * as describe from '@/text/describe';
+import { LastAte, NotEatingSheet } from '../alerts/NotEatingSheet';
 import { EatenShare } from '../log/EatenShare';
 import { TapShield } from '../shell/TapShield';
 import type { PetProps } from '../shell/withPet';
@@ -27,6 +28,7 @@ interface Props extends PetProps {
 function LeftSomeSheet({ file: { pet }, sitting, onClose }: Props) {
   const { t } = useTranslation();
   const submit = useSubmit();
+  const [isAsking, setAsking] = useState(false);
   const [first] = sitting;
   const when = describe.moment(first.at, useToday(), useTimeZone());
   const isEven = sitting.every((feed) => eatenShareOf(feed) === eatenShareOf(first));
@@ -39,6 +41,14 @@ function LeftSomeSheet({ file: { pet }, sitting, onClose }: Props) {
     if (await correct(sitting, share)) showToast(t('leftSome.corrected', pet), undo);
   }
 
+  // In the same sheet, as iOS cannot open one while another closes.
+  if (isAsking) {
+    return (
+      <Sheet title={t('alerts.notEating')} onClose={onClose}>
+        <LastAte pet={pet} onClose={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={t('leftSome.title')}
@@ -62,7 +72,16 @@ function LeftSomeSheet({ file: { pet }, sitting, onClose }: Props) {
                 onChange={(share) => correct([feed], share)}
               />
             ))}
-          {pet.species === 'cat' && <AppText kind="caption">{t('plan.catsMustEat', pet)}</AppText>}
+          {pet.species === 'cat' && (
+            <>
+              <AppText kind="caption">{t('plan.catsMustEat', pet)}</AppText>
+              <ActionButton
+                look="outline"
+                label={t('alerts.isItEating')}
+                onPress={() => setAsking(true)}
+              />
+            </>
+          )}
         </Column>
       </TapShield>
     </Sheet>
@@ -74,20 +93,30 @@ export function LeftSomeButton({ file }: PetProps) {
   const sitting = lastSitting(file, useNow());
   // By its meal, so that the sheet closes if a newer one arrives.
   const [openId, setOpenId] = useState<string | null>(null);
-  if (!useLedger((ledger) => sitting && mayChangeEntry(ledger, sitting[0])) || !sitting)
-    return null;
-  const [{ id }] = sitting;
+  const [isAsking, setAsking] = useState(false);
+  const mayCorrect = useLedger((ledger) => sitting && mayChangeEntry(ledger, sitting[0]));
   return (
     <>
-      <ActionButton
-        look="quiet"
-        icon="subtract"
-        label={t('leftSome.title')}
-        onPress={() => setOpenId(id)}
-      />
-      {openId === id && (
+      {sitting && mayCorrect ? (
+        <ActionButton
+          look="quiet"
+          icon="subtract"
+          label={t('leftSome.title')}
+          onPress={() => setOpenId(sitting[0].id)}
+        />
+      ) : (
+        file.pet.species === 'cat' && (
+          <ActionButton
+            look="quiet"
+            label={t('alerts.isItEating')}
+            onPress={() => setAsking(true)}
+          />
+        )
+      )}
+      {sitting?.[0].id === openId && (
         <LeftSomeSheet file={file} sitting={sitting} onClose={() => setOpenId(null)} />
       )}
+      {isAsking && <NotEatingSheet pet={file.pet} onClose={() => setAsking(false)} />}
     </>
   );
 }

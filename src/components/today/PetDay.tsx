@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NEWS_DAYS } from '@core/coaching/planHistory';
-import { hasOutgrownWeight } from '@core/coaching/standing';
 import { daysBetween } from '@core/days';
 import { dayTotals } from '@core/feeding/dayTotals';
 import type { Day } from '@core/model/fields';
@@ -13,9 +12,10 @@ import { useNames } from '@/hooks/useNames';
 import { useMayLog } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
+import { DriftNotice } from '../alerts/DriftNotice';
+import { WeighInDue } from '../alerts/WeighInDue';
 import { PlanNews } from '../plan/PlanNews';
 import { ReviewAdvice } from '../plan/ReviewAdvice';
-import { WeighInDue } from '../plan/WeighInDue';
 import type { PetProps } from '../shell/withPet';
 import { PendingTag } from '../sync/PendingTag';
 import { AppText } from '../ui/AppText';
@@ -86,7 +86,8 @@ export const PetDay = memo(function PetDay({ file, day, isCompact }: Props) {
       {isToday && wasJustWeighed && <ReviewAdvice file={file} vetOnly />}
       <FedTwice pet={pet} totals={totals} />
       <OverBudget totals={totals} />
-      {isToday && mayLog && hasOutgrownWeight(file, totals.plan, now) && <WeighInDue pet={pet} />}
+      {isToday && <DriftNotice file={file} />}
+      {isToday && <WeighInDue file={file} />}
     </Column>
   );
 });

@@ -18,21 +18,37 @@ export interface ChoiceProps<Value> {
 
 type Option = string | number | boolean;
 
-export function ChoiceChips<Value extends Option>(props: ChoiceProps<Value>) {
+interface ChipProps extends Pick<RadioProps, 'isChosen' | 'onPress'> {
+  label: string;
+  role: 'radio' | 'checkbox';
+}
+
+export function Chip({ label, isChosen, ...rest }: ChipProps) {
   const styles = useStyles();
+  return (
+    <Tappable
+      aria-checked={isChosen}
+      style={[styles.chip, isChosen && styles.chosenChip]}
+      {...rest}
+    >
+      <AppText kind="proseStrong" tone={isChosen ? 'page' : 'inkSoft'} centred>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+export function ChoiceChips<Value extends Option>(props: ChoiceProps<Value>) {
   return (
     <Row wraps role="radiogroup" aria-label={props.label}>
       {props.options.map((option) => (
-        <Radio
+        <Chip
           key={String(option)}
+          role="radio"
+          label={props.labelOf(option)}
           isChosen={option === props.value}
           onPress={() => props.onChange(option)}
-          style={[styles.chip, option === props.value && styles.chosenChip]}
-        >
-          <AppText kind="proseStrong" tone={option === props.value ? 'page' : 'inkSoft'} centred>
-            {props.labelOf(option)}
-          </AppText>
-        </Radio>
+        />
       ))}
     </Row>
   );

@@ -11,11 +11,12 @@ interface Props {
   text?: string;
   icon?: IconName;
   isAlert?: boolean;
-  action?: Action | false;
+  action?: Action | false | null;
+  lesserAction?: Action | false | null;
   children?: ReactNode;
 }
 
-export function Notice({ title, text, icon, isAlert, action, children }: Props) {
+export function Notice({ title, text, icon, isAlert, action, lesserAction, children }: Props) {
   const styles = useStyles();
   return (
     <Panel role={isAlert ? 'alert' : undefined} style={[styles.notice, isAlert && styles.alert]}>
@@ -28,6 +29,7 @@ export function Notice({ title, text, icon, isAlert, action, children }: Props) 
         </Column>
       </Row>
       {action && <ActionButton look="outline" {...action} />}
+      {lesserAction && <ActionButton look="quiet" {...lesserAction} />}
     </Panel>
   );
 }

@@ -4,7 +4,7 @@ import type { WeightUnit } from '@core/model/household';
 import { roundTo } from '@core/numbers';
 import type { VetReport } from '@core/report/vetReport';
 import * as describe from '@/text/describe';
-import { describeReason } from '@/text/describePlan';
+import { describeBudget, describeReason } from '@/text/describePlan';
 import { describeAim, describeIntakeGap, describeScorer } from '@/text/describeReport';
 import * as format from '@/text/format';
 import { t } from '@/text/i18n';
@@ -42,7 +42,7 @@ export function records(report: VetReport, unit: WeightUnit) {
   const plans = table(report.plans, [
     ['from', 'figure', dated],
     ['version', 'figure', versions],
-    ['budget', 'figure amount', ({ dailyKcal }) => format.kcal(dailyKcal)],
+    ['budget', 'figure amount', describeBudget],
     ['eaten', 'figure amount', eatenUnder],
     ['aim', 'wide', aimAndReason],
   ]);

@@ -47,6 +47,7 @@ export const coaching = {
       under: '{{name}} is lighter than is healthy. The plan will add weight gently.',
       ideal: '{{name}} is in good shape. The plan will keep it that way.',
       over: '{{name}} is carrying extra weight. That is very common, and a steady plan can bring it down.',
+      held: 'The score is kept for you and your vet. No plan is worked out from it for now.',
       growing: '{{name}} is still growing, so the plan feeds for growth and is never a diet.',
     },
     seeVet: {
@@ -125,23 +126,12 @@ export const coaching = {
     growingTitle: 'Still growing',
     growing:
       'There is no goal weight yet. Weigh {{name}} every week or two and the amount will follow, then turn into an adult’s by itself.',
-    outgrown:
-      '{{name}} has probably grown since the last weigh-in. A new weight keeps the portions right.',
-    weighNow: 'Weigh now',
     reachedTitle: 'Goal reached',
     reached:
       'Well done, {{name}}. The plan now holds this weight. Keep weighing, as it creeps back easily.',
-    regained:
-      '{{name}} is now well above the goal. A diet of {{kcal}} a day would lead back to it.',
     dietAgain: 'Start that diet',
-    drift: {
-      above:
-        '{{name}}’s weight has crept above the goal. Feeding {{kcal}} a day should bring it back.',
-      below:
-        '{{name}}’s weight has slipped below the goal. Feeding {{kcal}} a day should bring it back. If it keeps falling, see your vet.',
-    },
     driftAction: { above: 'Feed 10% less', below: 'Feed 10% more' },
-    vet: 'Check with your vet before changing {{name}}’s food. Do not follow this plan for a pet who is pregnant, nursing, diabetic or unwell.',
+    vet: 'Check with your vet before changing {{name}}’s food. If {{name}} is pregnant, nursing, diabetic or unwell, say so under Health.',
     vetFirstTitle: 'See your vet first',
     vetFirst: 'This goal changes {{name}}’s weight by more than 20%.',
     largeChange: 'That is a change of more than 20%. See your vet first.',

@@ -63,6 +63,10 @@ export const common = {
     backToToday: 'Back to today',
   },
   deadEnd: {
+    pregnant: {
+      title: 'Not during a pregnancy',
+      text: 'A body check cannot tell fat from a litter. Do it after the birth.',
+    },
     home: 'Go to pets',
     page: { title: 'Nothing in this bowl', text: 'This link does not lead to a page in Tuckwell.' },
     pet: {

@@ -34,7 +34,7 @@ export const feeding = {
       'Two meals for {{name}} look like the same one: {{first}} and {{second}}. If it was given only once, remove one.',
     removeMine: 'Remove mine',
     over: '{{kcal}} over',
-    noPlan: 'No plan yet on this day',
+    noPlan: 'No budget on this day',
     overBudget: '{{kcal}} over budget',
     gave: '{{who}}: {{what}}',
     nothingYet: 'Nothing logged yet today.',

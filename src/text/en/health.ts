@@ -1,1 +1,157 @@
-export const health = {};
+export const health = {
+  health: {
+    title: 'Health',
+    pageTitle: '{{name}}’s health',
+    question: 'Does any of this apply?',
+    why: 'No formula holds for a pet who is pregnant, nursing or ill, so the plan then makes way for your vet.',
+    ifAny: 'Health (optional)',
+    optional: 'Choose any that apply. The plan then makes way for your vet’s advice.',
+    nothingNoted: 'Nothing noted',
+    condition: {
+      pregnant: 'Pregnant',
+      nursing: 'Nursing',
+      diabetic: 'Diabetic',
+      ill: 'Another illness',
+      unexplainedLoss: 'Unexplained weight loss',
+    },
+    detail: {
+      pregnant: 'Or may be',
+      nursing: 'Feeding a litter',
+      diabetic: 'With or without insulin',
+      ill: 'Or getting over one, or surgery',
+      unexplainedLoss: 'It came off for no known reason',
+    },
+    lossNoted:
+      'Weight that comes off by itself can be a sign of illness. See your vet before following any plan for {{name}}.',
+  },
+  hold: {
+    pause: 'Pause the plan',
+    pauseHint: 'No budget until you resume',
+    pauseTitle: 'Pause {{name}}’s plan?',
+    pauseBody:
+      'There will be no budget or portions until you resume. The goal and the progress are kept.',
+    pauseVetBody:
+      'There will be no budget or portions. To feed by your vet’s figure again, enter it anew.',
+    pausedTitle: 'The plan is paused',
+    paused: 'There is no budget for now. Logging and the chart work as ever.',
+    isPaused: 'Paused',
+    seePaused: 'Plan paused, so no budget',
+    resume: 'Resume the plan',
+    weighToResume: 'Weigh to resume',
+    wasResumed: 'The plan carries on from today.',
+    forVetTitle: 'Ask your vet what to feed',
+    forVet: {
+      pregnant: 'A pregnancy changes what {{name}} needs week by week, so Tuckwell sets no budget.',
+      nursing: 'Nursing can take several times the usual food, so Tuckwell sets no budget.',
+      diabetic:
+        'With diabetes, food and treatment must match, so Tuckwell sets no budget. Keep {{name}}’s meals as they are until your vet says otherwise.',
+      ill: 'An illness changes what {{name}} needs, so Tuckwell sets no budget.',
+      unexplainedLoss:
+        '{{name}} is very thin for no known reason, and should see a vet soon. Feeding up too fast can do harm, so Tuckwell sets no budget.',
+    },
+    vetRow: 'Your vet’s figure',
+    vetRowHint: 'Feed the daily kcal that your vet gave',
+    enterVet: 'Enter vet’s figure',
+    vetField: 'Kcal a day',
+    vetHint: 'For the whole day, treats included. Tuckwell never changes it.',
+    vetOutOfRange:
+      'For {{name}}, that must be from {{min}} to {{max}}. Check that it is kcal for a whole day, and not grams or one meal.',
+    vetSaved: 'Portions now follow your vet’s figure.',
+    byVet: 'This is your vet’s figure. No weigh-in, goal or body check changes it.',
+    outlivedTitle: 'Is your vet’s figure still right?',
+    outlived:
+      '{{name}} has changed since it was given, and the figure has not. Ask your vet for a new one.',
+    ownPlan: 'Back to Tuckwell’s plan',
+    ownPlanHint: 'In place of the vet’s figure',
+    repeatMeal: 'Same meal again',
+  },
+  alerts: {
+    notEating: 'Not eating',
+    isItEating: 'Not eating?',
+    notEatingHint: 'A cat must not go a day without food',
+    lastAte: 'When did {{name}} last eat a meal, or part of one?',
+    ago: {
+      hours: 'A few hours ago',
+      halfADay: 'About half a day ago',
+      nearlyADay: 'Nearly a day ago',
+      aDay: 'A day ago or more',
+    },
+    fastTitle: 'Call your vet today',
+    fast: '{{name}} has not eaten for a day or more. Going without food can quickly damage a cat’s liver, so do not wait. Offer any food that {{name}} likes, whatever the budget.',
+    offFoodTitle: '{{name}} is off food',
+    offFood:
+      'Offer something tempting, whatever the budget. If nothing is eaten by {{when}}, call your vet.',
+    hasEaten:
+      'A meal was left, and none has been logged as eaten since. If {{name}} has eaten nothing for a day, call your vet today.',
+    isNotEating: '{{name}} is marked as not eating.',
+    fastShort: 'Call your vet today. A cat must not go a day without food.',
+    worseSigns:
+      'If {{name}} is also being sick, hiding or straining in the tray, call your vet now.',
+    eatingAgain: 'Eating again',
+    stillNot: 'Still not eating',
+    isEating: 'Good. {{name}} is marked as eating.',
+    rapidTitle: '{{name}} is losing weight too fast',
+    rapid: 'About {{rate}} a week has come off since {{date}}, and more than 2% is not safe.',
+    feedMore: 'Feed {{kcal}} a day from now.',
+    vetIfGoesOn: 'Weigh again in a week. If it goes on, or {{name}} seems unwell, see your vet.',
+    vetNow: 'No diet explains it, so see your vet this week.',
+    tellVet: 'Tell your vet, who may want to change the figure.',
+    newBudget: 'The budget is now {{kcal}}.',
+    unplannedTitle: 'See your vet about {{name}}’s weight',
+    unplanned:
+      'It is down {{share}} since {{date}}, from about {{from}} to {{to}}, with no diet to explain it. That can be the first sign of illness, even in a pet who seems well.',
+    explained: 'My vet knows',
+    explainTitle: 'Close this alert?',
+    explainBody:
+      'Close it if your vet has seen {{name}} about this, or you know the cause. It comes back if more weight is lost.',
+    explainAction: 'Close alert',
+    driftTitle: {
+      above: '{{name}}’s weight is creeping up',
+      below: '{{name}}’s weight is slipping',
+    },
+    drift: 'The trend is {{trend}}, and the goal is {{goal}}.',
+    wayBack: {
+      diet: 'A diet of {{kcal}} a day would lead back to it.',
+      above: 'Feeding {{kcal}} a day should bring it back.',
+      below: 'Feeding {{kcal}} a day should bring it back. If it keeps falling, see your vet.',
+      none: 'Check that every meal and treat is measured, and ask your vet what to feed.',
+    },
+    weighTitle: 'Time to weigh {{name}}',
+    weigh: 'Last weighed on {{date}}',
+    weighGrowing: 'A new weight keeps the portions right',
+  },
+  outlook: {
+    title: {
+      onPace: 'On pace.',
+      slow: 'Slower than planned.',
+      fast: 'Too fast.',
+      tooEarly: 'Too early to tell.',
+      unconfirmed: 'Weigh again to be sure.',
+      outOfDate: 'No recent weight.',
+      steady: 'Holding steady.',
+      growing: 'Growing.',
+      notGrowing: 'Not growing.',
+    },
+    tooEarly: 'A scale takes a few weeks to show {{name}}’s pace.',
+    unconfirmed:
+      'The last weight is far from those before it. If it is right and you do not know why, ask your vet.',
+    outOfDate: 'Weigh {{name}} to see how it is going.',
+    steady: '{{name}}’s weight has hardly moved.',
+    growing: '{{name}} has lately put on about {{weight}} a week.',
+    notGrowing: 'At this age {{name}} should be gaining every week. Ask your vet.',
+    advice: {
+      slow: {
+        lose: 'Check that every meal and treat is measured and logged.',
+        gain: 'Check that meals are being finished, and ask your vet if they are.',
+      },
+      fast: {
+        lose: 'Check that meals are being finished, and ask your vet if it goes on.',
+        gain: 'Check that every meal and treat is measured and logged.',
+      },
+    },
+    arrives: 'The goal looks likely around {{month}}.',
+    arrivesLate: 'That would reach the goal later than planned, around {{month}}.',
+    weighNext: 'Weigh next on {{date}}.',
+    weighToday: 'The next weigh-in is due.',
+  },
+};

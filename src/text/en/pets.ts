@@ -99,6 +99,12 @@ export const pets = {
     trend: 'Trend {{weight}}',
     trendKey: 'Trend of the last 7',
     ideal: 'Ideal {{range}}',
+    likely: 'Likely path: {{month}}',
+    likelyNever: 'Likely path',
+    planned: 'Planned: {{date}}',
+    typical: 'Typical growth, roughly',
+    age: '{{months}} mo',
+    import: 'Import weights',
     readings: 'Weigh-ins',
   },
 };

@@ -47,6 +47,8 @@ export const report = {
       gain: 'Gain {{rate}} a week, to {{goal}}',
       maintain: 'Hold {{goal}}',
       grow: 'Grow, with no goal weight',
+      paused: 'Paused, with no budget',
+      vet: 'The vet’s figure',
     },
     plan: 'Daily plan',
     intake: 'Mean intake',

@@ -8,7 +8,7 @@ export const sheet = {
       'These amounts were right on {{date}}. Plans change, so print a new sheet when one does.',
     catsMustEat: 'If a cat eats nothing for a day, call a vet.',
     nothing: 'None',
-    noPlan: 'No amounts yet, as no weight has been logged. Ask the owner what to give.',
+    noPlan: 'No amounts are set. Ask the owner what to give.',
     noFood_one: '1 meal a day. No main food is in the plan, so ask the owner what to give.',
     noFood_other:
       '{{count}} meals a day. No main food is in the plan, so ask the owner what to give.',

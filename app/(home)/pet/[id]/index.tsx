@@ -1,6 +1,9 @@
+import { DriftNotice } from '@/components/alerts/DriftNotice';
+import { WeighInDue } from '@/components/alerts/WeighInDue';
 import { LogWeightButton } from '@/components/chart/LogWeightButton';
+import { HoldNotice } from '@/components/health/HoldNotice';
 import { MilestoneList } from '@/components/milestones/MilestoneList';
-import { ManagePetRows, PetRows, SharingRows } from '@/components/pets/PetRows';
+import { HealthRows, ManagePetRows, PetRows, SharingRows } from '@/components/pets/PetRows';
 import { WeightSummary } from '@/components/pets/WeightSummary';
 import { NextStep } from '@/components/plan/NextStep';
 import { PlanNews } from '@/components/plan/PlanNews';
@@ -20,11 +23,15 @@ export default withPet(function PetDetail({ file }) {
       footer={useMayLog(pet) && <LogWeightButton petId={pet.id} />}
     >
       <WeightSummary file={file}>
+        <HoldNotice file={file} />
         <PlanNews file={file} />
         <ReviewAdvice file={file} />
+        <DriftNotice file={file} />
         <NextStep file={file} />
+        <WeighInDue file={file} />
       </WeightSummary>
       <PetRows file={file} />
+      <HealthRows file={file} />
       <MilestoneList file={file} />
       <SharingRows file={file} />
       {useIsOwner() && <ManagePetRows file={file} />}

@@ -1,0 +1,71 @@
+import { expect, test } from 'vitest';
+import { homeWith, MEMBER } from '../../__tests__/home';
+import { fastOf } from '../appetite';
+
+const note = (home, hoursAgo, more?) =>
+  home.send({
+    type: 'noteAppetite',
+    petId: home.petId,
+    notEatingSince: hoursAgo && new Date(Date.parse(home.now) - hoursAgo * 3_600_000).toISOString(),
+    ...more,
+  });
+
+const STEPS = {
+  ate: (home) => home.log({ kind: 'meal', kcal: 100 }),
+  nibbled: (home) => home.log({ kind: 'meal', kcal: 25, uneatenKcal: 75 }),
+  left: (home) => home.log({ kind: 'meal', kcal: 0, uneatenKcal: 100 }),
+  treat: (home) => home.log({ kind: 'treat', kcal: 2 }),
+  'not eating for 12': (home) => note(home.as(MEMBER), 12),
+  'not eating for 24': (home) => note(home, 24),
+  'eating again': (home) => note(home, null),
+};
+
+/** From 09:00. A number passes that many hours. */
+function stateAfter(steps, species = 'cat') {
+  const home = homeWith({ species, range: [3.5, 5.5] }, 5);
+  for (const step of steps) {
+    if (STEPS[step]) STEPS[step](home);
+    else home.pass(step / 24);
+  }
+  const fast = fastOf(home.file, home.now, 'UTC');
+  return fast ? (fast.isUrgent ? 'urgent' : 'watched') : 'fine';
+}
+
+test.each([
+  [['ate', 100], 'fine'],
+  [['nibbled', 9, 'nibbled', 15, 'nibbled'], 'fine'],
+  [['ate', 9, 'left'], 'watched'],
+  [['ate', 9, 'left', 48], 'watched'],
+  [['ate', 9, 'left', 14, 'left'], 'watched'],
+  [['ate', 9, 'left', 15, 'left'], 'urgent'],
+  [['ate', 9, 'left', 14, 'left', 1], 'urgent'],
+  [['ate', 24, 'left', 1, 'left'], 'watched'],
+  [['left', 9, 'left'], 'watched'],
+  [['left', 9, 'left', 15], 'urgent'],
+  [['left', 24, 'left'], 'urgent'],
+  [['left', 9, 'treat', 15, 'left'], 'urgent'],
+  [['left', 9, 'ate', 15, 'left'], 'watched'],
+  [['left', 24, 'left', 1, 'ate'], 'fine'],
+  [['left', 24, 'left', 'eating again'], 'fine'],
+  [['ate', 'left'], 'fine'],
+  [['not eating for 12', 11], 'watched'],
+  [['not eating for 12', 12], 'urgent'],
+  [['ate', 1, 'not eating for 24'], 'urgent'],
+  [['not eating for 24', 1, 'left'], 'urgent'],
+  [['not eating for 24', 1, 'ate'], 'fine'],
+  [['not eating for 24', 'eating again'], 'fine'],
+])('a cat after %j is %s', (steps, state) => {
+  expect(stateAfter(steps)).toBe(state);
+});
+
+test('a dog that leaves its meals raises no alert', () => {
+  expect(stateAfter(['left', 24, 'left'], 'dog')).toBe('fine');
+});
+
+test('a word from an offline phone does not overrule a later one', () => {
+  const home = homeWith({ species: 'cat' }, 5);
+  const editedAt = home.now;
+  note(home, 24);
+  note(home, null, { editedAt });
+  expect(fastOf(home.file, home.now, 'UTC').isUrgent).toBe(true);
+});

@@ -1,0 +1,24 @@
+// All that a pet's weights give cause to say, on every tier.
+import { daysBetween } from '../days';
+import type { Instant } from '../model/fields';
+import type { PetFile } from '../model/ledger';
+import { HALF_YEAR_DAYS } from '../scale/series';
+import { driftOf } from './drift';
+import { rapidLoss } from './rapidLoss';
+import { unplannedLoss } from './unplannedLoss';
+
+/** A pace that was measured longer ago than this is not the pace now. */
+export const PACE_STANDS_DAYS = 35;
+
+export function weightAlerts(file: PetFile, now: Instant) {
+  const [rapid, unplanned, drift] = [rapidLoss(file), unplannedLoss(file), driftOf(file)];
+  const isWithin = (days: number, alert: { weighIn: { at: Instant } } | null) =>
+    alert !== null && daysBetween(alert.weighIn.at, now) <= days;
+  const losses = {
+    rapidLoss: isWithin(PACE_STANDS_DAYS, rapid) ? rapid : null,
+    unplannedLoss: isWithin(HALF_YEAR_DAYS, unplanned) ? unplanned : null,
+  };
+  // A pet that may be ill is not offered less food, and one that is losing fast has its own offer.
+  const isOverruled = losses.rapidLoss ?? (drift?.way === 'above' && losses.unplannedLoss);
+  return { ...losses, drift: isOverruled ? null : drift };
+}

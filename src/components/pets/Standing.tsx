@@ -1,0 +1,37 @@
+// How it is going and when to weigh next, in a few words.
+import { useTranslation } from 'react-i18next';
+import { isWeighInOverdue, nextWeighInDay } from '@core/alerts/weighIns';
+import { planOn } from '@core/coaching/planHistory';
+import { useTimeZone, useUnits } from '@/hooks/useClient';
+import { useNow, useToday } from '@/hooks/useClock';
+import { useOutlook, useWeightAlerts } from '@/hooks/useCoaching';
+import { describeOutlook } from '@/text/describeOutlook';
+import * as format from '@/text/format';
+import type { PetProps } from '../shell/withPet';
+import { AppText } from '../ui/AppText';
+
+export function Standing({ file }: PetProps) {
+  const { t } = useTranslation();
+  const { pet } = file;
+  const [now, today, timeZone, units] = [useNow(), useToday(), useTimeZone(), useUnits()];
+  const [found, alerts] = [useOutlook(file), useWeightAlerts(file)];
+  const outlook = found?.state === 'steady' && Object.values(alerts).some(Boolean) ? null : found;
+  const plan = planOn(file, today, timeZone);
+  const nextDay = nextWeighInDay(file, plan, timeZone);
+  if (pet.archived || !nextDay) return null;
+
+  const asksForWeight = outlook?.state === 'unconfirmed' || isWeighInOverdue(file, plan, now);
+  if (!outlook && asksForWeight) return null;
+  const next =
+    nextDay > today
+      ? t('outlook.weighNext', { date: format.longDate(nextDay) })
+      : t('outlook.weighToday');
+  return (
+    <AppText testID="standing">
+      {outlook && <AppText kind="proseStrong">{`${t(`outlook.title.${outlook.state}`)} `}</AppText>}
+      {[outlook && describeOutlook(file, outlook, units, timeZone), !asksForWeight && next]
+        .filter(Boolean)
+        .join(' ')}
+    </AppText>
+  );
+}

@@ -122,6 +122,13 @@ describe('dates with no year', () => {
     });
   });
 
+  it('take it from a column of years', () => {
+    expect(read('Year,Date,kg\n2022,5 Mar,4.3\n2024,9 Mar,4.4').days).toEqual([
+      '2022-03-05 4.3',
+      '2024-03-09 4.4',
+    ]);
+  });
+
   it('are skipped among dates that have one', () => {
     expect(read(dated('1 Mar 2024', '8 Mar', '15 Mar 2024')).lines).toEqual({ noYear: [3] });
   });

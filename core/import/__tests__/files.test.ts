@@ -68,6 +68,7 @@ describe('the same file, saved another way', () => {
       'mixed line ends': plain.replace('\n', '\r\n'),
       'empty rows': `${plain.replaceAll('\n', '\n\n')},,\n  \n`,
       'spaces after commas': plain.replaceAll(',', ', '),
+      'spaces before quotes': Papa.unparse(rows, { quotes: true, delimiter: ', ' }),
       'a title': `Miso’s weight, by date\n\n,,\n${plain}`,
       'export details': `Exported,2025-01-02\nDate range,All\nRows,3\n\n${plain}`,
       'a line for Excel': `sep=,\n${plain}`,

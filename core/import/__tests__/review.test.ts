@@ -36,6 +36,16 @@ describe('the unit', () => {
     expect(kgsOf(kgRows('2024-10-13,9.6'), { answers: { 'unit/1': 'lb' } })).toEqual([4.354]);
   });
 
+  it('in a title is taken if the figures bear it out, and else asked', () => {
+    expect(kgsOf(`In lb\n${weekly(8.2)}`, { open: [petOf('Miso')] })).toEqual([3.719]);
+    expect(read(`In lb\n${weekly(4.35)}`).question.topic).toBe('unit');
+  });
+
+  it('is not guessed for 9.12 under a heading of pounds and ounces', () => {
+    const { days, lines } = read('Date,Weight (lb/oz)\n2024-10-13,9.12\n2024-10-20,10 6');
+    expect([days, lines]).toEqual([['2024-10-20 4.706'], { unreadableWeight: [2] }]);
+  });
+
   it('may be split over a column of pounds and one of ounces', () => {
     expect(kgsOf('Date,Lbs,Oz\n2024-10-13,10,6\n2024-10-20,10,')).toEqual([4.706, 4.536]);
   });
@@ -58,6 +68,9 @@ describe('the columns', () => {
       topic: 'weightColumn',
       options: [1, 2, 'eachPet'],
     });
+    expect(read('Date,Amount (g),Weight (kg)\n2024-10-13,355,4.35').question.topic).toBe(
+      'weightColumn',
+    );
     const stays = 'In,Out,kg\n2024-10-13,2024-10-20,4.35';
     expect(read(stays).question.topic).toBe('dateColumn');
     expect(read(stays, { answers: { dateColumn: 1 } }).days).toEqual(['2024-10-20 4.35']);
@@ -85,6 +98,13 @@ describe('the pet', () => {
     expect(read(fixture('plain'), { open, cameFromId: 'Tofu' }).imports[0].petId).toBe('Tofu');
     expect(read(fixture('plain'), { open }).question.options).toEqual(['Miso', 'Tofu']);
   });
+
+  it.each([`Tofu’s weights\n${kgRows('2024-10-13,5')}`, kgRows('Tofu', '2024-10-13,5')])(
+    'is the one that %j names above its rows',
+    (text) => {
+      expect(read(text, { open, cameFromId: 'Miso' }).byPet).toEqual({ Tofu: ['2024-10-13 5'] });
+    },
+  );
 
   it('is asked for a name that the household does not have, which can be left out', () => {
     const { question } = read(fixture('two-cats'));

@@ -15,10 +15,11 @@ const oneOf = (words: string) => new Set(wordsOf(words));
 
 const VOCABULARY = {
   date: oneOf(`date day when timestamp datetime datum tag fecha data dato jour дата 日付 日期`),
+  year: oneOf('year jahr annee ano anno jaar'),
   time: oneOf('time zeit uhrzeit heure hora ora tijd tid время'),
   weight: oneOf(`weight weights weighed wt mass bodyweight gewicht korpergewicht poids peso vikt
     vekt vægt waga paino вес 体重`),
-  pet: oneOf(`pet name cat dog kitten puppy animal patient tier katze hund nom chat chien nombre
+  pet: oneOf(`pet name who cat dog kitten puppy animal patient tier katze hund nom chat chien nombre
     mascota gato perro nome naam`),
   note: oneOf(`note notes comment comments remark remarks memo notiz notizen kommentar bemerkung
     commentaire remarque nota notas comentario opmerking`),
@@ -50,6 +51,11 @@ export function unitAmong(words: string[]) {
 export function speaksOfWeight(text: string) {
   const words = wordsOf(text);
   return mentions(words, 'weight') && !mentions(words, 'otherMeasure');
+}
+
+export function namesIn(words: string[], names: string[]) {
+  const isAmong = (own: string[]) => own.length > 0 && own.every((word) => words.includes(word));
+  return names.filter((name) => isAmong(wordsOf(name)));
 }
 
 /** Whatever the case, accents and spacing. */

@@ -1,8 +1,9 @@
 // Tells whether 03/04 is in March or April from the file's other dates, or else asks.
 import { DATE_ORDERS, dayMsOf, partsOf, type DateOrder } from '../cells/date';
+import { cellOf } from '../table/columns';
 import { eachOf, type Work } from '../work';
 import { soleOf, type Decide } from './decisions';
-import { cellOf, type Series } from './series';
+import type { Series } from './series';
 
 /** Null while it is a question. */
 export function* chooseDateOrder(

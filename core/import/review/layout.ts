@@ -1,10 +1,11 @@
 // Chooses the columns to read: the weights, and for each the date and whatever else goes with it.
+import { unitNamed } from '../../input/unitWords';
 import type { Column, Role } from '../table/columns';
 import { holdsDates, holdsFigures } from '../table/readTable';
 import { soleOf, type Decide } from './decisions';
 
 export interface Source extends Partial<
-  Record<'time' | 'offset' | 'unit' | 'ounces' | 'event' | 'name' | 'note', Column>
+  Record<'year' | 'time' | 'offset' | 'unit' | 'ounces' | 'event' | 'name' | 'note', Column>
 > {
   weight: Column;
   date: Column;
@@ -12,19 +13,20 @@ export interface Source extends Partial<
 
 const indexOf = ({ index }: Column) => index;
 
-/** `Weight (kg)` beside `Weight (lb)` is one weight, and so is `lb` beside `oz`. */
+const withoutUnit = ({ words }: Column) => words.filter((word) => !unitNamed(word)).join();
+
+const isOuncesOf = (pounds: Column, { index, unit, subject }: Column) =>
+  pounds.unit === 'lb' && unit === 'oz' && index === pounds.index + 1 && subject === pounds.subject;
+
+/** As `Weight (lb)` does `Weight (kg)`. */
+const restates = (first: Column, other: Column) =>
+  first.index < other.index &&
+  first.subject === other.subject &&
+  new Set([null, first.unit, other.unit]).size === 3 &&
+  withoutUnit(first) === withoutUnit(other);
+
 const withoutRestatements = (columns: Column[]) =>
-  columns.filter(
-    ({ index, subject, unit }) =>
-      !columns.some(
-        (other) =>
-          other.index < index &&
-          other.subject === subject &&
-          unit &&
-          other.unit &&
-          other.unit !== unit,
-      ),
-  );
+  columns.filter((one) => !columns.some((first) => restates(first, one) || isOuncesOf(first, one)));
 
 function chooseWeights(columns: Column[], decide: Decide) {
   const likely = withoutRestatements(columns.filter(({ role }) => role === 'weight'));
@@ -97,13 +99,11 @@ export function chooseSources(columns: Column[], decide: Decide): Source[] {
       weight,
       date,
       name,
+      year: first('year'),
       time: first('time'),
       offset: first('offset'),
       unit: next?.role === 'unit' ? next : weight.unit ? undefined : first('unit'),
-      ounces:
-        weight.unit === 'lb' && next?.unit === 'oz' && next.subject === weight.subject
-          ? next
-          : undefined,
+      ounces: next && isOuncesOf(weight, next) ? next : undefined,
       event: first('event'),
       note: first('note') ?? unheaded,
     };

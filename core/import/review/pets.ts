@@ -1,8 +1,9 @@
 // Tells which of the household's pets a series is about.
 import type { PetFile } from '../../model/ledger';
-import { nameKey } from '../cells/words';
+import { nameKey, namesIn } from '../cells/words';
+import { cellOf } from '../table/columns';
 import { NO_PET, soleOf, type Decide } from './decisions';
-import { cellOf, type Series } from './series';
+import type { Series } from './series';
 
 export interface Pets {
   /** Those that this person may log for. */
@@ -23,7 +24,9 @@ export function choosePet(series: Series, isAlone: boolean, pets: Pets, decide: 
   const { open, closed, cameFromId } = pets;
   const all = [...open, ...closed];
   const atHome = all.filter(({ pet }) => !pet.archived);
-  const obvious = open.find(({ pet }) => pet.id === cameFromId) ?? soleOf(atHome);
+  const inTitle = all.filter(({ pet }) => namesIn(series.title, [pet.name]).length > 0);
+  const cameFrom = open.find(({ pet }) => pet.id === cameFromId);
+  const obvious = inTitle.length > 0 ? soleOf(inTitle) : (cameFrom ?? soleOf(atHome));
   const found = series.name || !isAlone ? petNamed(series, all) : obvious;
   const isClosed = found !== null && closed.includes(found);
   const [first] = series.written;

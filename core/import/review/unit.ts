@@ -1,11 +1,13 @@
 // Tells the unit of bare figures: by what the file says, or as the only one that suits the pet.
 import type { MassUnit } from '../../input/unitWords';
 import { kgOf } from '../cells/weight';
+import { unitAmong } from '../cells/words';
+import { cellOf } from '../table/columns';
 import { sampleOf } from '../work';
 import type { Judge } from './believable';
 import { soleOf, type Decide } from './decisions';
 import type { Timed } from './moments';
-import { cellOf, type Series } from './series';
+import type { Series } from './series';
 
 const UNITS = ['kg', 'lb', 'g', 'oz'] as const;
 const SAMPLE_ROWS = 40;
@@ -35,8 +37,11 @@ export function chooseUnit(series: Series, timed: Timed[], { suits }: Judge, dec
       return kg && suits({ ms, kg });
     }),
   );
-  const stated = source.weight.unit ?? usual;
-  const value = stated ?? soleOf(suitable) ?? (possible.length > 1 ? null : (possible[0] ?? 'kg'));
+  const inferred = soleOf(suitable) ?? (possible.length > 1 ? null : (possible[0] ?? 'kg'));
+  // A unit in the title may be something else's, such as a goal's, so the figures must bear it out.
+  const inTitle = unitAmong(series.title);
+  const likeliest = inTitle ? (suitable.find((unit) => unit === inTitle) ?? null) : inferred;
+  const value = source.weight.unit ?? usual ?? likeliest;
   return decide({
     ...matter,
     example: cellOf(newest.row, source.weight),

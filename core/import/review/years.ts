@@ -2,9 +2,10 @@
 import { DAY_MS } from '../../days';
 import { sum } from '../../numbers';
 import { dayMsOf, partsOf, type DateOrder } from '../cells/date';
+import { cellOf } from '../table/columns';
 import { eachOf, type Work } from '../work';
 import type { Decide } from './decisions';
-import { cellOf, type Series, type Written } from './series';
+import type { Series, Written } from './series';
 
 interface Yearless {
   written: Written;

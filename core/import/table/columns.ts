@@ -3,12 +3,22 @@ import { isMass, unitNamed, type MassUnit } from '../../input/unitWords';
 import { readCountedDate, readDate } from '../cells/date';
 import { readTime } from '../cells/time';
 import { readWeightCell } from '../cells/weight';
-import { means, mentions, nameKey, speaksOfWeight, unitAmong, wordsOf } from '../cells/words';
+import {
+  means,
+  mentions,
+  nameKey,
+  namesIn,
+  speaksOfWeight,
+  unitAmong,
+  wordsOf,
+} from '../cells/words';
+import type { Row } from './rows';
 
 /** A `measure` is figures that the heading says are something else, and a `sideDate` likewise. */
 export type Role =
   | 'date'
   | 'sideDate'
+  | 'year'
   | 'time'
   | 'offset'
   | 'weight'
@@ -22,6 +32,8 @@ export type Role =
 export interface Column {
   index: number;
   heading: string;
+  /** The heading's, but for a pet's name. */
+  words: string[];
   example: string;
   role: Role;
   /** The unit in its heading. */
@@ -33,15 +45,18 @@ export interface Column {
   saysWeight: boolean;
 }
 
+export const cellOf = (row: Row, column: Column | undefined) =>
+  (column && row.cells[column.index]) ?? '';
+
 const isPlain = (word: string) => means(word, 'weight', 'pet', 'filler') || isMass(unitNamed(word));
 
 /** The pet's name is taken out first, since a cat may be called Oz or Max. */
 function readHeading(heading: string, petNames: string[]) {
   const all = wordsOf(heading);
-  for (const name of petNames) {
+  for (const name of namesIn(all, petNames)) {
     const own = wordsOf(name);
     const words = all.filter((word) => !own.includes(word));
-    if (own.length > 0 && own.every((word) => all.includes(word)) && words.every(isPlain)) {
+    if (words.every(isPlain)) {
       return { words, subject: nameKey(name), isPetNamed: true };
     }
   }
@@ -59,6 +74,7 @@ function roleOf(words: string[], cells: string[], petNames: string[]): Role {
   if (mentions(words, 'note')) return 'note';
   if (words.includes('offset')) return 'offset';
   if (holdsDates) return isMeasure || mentions(words, 'otherDate') ? 'sideDate' : 'date';
+  if (mentions(words, 'year') && mostly((cell) => /^\d{4}$/.test(cell))) return 'year';
   if (!isMeasure && mostly(readTime)) return 'time';
   if (mostly((cell) => isMass(unitNamed(nameKey(cell)))) && !mentions(words, 'pet')) return 'unit';
   const holdsWeights =
@@ -86,6 +102,7 @@ export function describeColumn(
   return {
     index,
     heading,
+    words,
     example: (role === 'weight' ? cells.find(readWeightCell) : cells[0]) ?? '',
     role,
     unit,

@@ -1,5 +1,6 @@
 // Turns a file's text into a table with dates and weights in it, or says why it is not one.
 import type { Reading } from '../../input/number';
+import { wordsOf } from '../cells/words';
 import { MAX_FILE_BYTES, MAX_ROWS, type FileFault } from '../limits';
 import { between, sampleOf, type Work } from '../work';
 import { describeColumn, type Column } from './columns';
@@ -8,6 +9,8 @@ import { isOwnExport, ownRoleOf } from './ownExport';
 import { splitRows, type Row } from './rows';
 
 export interface Table {
+  /** The words above the weights, which may name the pet or the unit. */
+  title: string[];
   columns: Column[];
   /** Those beneath the header that are not blank. */
   rows: Row[];
@@ -50,6 +53,10 @@ export function* readTable(text: string, petNames: string[]): Work<Reading<Table
   const end = findSecondTable(rows, header, petNames);
   const leftOver = end < 0 ? [] : rows.splice(end);
 
+  const subtitle = rows.slice(0, 1).filter(({ cells }) => cells.filter(Boolean).length === 1);
+  const above = [...all.slice(0, header.start), ...subtitle].filter((row) => row !== header.row);
+  const title = above.flatMap(({ cells }) => wordsOf(cells.join()));
+
   const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
   const isOurs = isOwnExport(header.headings);
   const columns: Column[] = [];
@@ -70,6 +77,14 @@ export function* readTable(text: string, petNames: string[]): Work<Reading<Table
   if (!columns.some(holdsDates)) return { fault: { reason: 'noDates' } };
   if (!columns.some(holdsFigures)) return { fault: { reason: 'noWeights' } };
   return {
-    value: { columns, rows, leftOver, separator, isOurs, isGarbled: text.includes('\ufffd') },
+    value: {
+      title,
+      columns,
+      rows,
+      leftOver,
+      separator,
+      isOurs,
+      isGarbled: text.includes('\ufffd'),
+    },
   };
 }

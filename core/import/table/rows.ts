@@ -22,6 +22,10 @@ const SEPARATORS = ['\t', ';', ',', '|', ': ', ' - ', ' '];
 
 type Newline = '\n' | '\r';
 
+/** After a comma and a space, Papa leaves a cell's quotes on. */
+const trimmed = (cell: string) =>
+  cell.startsWith(' "') ? cell.trim().replace(/^"(.*)"$/, '$1') : cell.trim();
+
 /** Papa's own guess goes by even rows, which a title or a decimal comma upsets. */
 function separatorOf(text: string, newline: Newline) {
   const scores = SEPARATORS.map((delimiter) => {
@@ -68,7 +72,7 @@ export function* splitRows(
       // Two ditto marks make one quoted cell of all the rows between them.
       const swallowsRows = data.some((cell) => /^[\r\n]/.test(cell) && cell.includes(separator));
       if (errors[0] ?? swallowsRows) return { fault: { reason: 'openQuote', line } };
-      const cells = data.slice(0, MAX_COLUMNS).map((cell) => cell.trim());
+      const cells = data.slice(0, MAX_COLUMNS).map(trimmed);
       if (cells.some(Boolean)) rows.push({ line, cells });
       line += data.join('').split(newline).length;
     }

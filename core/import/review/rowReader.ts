@@ -1,0 +1,64 @@
+// Reads the date and the weight in one row, from however many cells they are spread over.
+import { unitNamed } from '../../input/unitWords';
+import { readCountedDate, readDate, type WrittenDate } from '../cells/date';
+import { readOffsetMs, readTime } from '../cells/time';
+import { readWeightCell, type WrittenWeight } from '../cells/weight';
+import { speaksOfWeight, unitAmong, wordsOf } from '../cells/words';
+import { cellOf } from '../table/columns';
+import type { Table } from '../table/readTable';
+import type { Row } from '../table/rows';
+import { remembering } from '../work';
+import type { Source } from './layout';
+import type { SkipReason } from './skips';
+
+/** `4,35` with no quotes in a file of commas, which would pass for 4. */
+function isSplitFigure(row: Row, source: Source, { separator, columns, isOurs }: Table) {
+  const { index } = source.weight;
+  const [whole = '', decimals = ''] = row.cells.slice(index);
+  if (separator !== ',' || !/^\d+$/.test(whole) || !/^\d/.test(decimals)) return false;
+  const hasNoPlace = !columns[row.cells.findLastIndex(Boolean)]?.heading;
+  const isNote = source.note?.index === index + 1 && !isOurs;
+  return (hasNoPlace || isNote) && readWeightCell(decimals) !== null;
+}
+
+export function rowReader(source: Source, table: Table) {
+  const weightIn = remembering(readWeightCell);
+  const unitIn = remembering((cell: string) => unitAmong(wordsOf(cell)));
+  const isWeighing = remembering(speaksOfWeight);
+  const hasOunces =
+    source.weight.unit === 'lb' && source.weight.words.map(unitNamed).includes('oz');
+
+  function weightOf(row: Row): WrittenWeight | null {
+    const cell = cellOf(row, source.weight);
+    const weight = weightIn(hasOunces ? cell.replace(/^(\d+)[ :-](\d\d?)$/, '$1 lb $2') : cell);
+    if (!weight) return null;
+    const [pounds = 0] = weight.amounts;
+    // Under such a heading, 9.12 may or may not mean 9 lb 12 oz.
+    if (hasOunces && !weight.unit && !Number.isInteger(pounds)) return null;
+    const ounces = cellOf(row, source.ounces);
+    if (ounces && Number.isInteger(pounds)) {
+      return weightIn(`${pounds} lb ${ounces}`);
+    }
+    return weight.unit ? weight : { ...weight, unit: unitIn(cellOf(row, source.unit)) };
+  }
+
+  function dateOf(row: Row): WrittenDate | null {
+    const cell = cellOf(row, source.date);
+    const date = readDate(cell) ?? readCountedDate(cell);
+    const year = cellOf(row, source.year);
+    if (year && date?.figures.length === 2) date.figures.push(Number(year));
+    const time = (source.time && readTime(cellOf(row, source.time))) ?? date?.time;
+    if (!date || !time) return date;
+    const offsetMs = time.offsetMs ?? readOffsetMs(cellOf(row, source.offset));
+    return { ...date, time: { ...time, offsetMs } };
+  }
+
+  return (row: Row): { date: WrittenDate; weight: WrittenWeight } | SkipReason => {
+    const isOtherEvent = source.event && !isWeighing(cellOf(row, source.event));
+    if (isOtherEvent || /^[-–—]*$/.test(cellOf(row, source.weight))) return 'noWeight';
+    if (isSplitFigure(row, source, table)) return 'splitFigure';
+    const [date, weight] = [dateOf(row), weightOf(row)];
+    if (!date) return 'unreadableDate';
+    return weight ? { date, weight } : 'unreadableWeight';
+  };
+}

@@ -1,6 +1,7 @@
 // An import on its way through a device's queue and cache.
 import { expect, it } from 'vitest';
 import { pastImports } from '@core/import/pastImports';
+import { restOf } from '@core/import/rounds';
 import { saveImport } from '@/data/saveImport';
 import { Unreachable } from '@/services/backend';
 import { cacheKeys, callsTo, createHome, pass, queueKeys } from './support/home';
@@ -41,14 +42,20 @@ it('is saved and undone with no network, and both reach the others later', async
   expect(pastImports([ben.state.ledger.files[petId]])).toMatchObject([{ count: 700 }]);
 });
 
-it('stops after the first round with no network, and keeps that', async () => {
+it('stops after the first round with no network, and can be carried on', async () => {
   const { ana, petId } = await createHome();
   ana.network.setFailure('unreachable');
   expect(await save(ana, roundsFor(petId, history(6000)))).toBeInstanceOf(Unreachable);
-  expect(weightsOn(ana, petId)).toHaveLength(5218);
+  const [rest] = restOf([{ weights: history(6000) }], weightsOn(ana, petId).length);
+  expect(await save(ana, roundsFor(petId, rest.weights))).toBeInstanceOf(Unreachable);
+  expect([weightsOn(ana, petId).length, rest.weights.length]).toEqual([5218, 782]);
+
+  ana.network.setFailure(null);
+  await save(ana, roundsFor(petId, rest.weights));
+  expect(weightsOn(ana, petId)).toMatchObject(history(6000));
 });
 
-it('stops at a refusal, which shows and is discarded as one write', async () => {
+it('shows, and is discarded, as one write if it is refused', async () => {
   const { ana, ben, petId } = await createHome();
   ben.network.setFailure('unreachable');
   await save(ben, roundsFor(petId, history(1200)));

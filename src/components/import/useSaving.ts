@@ -9,7 +9,7 @@ import { useClient } from '@/hooks/useClient';
 import { Unreachable } from '@/services/backend';
 import * as describe from '@/text/describe';
 import { t } from '@/text/i18n';
-import { showToast } from '../ui/Toast';
+import { hideToast, showToast } from '../ui/Toast';
 import { outOf } from './wording';
 
 export interface Saving {
@@ -29,6 +29,8 @@ export function useSaving() {
   const carryOn = (from: Saving) =>
     run(async () => {
       let { saved } = from;
+      // "The import was undone" would seem to be about this one.
+      hideToast();
       setSaving(from);
       const rounds = roundsOf(restOf(from.imports, saved), from.importId, () => client.newId());
       try {

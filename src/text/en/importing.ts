@@ -140,7 +140,7 @@ export const importing = {
     doneText: 'Importing does not change a feeding plan.',
     doneOffline: 'Saved on this device. The household gets them when you are back online.',
     stopped: 'The import stopped at {{done}} of {{total}}',
-    stoppedOffline: 'An import this large needs a connection for the rest.',
+    stoppedOffline: 'The rest needs a connection.',
     carryOn: 'Import the rest',
     seeChart: 'See the chart',
     seePets: 'See your pets',

@@ -2,24 +2,31 @@
 import { DAY_MS, daysBetween } from '../days';
 import { givenMealNumbers } from '../feeding/meals';
 import { areTogether } from '../feeding/sittings';
-import { servedKcal } from '../model/entry';
+import { servedKcal, type FeedEntry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 
 /** With no word for this long, a mark no longer says how the cat is. */
 const STALE_DAYS = 7;
+const GAP_DAYS = 1.5;
 
 export interface Fast {
   /** When it last ate or, if that is not known, first left a meal. */
   since: Instant;
   /** A day after that. */
   vetBy: Instant;
-  /** Whether it is known to have gone that day without food. */
-  isUrgent: boolean;
+  /** `urgent` once it is known to have gone that day without food, and `served` if it then got a meal. */
+  state: 'watched' | 'urgent' | 'served';
 }
 
-export function fastOf({ pet, feeds }: PetFile, now: Instant, timeZone: string): Fast | null {
-  if (pet.species !== 'cat') return null;
+/** Meals left days apart say nothing of those between them. */
+const lastRunOf = (left: FeedEntry[]) =>
+  left.slice(
+    left.findLastIndex(({ at }, index) => daysBetween(at, left[index + 1]?.at ?? at) > GAP_DAYS) +
+      1,
+  );
+
+function fastIn({ pet, feeds }: PetFile, now: Instant, timeZone: string): Fast | null {
   const isFresh = (at: Instant) => daysBetween(at, now) < STALE_DAYS;
   const eatenIndex = feeds.findLastIndex(
     ({ kind, kcal, at }) => (kind === 'meal' && kcal > 0) || !isFresh(at),
@@ -29,10 +36,12 @@ export function fastOf({ pet, feeds }: PetFile, now: Instant, timeZone: string):
   const notedAt = pet.appetiteNotedAt && pet.appetiteNotedAt > eatenAt ? pet.appetiteNotedAt : null;
   const saidSince = notedAt && isFresh(notedAt) ? pet.notEatingSince : null;
   const lastAteAt = notedAt && !pet.notEatingSince ? notedAt : eatenAt;
-  const left = feeds
-    .slice(eatenIndex + 1)
-    .filter((feed) => feed.kind === 'meal' && servedKcal(feed) > 0 && feed.at > lastAteAt)
-    .filter(({ at }) => !areTogether(at, eatenAt));
+  const left = lastRunOf(
+    feeds
+      .slice(eatenIndex + 1)
+      .filter((feed) => feed.kind === 'meal' && servedKcal(feed) > 0 && feed.at > lastAteAt)
+      .filter(({ at }) => !areTogether(at, eatenAt)),
+  );
   const [first, last] = [left[0]?.at, left.at(-1)?.at];
 
   // With each of a day's meals left, no gap in the logs can hide one that was eaten.
@@ -44,5 +53,23 @@ export function fastOf({ pet, feeds }: PetFile, now: Instant, timeZone: string):
 
   const vetBy = new Date(Date.parse(since) + DAY_MS).toISOString();
   const knownUntil = saidSince || leftThemAll ? now : (last ?? since);
-  return { since, vetBy, isUrgent: knownUntil >= vetBy };
+  return { since, vetBy, state: knownUntil >= vetBy ? 'urgent' : 'watched' };
 }
+
+/** Serving a meal is not eating it, so the first after an urgent fast leaves a question. */
+function fastBeforeLastMeal(file: PetFile, now: Instant, timeZone: string): Fast | null {
+  const meal = file.feeds.findLast(({ kind }) => kind === 'meal');
+  const isOpen = meal?.uneatenKcal === 0 && meal.at > (file.pet.appetiteNotedAt ?? '');
+  if (!isOpen || daysBetween(meal.at, now) > 1) return null;
+  const feeds = file.feeds.slice(
+    0,
+    file.feeds.findLastIndex(({ at }) => at < meal.at && !areTogether(at, meal.at)) + 1,
+  );
+  const fast = fastIn({ ...file, feeds }, meal.at, timeZone);
+  return fast?.state === 'urgent' ? { ...fast, state: 'served' } : null;
+}
+
+export const fastOf = (file: PetFile, now: Instant, timeZone: string) =>
+  file.pet.species === 'cat'
+    ? (fastIn(file, now, timeZone) ?? fastBeforeLastMeal(file, now, timeZone))
+    : null;

@@ -1,8 +1,12 @@
 // A pet that is meant to hold its weight and has left it, and the ways back.
 import { isVetsFigure, steppedBudget, type Budget } from '../coaching/budget';
+import { directionTo } from '../coaching/goal';
 import { goalTerms, type GoalRequest, type PlanTerms } from '../coaching/planTerms';
+import { daysBetween } from '../days';
 import type { PetFile } from '../model/ledger';
+import type { Plan } from '../model/plan';
 import { mean } from '../numbers';
+import type { Reading } from '../scale/series';
 import { differsBy } from '../weights/checks';
 import { TREND_WINDOW } from '../weights/trend';
 import { newestLogged, watchedSeries } from './watched';
@@ -12,6 +16,8 @@ const DRIFT_PCT = 3;
 const LEAST_READINGS = 2;
 /** In standard errors. */
 const SURE = 3.5;
+const TRIAL_DAYS = 27;
+const HEADING_BACK = 0.005;
 /** Too much for 10% less to take off. */
 const NEEDS_A_DIET = 0.08;
 
@@ -21,6 +27,18 @@ export interface Drift {
   goalKg: number;
 }
 
+/** A step is given four weeks to work, and as long as it likes once it has begun to. */
+function isStepWorking({ reason, startsAt }: Plan, goalKg: number, readings: Reading[]) {
+  if (reason !== 'drift') return false;
+  const offBy = (some: Reading[]) => differsBy(mean(some.slice(-3).map(({ kg }) => kg)), goalKg);
+  const [then, now] = [readings.filter(({ at }) => at <= startsAt), readings.slice(-3)];
+  const isSameSide = (then.at(-1)?.kg ?? goalKg) > goalKg === (now.at(-1)?.kg ?? goalKg) > goalKg;
+  return (
+    daysBetween(startsAt, now.at(-1)?.at ?? startsAt) < TRIAL_DAYS ||
+    (isSameSide && offBy(now) < offBy(then) - HEADING_BACK)
+  );
+}
+
 export function driftOf(file: PetFile): Drift | null {
   const [plan, weighIn] = [file.plans.at(-1), newestLogged(file)];
   if (!weighIn || !plan?.goalWeightKg || plan.direction !== 'maintain') return null;
@@ -28,10 +46,13 @@ export function driftOf(file: PetFile): Drift | null {
   const { readings, noiseVariance } = watchedSeries(file, weighIn);
   // Readings from the diet before would look like regain.
   const kgs = readings.slice(-TREND_WINDOW).flatMap(({ at, kg }) => (at > plan.startsAt ? kg : []));
-  if (kgs.length < LEAST_READINGS) return null;
+  if (kgs.length < LEAST_READINGS || isStepWorking(plan, goalKg, readings)) return null;
+
+  // An ideal score makes one reading the goal, which is then as unsure as any other.
+  const isOneReading = directionTo(goalKg, file.assessments.at(-1)?.weightKg ?? 0) === 'maintain';
+  const error = Math.sqrt(noiseVariance * (1 / kgs.length + Number(isOneReading)));
   const trendKg = mean(kgs);
-  const leastPct = Math.max(DRIFT_PCT, SURE * Math.sqrt(noiseVariance / kgs.length));
-  if (100 * differsBy(trendKg, goalKg) < leastPct) return null;
+  if (100 * differsBy(trendKg, goalKg) < Math.max(DRIFT_PCT, SURE * error)) return null;
   return { way: trendKg > goalKg ? 'above' : 'below', trendKg, goalKg };
 }
 

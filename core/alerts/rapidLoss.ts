@@ -1,6 +1,5 @@
 // A loss of over 2% a week that has lasted, and the offer of 10% more that goes with it.
 import { adjustedBudget, isVetsFigure, steppedBudget } from '../coaching/budget';
-import { isBreeding } from '../coaching/health';
 import { safeRates } from '../coaching/pace';
 import { daysBetween } from '../days';
 import type { WeightEntry } from '../model/entry';
@@ -8,13 +7,13 @@ import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import { roundTo } from '../numbers';
 import { errorOf, fitOf, weeklyChangePct } from '../scale/fit';
-import { lastWeeks, type Series } from '../scale/series';
+import { lastWeeks, spansWeeks, type Series } from '../scale/series';
 import { newestLogged, watchedSeries } from './watched';
 
 const MOST_WEEKLY_LOSS_PCT = 2;
 const SUSTAINED_WEEKS = [8, 6, 4, 3, 2];
 /** In standard errors: how sure it must be that the loss is over the limit, and no usual diet's. */
-const SURE = { overLimit: 0.2, overPlan: 3.3 };
+const SURE = { overLimit: 0.2, overPlan: 3.2, overPlanWithinThreeWeeks: 4.2 };
 const WITHOUT_ONE_PCT = 1.5;
 const MORE = 1.1;
 /** How long more food is given to work before still more is offered. */
@@ -36,16 +35,20 @@ const restsOnNoOneReading = (series: Series) =>
 function rapidFit(series: Series | null, usualPct: number) {
   const fit = fitOf(series);
   if (!series || !fit) return [];
+  const overPlan = spansWeeks(3, fit.first, fit.last)
+    ? SURE.overPlan
+    : SURE.overPlanWithinThreeWeeks;
   const leastPct = Math.max(
     MOST_WEEKLY_LOSS_PCT + SURE.overLimit * errorOf(fit),
-    usualPct + SURE.overPlan * errorOf(fit),
+    usualPct + overPlan * errorOf(fit),
   );
   return -weeklyChangePct(fit) > leastPct && restsOnNoOneReading(series) ? fit : [];
 }
 
 export function rapidLoss(file: PetFile, weighIn = newestLogged(file)): RapidLoss | null {
   const { species, conditions, lossExplainedAt } = file.pet;
-  if (!weighIn || conditions.some(isBreeding)) return null;
+  // A nursing mother is meant to lose what she put on.
+  if (!weighIn || conditions.includes('nursing')) return null;
   const series = watchedSeries(file, weighIn, lossExplainedAt ?? undefined);
   const { usual } = safeRates(species, 'lose');
   const [fit] = SUSTAINED_WEEKS.flatMap((weeks) => rapidFit(lastWeeks(weeks, series), usual));

@@ -1,15 +1,18 @@
 // 5% lost within six months by a pet that is on no diet, which is often the first sign of illness.
-import { isBreeding } from '../coaching/health';
+import { isGrowing } from '../coaching/growth';
 import type { WeightEntry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
-import { spansWeeks, type Series } from '../scale/series';
-import { TREND_WINDOW, trendKgAt } from '../weights/trend';
+import { mean } from '../numbers';
+import { HALF_YEAR_DAYS, spansWeeks, type Reading, type Series } from '../scale/series';
+import { TREND_WINDOW } from '../weights/trend';
 import { newestLogged, watchedSeries } from './watched';
 
 const WORRYING_PCT = 5;
 /** In standard errors. The more readings there are, the more chances noise has to look like a loss. */
 const sureAmong = (count: number) => 3.2 + 0.4 * Math.log(count);
+/** It takes less to be sure of a pet that should be gaining. */
+const SURE_WHEN_YOUNG = 3;
 /** Someone who weighs this seldom would wait too long for a second reading. */
 const SELDOM_WEEKS = 3;
 
@@ -24,30 +27,54 @@ export interface UnplannedLoss extends Fall {
   weighIn: WeightEntry;
 }
 
-/** From the trend at any earlier time to the mean of the newest `count` readings. */
-function fallsTo(count: number, { readings, noiseVariance }: Series, trendKgs: number[]): Fall[] {
-  const toKg = trendKgAt(readings.slice(-count), count - 1);
-  const higherOfLastTwo = Math.max(...readings.slice(-Math.min(count, 2)).map(({ kg }) => kg));
-  return readings.slice(0, -count).flatMap(({ at }, index) => {
-    const fromKg = trendKgs[index] ?? toKg;
-    const lostPct = 100 * (1 - toKg / fromKg);
-    if (lostPct < WORRYING_PCT) return [];
-    const error = Math.sqrt(noiseVariance * (1 / count + 1 / Math.min(index + 1, TREND_WINDOW)));
-    const isBorneOut = 100 * (1 - higherOfLastTwo / fromKg) >= WORRYING_PCT / 2;
-    return lostPct >= sureAmong(readings.length) * error && isBorneOut
-      ? { fromKg, toKg, lostPct, since: at }
-      : [];
+/** The mean of some readings in a row. */
+interface Level {
+  kg: number;
+  count: number;
+}
+
+const levelOver = (readings: Reading[]): Level => ({
+  kg: mean(readings.map(({ kg }) => kg)),
+  count: readings.length,
+});
+
+/** Each earlier level with each way of reading the present one. */
+function comparisons(readings: Reading[], newest: Reading, isYoung: boolean) {
+  const first = readings.findIndex(({ week }) => (newest.week - week) * 7 <= HALF_YEAR_DAYS);
+  const isSeldom = spansWeeks(SELDOM_WEEKS, readings.at(-2) ?? newest, newest);
+  const latest = [1, 2, 3, 5]
+    .slice(isSeldom ? 0 : 1)
+    .map((count) => levelOver(readings.slice(-count)));
+  const trend = levelOver(readings.slice(-TREND_WINDOW));
+
+  return readings.slice(first, -1).flatMap(({ at: since }, offset) => {
+    const end = first + offset + 1;
+    const trendFrom = (start: number) =>
+      levelOver(readings.slice(Math.max(start, end - TREND_WINDOW), end));
+    // A youngster's trend trails far below what it weighed.
+    const from = trendFrom(isYoung ? end - 1 : first);
+    return [
+      { since, from: trendFrom(0), to: trend },
+      ...latest
+        .filter(({ count }) => end + count <= readings.length)
+        .map((to) => ({ since, from, to })),
+    ];
   });
 }
 
-function greatestFall(series: Series) {
-  const { readings } = series;
-  const [before, newest] = readings.slice(-2);
-  if (!before || !newest) return undefined;
-  const trendKgs = readings.map((_, index) => trendKgAt(readings, index));
-  return [1, 2, 3, 5, TREND_WINDOW]
-    .filter((count) => count > 1 || spansWeeks(SELDOM_WEEKS, before, newest))
-    .flatMap((count) => fallsTo(count, series, trendKgs))
+function greatestFall({ readings, noiseVariance }: Series, isYoung: boolean): Fall | undefined {
+  const newest = readings.at(-1);
+  const sure = isYoung ? SURE_WHEN_YOUNG : sureAmong(readings.length);
+  return (newest ? comparisons(readings, newest, isYoung) : [])
+    .flatMap(({ since, from, to }) => {
+      const lostPctAt = (kg: number) => 100 * (1 - kg / from.kg);
+      const lostPct = lostPctAt(to.kg);
+      const isClear =
+        lostPct >= WORRYING_PCT &&
+        lostPct >= sure * Math.sqrt(noiseVariance * (1 / from.count + 1 / to.count)) &&
+        readings.slice(-Math.min(to.count, 2)).every(({ kg }) => lostPctAt(kg) >= WORRYING_PCT / 2);
+      return isClear ? { since, fromKg: from.kg, toKg: to.kg, lostPct } : [];
+    })
     .sort((a, b) => b.lostPct - a.lostPct)[0];
 }
 
@@ -65,8 +92,11 @@ export function unplannedLoss(file: PetFile): UnplannedLoss | null {
   const { conditions, lossExplainedAt } = file.pet;
   const { from, until } = spellOffDiet(file);
   const weighIn = newestLogged(file, until);
-  if (!weighIn || conditions.some(isBreeding)) return null;
+  if (!weighIn || conditions.includes('nursing')) return null;
   const watchedFrom = lossExplainedAt && lossExplainedAt > from ? lossExplainedAt : from;
-  const fall = greatestFall(watchedSeries(file, weighIn, watchedFrom));
+  const fall = greatestFall(
+    watchedSeries(file, weighIn, watchedFrom),
+    isGrowing(file.pet, weighIn.at),
+  );
   return fall ? { ...fall, weighIn } : null;
 }

@@ -3,6 +3,7 @@ import { addDays, dayOf, daysBetween } from '../days';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
+import { newestLogged, watchedSeries } from './watched';
 
 const GRACE_DAYS = 7;
 
@@ -20,3 +21,10 @@ export function nextWeighInDay(file: PetFile, plan: Plan | null, timeZone: strin
 
 export const isWeighInOverdue = (file: PetFile, plan: Plan | null, now: Instant) =>
   daysBetween(file.weights.at(-1)?.at ?? now, now) > daysBetweenWeighIns(file, plan) + GRACE_DAYS;
+
+/** Whether the newest weigh-in is so far down that it takes a second to believe it. */
+export function hasUnconfirmedFall(file: PetFile) {
+  const weighIn = newestLogged(file);
+  const believed = weighIn && watchedSeries(file, weighIn).readings.at(-1);
+  return believed !== undefined && believed.kg > (weighIn?.kg ?? Infinity);
+}

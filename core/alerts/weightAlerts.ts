@@ -6,6 +6,7 @@ import { HALF_YEAR_DAYS } from '../scale/series';
 import { driftOf } from './drift';
 import { rapidLoss } from './rapidLoss';
 import { unplannedLoss } from './unplannedLoss';
+import { hasUnconfirmedFall } from './weighIns';
 
 /** A pace that was measured longer ago than this is not the pace now. */
 export const PACE_STANDS_DAYS = 35;
@@ -20,5 +21,9 @@ export function weightAlerts(file: PetFile, now: Instant) {
   };
   // A pet that may be ill is not offered less food, and one that is losing fast has its own offer.
   const isOverruled = losses.rapidLoss ?? (drift?.way === 'above' && losses.unplannedLoss);
-  return { ...losses, drift: isOverruled ? null : drift };
+  return {
+    ...losses,
+    drift: isOverruled ? null : drift,
+    isFallUnconfirmed: hasUnconfirmedFall(file),
+  };
 }

@@ -156,18 +156,18 @@ export function reviewAdvice(file: PetFile, timeZone: string) {
 export function versionBeforeMistake(file: PetFile, wasAmended: boolean) {
   const course = runningCourse(file);
   if (!course?.last.review) return null;
-  const trustedAt = new Set(
-    seriesOf(file.weights.filter(({ at }) => at >= course.first.startsAt)).readings.map(
-      ({ at }) => at,
-    ),
-  );
+  // From the weigh-in that the course began with, which is the next one's witness.
+  const opening = file.weights.findLastIndex(({ at }) => at <= course.first.startsAt);
+  const { readings } = seriesOf(file.weights.slice(Math.max(0, opening)));
+  const trustedAt = new Set(readings.map(({ at }) => at));
+  const unexcused = { ...file, pet: { ...file.pet, lossExplainedAt: null } };
   const sound = course.versions.findLast((plan, index) => {
     const weight = file.weights.findLast(
       ({ id, at }) => id === plan.review?.weightId && trustedAt.has(at),
     );
     if (!weight) return !plan.review;
     if (!wasAmended) return true;
-    if (plan.reason === 'tooFast') return rapidLoss(file, weight) !== null;
+    if (plan.reason === 'tooFast') return rapidLoss(unexcused, weight) !== null;
     const versions = course.versions.slice(0, index);
     const then = { ...course, versions, last: versions.at(-1) ?? plan };
     return stepFor(course, measuredPace({ file, course: then, weight })?.verdict) === stepOf(plan);

@@ -34,10 +34,10 @@ function puppyFactor(pet: Young, kg: number, months: number) {
   return Math.min(bySize, byAge);
 }
 
-export function growthBudget(pet: Young, weightKg: number, score: number | null, today: Day) {
+export function growthBudget(pet: Young, weightKg: number, score: number | null, weighedOn: Day) {
   const isHeavy = score !== null && bandOf(score) === 'over';
   const basisKg = isHeavy ? ownIdealKg(weightKg, score) : weightKg;
-  const months = wholeMonthsBetween(pet.birthDate ?? today, today);
+  const months = wholeMonthsBetween(pet.birthDate ?? weighedOn, weighedOn);
   const factor = pet.species === 'cat' ? kittenFactor(months) : puppyFactor(pet, basisKg, months);
   return budgetFrom({ method: 'growth', basisKg, factor }, basisKg);
 }

@@ -47,7 +47,10 @@ export function vetKcalLimits(file: PetFile, { kg }: WeightEntry): Bounds {
   };
 }
 
-export function pausedTerms({ pet, plans }: PetFile, weight: WeightEntry): PlanTerms {
+export function pausedTerms(
+  { pet, plans }: PetFile,
+  weight: Pick<WeightEntry, 'id' | 'kg'>,
+): PlanTerms {
   const { dailyKcal, working } = plans.at(-1) ?? estimateTerms(pet, weight);
   return { ...steadyAt(weight), status: 'paused', dailyKcal, working };
 }

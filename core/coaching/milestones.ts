@@ -1,6 +1,7 @@
 // The marks on the way to a goal: which a weigh-in passes, and which no longer stand.
 import { dequal } from 'dequal/lite';
 import { rapidLoss } from '../alerts/rapidLoss';
+import { weightAlerts } from '../alerts/weightAlerts';
 import type { WeightEntry } from '../model/entry';
 import type { Member } from '../model/household';
 import type { PetFile } from '../model/ledger';
@@ -68,6 +69,8 @@ export function newMilestones(file: PetFile, timeZone: string): Milestone[] {
   const course = latestCourse(file);
   const weight = course && judgedWeight(file, course);
   if (!weight || weight.at < course.first.startsAt) return [];
+  // A diet must not take the credit for a loss that began without it.
+  if (course.direction === 'lose' && weightAlerts(file, weight.at).unplannedLoss) return [];
   const { first } = course;
   const heldIds = heldMilestones(file).map(({ id }) => id);
   const band = bandOf(file, timeZone);
@@ -92,12 +95,14 @@ function witnessOf(milestone: Milestone, file: PetFile, trusted: WeightEntry[]) 
   const { planVersion, weightId, reachedAt, withdrawn } = milestone;
   const first = file.plans.find(({ version }) => version === planVersion);
   if (!first || startError(first, file) > WORTH_REPLANNING) return undefined;
-  const passing = trusted.filter(
-    ({ at, kg }) => at >= first.startsAt && passes(first, milestone, kg),
-  );
+  const firstPassing = (isMeant: (weight: WeightEntry) => boolean) =>
+    trusted.find(
+      (weight) =>
+        isMeant(weight) && weight.at >= first.startsAt && passes(first, milestone, weight.kg),
+    );
   // One that was withdrawn comes back only with the same weigh-in, as after Undo. Any other is news.
-  if (withdrawn) return passing.find(({ at }) => at === reachedAt);
-  return passing.find(({ id }) => id === weightId) ?? passing.find(({ at }) => at >= reachedAt);
+  if (withdrawn) return firstPassing(({ at }) => at === reachedAt);
+  return firstPassing(({ id }) => id === weightId) ?? firstPassing(({ at }) => at >= reachedAt);
 }
 
 export const heldMilestones = ({ milestones }: PetFile) =>

@@ -55,7 +55,8 @@ function growthOutlook({ pet, weights }: PetFile, weight: WeightEntry): Outlook 
   const weeksTo = ({ at }: WeightEntry) => daysBetween(at, weight.at) / 7;
   const from = weights.findLast((earlier) => weeksTo(earlier) > GROWTH_WEEKS - 0.2) ?? weights[0];
   if (!from || weeksTo(from) < 0.8) return null;
-  if (weight.kg > from.kg)
+  const hasDipped = weight.kg < 0.97 * (weights.at(-2)?.kg ?? 0);
+  if (weight.kg > from.kg && !hasDipped)
     return { state: 'growing', weeklyKg: (weight.kg - from.kg) / weeksTo(from) };
   const shouldGrow = (growthCurveOf(pet)?.shareAt(weight.at) ?? 1) < FAST_GROWTH_SHARE;
   return shouldGrow && weeksTo(from) > GROWTH_WEEKS / 2 ? { state: 'notGrowing' } : null;

@@ -1,4 +1,5 @@
 // The terms of each kind of plan: what it aims for and what it feeds.
+import { daysBetween } from '../days';
 import type { WeightEntry } from '../model/entry';
 import type { Day } from '../model/fields';
 import type { PetFile } from '../model/ledger';
@@ -24,7 +25,7 @@ import {
   isNear,
   type Scored,
 } from './goal';
-import { growthBudget, isGrowing } from './growth';
+import { GROWN_WEIGHT_WITHIN_DAYS, growthBudget, isGrowing } from './growth';
 import { goalDateFrom, safeRatePct } from './pace';
 
 export type PlanTerms = Omit<
@@ -55,10 +56,23 @@ export const estimateTerms = (pet: PetDetails, weight: Weight): PlanTerms => ({
   ...maintenanceBudget(pet, weight.kg),
 });
 
+/** A youngster that loses weight needs no less for it. One far higher than now was a slip. */
+function recentPeakKg(weights: WeightEntry[], newest: WeightEntry) {
+  const earlier = weights.filter(({ at, kg }) => {
+    const days = daysBetween(at, newest.at);
+    return days >= 1 && days <= GROWN_WEIGHT_WITHIN_DAYS && kg <= newest.kg * 1.25;
+  });
+  return Math.max(newest.kg, ...earlier.map(({ kg }) => kg));
+}
+
 /** A plan with no goal: for growth, or else the estimate. */
-export function openTerms({ pet, assessments }: PetFile, weight: Weight, today: Day): PlanTerms {
+export function openTerms(file: PetFile, weight: WeightEntry, today: Day): PlanTerms {
+  const { pet, assessments, weights } = file;
   if (!isGrowing(pet, today)) return estimateTerms(pet, weight);
-  const budget = growthBudget(pet, weight.kg, assessments.at(-1)?.score ?? null, today);
+  // An older pet's factor on a younger one's weight would underfeed it.
+  const weighedOn = daysBetween(weight.at, today) < 1 ? today : weight.at.slice(0, 10);
+  const score = assessments.at(-1)?.score ?? null;
+  const budget = growthBudget(pet, recentPeakKg(weights, weight), score, weighedOn);
   return { ...steadyAt(weight), direction: 'grow', ...budget };
 }
 

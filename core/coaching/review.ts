@@ -12,8 +12,8 @@ import { isHeld, standingVersions, WORTH_REPLANNING } from './course';
 import { goalLimitsKg, isNear, type Scored } from './goal';
 import { GROWN_WEIGHT_WITHIN_DAYS, isGrowing } from './growth';
 import { needsVet } from './health';
-import { pausedTerms, vetTerms } from './holds';
-import { grownUpVersion } from './planHistory';
+import { pausedTerms } from './holds';
+import { grownUpVersion, keepingVetsFigure } from './planHistory';
 import {
   estimateTerms,
   goalTerms,
@@ -120,16 +120,34 @@ function reviewGoalPlan(review: Review, weight: WeightEntry, scored: Scored): Re
   return inForce === standing.at(-1) ? null : { reason: 'correction', terms: inForce };
 }
 
-export function reviewPlan(review: Review): Revision | null {
+/** What an adult in good health may be fed, by formula or to slim on a vet's word, stops here. */
+function reviewHealth({ file, today }: Review): Revision | null {
+  const current = file.plans.at(-1);
+  const isVets = current !== undefined && isVetsFigure(current);
+  const weight =
+    file.weights.at(-1) ?? (current && { id: current.weightId, kg: current.startWeightKg });
+  if (!weight || !(needsVet(file) || (isVets && isGrowing(file.pet, today)))) return null;
+  const terms =
+    isVets && current.direction !== 'lose'
+      ? keepingVetsFigure(estimateTerms(file.pet, weight), current)
+      : pausedTerms(file, weight);
+  return { reason: 'health', terms };
+}
+
+/** An import moves no plan, so its weights wait for a weigh-in, a score or a goal to follow them. */
+function withoutFreshImports(file: PetFile): PetFile {
+  const usedIds = new Set([...file.plans, ...file.assessments].map(({ weightId }) => weightId));
+  const last = file.weights.findLastIndex(({ id, importId }) => !importId || usedIds.has(id));
+  return { ...file, weights: file.weights.slice(0, last + 1) };
+}
+
+export function reviewPlan(whole: Review): Revision | null {
+  if (isHeld(whole.file)) return null;
+  const review = { ...whole, file: withoutFreshImports(whole.file) };
   const { file, today, timeZone } = review;
-  const weight = file.weights.at(-1);
-  if (!weight || isHeld(file)) return null;
-  const vetKcal = file.plans.slice(-1).find(isVetsFigure)?.dailyKcal;
-  if (needsVet(file)) {
-    const terms = vetKcal ? vetTerms({ ...review, weight }, vetKcal) : pausedTerms(file, weight);
-    return { reason: 'health', terms };
-  }
+  const [hold, weight] = [reviewHealth(whole), file.weights.at(-1)];
+  if (hold || !weight) return hold;
   const scored = isGrowing(file.pet, today) ? null : adultScore(file, timeZone);
   if (scored) return reviewGoalPlan(review, weight, scored);
-  return vetKcal ? null : reviewOpenPlan(review, weight);
+  return file.plans.slice(-1).some(isVetsFigure) ? null : reviewOpenPlan(review, weight);
 }

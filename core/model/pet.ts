@@ -33,6 +33,7 @@ export type Condition = z.infer<typeof condition>;
 /** Kept apart from the details, so that no edit to those can put an ill pet back on a diet. */
 export const health = z.object({
   conditions: z.array(condition).default([]),
+  conditionsEditedAt: instant.nullable().default(null),
   /** When someone last said whether the pet is eating, and when it last ate if it is not. */
   appetiteNotedAt: instant.nullable().default(null),
   notEatingSince: instant.nullable().default(null),

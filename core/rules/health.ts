@@ -3,6 +3,7 @@ import type { WriteOf } from '../api/writes';
 import { isVetsFigure } from '../coaching/budget';
 import { isBreeding } from '../coaching/health';
 import { pausedTerms } from '../coaching/holds';
+import { daysBetween } from '../days';
 import type { Change, Ledger } from '../model/ledger';
 import { condition, type Pet } from '../model/pet';
 import { requireOwner } from './access';
@@ -15,12 +16,16 @@ export function setHealth(ledger: Ledger, write: WriteOf<'setHealth'>): Change[]
   requireOwner(ledger);
   const file = requireFile(ledger, write.petId);
   const { pet, plans, weights } = file;
+  const sinceDays = daysBetween(pet.conditionsEditedAt ?? write.editedAt, write.editedAt);
+  if (sinceDays < 0) return [];
   const conditions = condition.options.filter((option) => write.conditions.includes(option));
   const [before, after] = [pet.conditions.filter(isBreeding), conditions.filter(isBreeding)];
-  // The weight that went with a birth or with nursing is no sign of illness.
-  const hasEnded = before.some((stage) => !after.includes(stage));
+  // Weight that went with a birth or nursing is no sign of illness, but a mis-tap excuses none.
+  const hasEnded = sinceDays * 24 >= 1 && before.some((stage) => !after.includes(stage));
   const lossExplainedAt = hasEnded ? write.editedAt : pet.lossExplainedAt;
-  const changes = [saved({ ...pet, conditions, lossExplainedAt })];
+  const changes = [
+    saved({ ...pet, conditions, conditionsEditedAt: write.editedAt, lossExplainedAt }),
+  ];
 
   // A figure that the vet gave before would starve a mother and her litter.
   const hasBegun = after.some((stage) => !before.includes(stage));

@@ -27,7 +27,7 @@ const USUAL_NOISE = { variance: 1.7, worth: 8 };
 /** Food, water and the litter tray move even a perfect scale by half a percent. */
 const LEAST_VARIANCE = 0.25;
 /** No pet moves further than this between two readings, in percent, unless another bears it out. */
-const BELIEVABLE = { atOnce: 5, perWeek: 3 };
+const BELIEVABLE = { atOnce: 8, perWeek: 5, growthPerWeek: 25 };
 
 export const levelOf = (kg: number) => 100 * Math.log(kg);
 export const kgOf = (level: number) => Math.exp(level / 100);
@@ -41,21 +41,32 @@ export const readingOf = ({ at, kg }: Weight): Reading => ({
 
 const apart = (a: Reading, b: Reading) => Math.abs(a.level - b.level);
 
-const isLeap = (from: Reading, to: Reading) =>
-  apart(from, to) > BELIEVABLE.atOnce + BELIEVABLE.perWeek * (to.week - from.week);
+const isLeap = (from: Reading, to: Reading, times = 1) =>
+  apart(from, to) > times * Math.max(BELIEVABLE.atOnce, BELIEVABLE.perWeek * (to.week - from.week));
+
+/** With nothing before it, a first reading is as likely to be the start of a real fall. */
+const isFirstASlip = (first: Reading, second: Reading, third: Reading) =>
+  isLeap(first, second, spansWeeks(1, first, second) ? 2 : 1) && !isLeap(second, third);
 
 function isSlip(reading: Reading, before?: Reading, next?: Reading, nextButOne?: Reading) {
-  if (!before) return next && nextButOne && isLeap(reading, next) && !isLeap(next, nextButOne);
+  if (!before) return next && nextButOne && isFirstASlip(reading, next, nextButOne);
   if (!next) return isLeap(before, reading);
   const isBorneOut = apart(next, reading) < apart(next, before);
   const sticksOut = isLeap(reading, next) && apart(before, next) < apart(before, reading);
   return !isBorneOut && (isLeap(before, reading) || sticksOut);
 }
 
-function withoutSlips(readings: Reading[]) {
+const isGrowth = (from: Reading | undefined, { level, week }: Reading) =>
+  from && level > from.level && level - from.level < BELIEVABLE.growthPerWeek * (week - from.week);
+
+function withoutSlips(readings: Reading[], isYoung: boolean) {
   const kept: Reading[] = [];
   readings.forEach((reading, index) => {
-    if (!isSlip(reading, kept.at(-1), readings[index + 1], readings[index + 2])) kept.push(reading);
+    const before = kept.at(-1);
+    const isSound =
+      (isYoung && isGrowth(before, reading)) ||
+      !isSlip(reading, before, readings[index + 1], readings[index + 2]);
+    if (isSound) kept.push(reading);
   });
   return kept;
 }
@@ -77,16 +88,18 @@ function noiseVarianceOf(readings: Reading[]) {
   return Math.max(LEAST_VARIANCE, pooled);
 }
 
-export function seriesOf(weights: Weight[]): Series {
-  const readings = withoutSlips(weights.map(readingOf));
+export function seriesOf(weights: Weight[], isYoung = false): Series {
+  const readings = withoutSlips(weights.map(readingOf), isYoung);
   return { readings, noiseVariance: noiseVarianceOf(readings) };
 }
 
-/** Those of the half year up to `to`, and from `from` on. Years before them cost nothing. */
-export function halfYearTo<Item extends Weight>(weights: Item[], to: Instant, from: Instant = '') {
+/** Those of the half year up to `to`, and `more` before them, but none from before `from`. */
+export function halfYearTo<Item extends Weight>(weights: Item[], to: Instant, from = '', more = 0) {
+  const firstFrom = (time: Instant) => weights.findLastIndex(({ at }) => at < time) + 1;
   const earliest = new Date(Date.parse(to) - HALF_YEAR_DAYS * DAY_MS).toISOString();
-  const start = weights.findLastIndex(({ at }) => at < from || at < earliest) + 1;
-  return weights.slice(start, weights.findLastIndex(({ at }) => at <= to) + 1);
+  return weights
+    .slice(Math.max(0, firstFrom(earliest) - more))
+    .filter(({ at }) => at >= from && at <= to);
 }
 
 /** A weekly weigh-in may come a day early. */

@@ -26,7 +26,8 @@ export function weightBehind(weights: WeightEntry[], weightId: string, at: Insta
 }
 
 /** As a share of `fromKg`, in either direction. */
-export const differsBy = (kg: number, fromKg: number) => roundTo(Math.abs(kg / fromKg - 1), 1e-6);
+export const differsBy = (kg: number, fromKg: number) =>
+  Math.round(Math.abs(kg / fromKg - 1) * 1e6) / 1e6;
 
 /** Leaves out each reading that is far from both its neighbours while they agree. */
 export const withoutSpikes = (weights: WeightEntry[]) =>

@@ -30,7 +30,9 @@ async function furnishedHome() {
   await owner.ok('POST /entries/batch', { writes: [meal, weightBody(petId, { kg: 4.5 })] });
   await owner.ok('POST /assessments', { ...stamp(), petId, steps: [2, 2, 2] });
   advance({ minutes: 1 });
-  await owner.ok('POST /entries/batch', { writes: times(3, () => weightBody(petId, { kg: 4.7 })) });
+  await owner.ok('POST /entries/batch', {
+    writes: times(3, () => weightBody(petId, { kg: 4.85 })),
+  });
   const importId = randomUUID();
   await owner.ok(`POST /pets/${petId}/imports/${importId}`, pastWeight(-300));
   const { pets } = await owner.ok('GET /pets');

@@ -104,6 +104,16 @@ describe('after the server is restored from a backup', () => {
     expect(callsTo(ben, ...WRITES).flatMap(({ args }) => args[0])).toHaveLength(2);
   });
 
+  it('a pet that has fallen ill since is not put back on its diet', async () => {
+    const { backend, ana, ben, petId } = await createHome();
+    const backup = backend.backUp();
+    await ana.client.submit({ type: 'setHealth', petId, conditions: ['ill'] });
+    await pass(1000);
+    backend.restore(backup);
+    await pass(1000);
+    expect(ben.state.ledger.files[petId].pet.conditions).toEqual(['ill']);
+  });
+
   it('a write that was acknowledged but never pulled is sent again', async () => {
     const { backend, ana, ben, petId, feedsOn } = await createHome();
     const backup = backend.backUp();

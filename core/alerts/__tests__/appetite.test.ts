@@ -27,8 +27,7 @@ function stateAfter(steps, species = 'cat') {
     if (STEPS[step]) STEPS[step](home);
     else home.pass(step / 24);
   }
-  const fast = fastOf(home.file, home.now, 'UTC');
-  return fast ? (fast.isUrgent ? 'urgent' : 'watched') : 'fine';
+  return fastOf(home.file, home.now, 'UTC')?.state ?? 'fine';
 }
 
 test.each([
@@ -45,14 +44,19 @@ test.each([
   [['left', 24, 'left'], 'urgent'],
   [['left', 9, 'treat', 15, 'left'], 'urgent'],
   [['left', 9, 'ate', 15, 'left'], 'watched'],
-  [['left', 24, 'left', 1, 'ate'], 'fine'],
+  [['left', 120, 'left'], 'watched'],
+  [['left', 24, 'left', 1, 'ate'], 'served'],
+  [['left', 24, 'left', 1, 'ate', 8, 'ate'], 'fine'],
+  [['left', 24, 'left', 1, 'nibbled'], 'fine'],
   [['left', 24, 'left', 'eating again'], 'fine'],
   [['ate', 'left'], 'fine'],
   [['not eating for 12', 11], 'watched'],
   [['not eating for 12', 12], 'urgent'],
   [['ate', 1, 'not eating for 24'], 'urgent'],
   [['not eating for 24', 1, 'left'], 'urgent'],
-  [['not eating for 24', 1, 'ate'], 'fine'],
+  [['not eating for 12', 1, 'ate'], 'fine'],
+  [['not eating for 24', 1, 'ate'], 'served'],
+  [['not eating for 24', 1, 'ate', 'eating again'], 'fine'],
   [['not eating for 24', 'eating again'], 'fine'],
 ])('a cat after %j is %s', (steps, state) => {
   expect(stateAfter(steps)).toBe(state);
@@ -67,5 +71,5 @@ test('a word from an offline phone does not overrule a later one', () => {
   const editedAt = home.now;
   note(home, 24);
   note(home, null, { editedAt });
-  expect(fastOf(home.file, home.now, 'UTC').isUrgent).toBe(true);
+  expect(fastOf(home.file, home.now, 'UTC').state).toBe('urgent');
 });

@@ -6,7 +6,7 @@ import { moreFoodOffer } from '../rapidLoss';
 import { isWeighInOverdue, nextWeighInDay } from '../weighIns';
 import { weightAlerts } from '../weightAlerts';
 
-const NONE = { rapidLoss: null, unplannedLoss: null, drift: null };
+const NONE = { rapidLoss: null, unplannedLoss: null, drift: null, isFallUnconfirmed: false };
 const alertsOf = (home) => weightAlerts(home.file, home.now);
 const cat = (kg = 5) => homeWith({ species: 'cat', range: [3.5, 5.5] }, kg);
 const feedMore = (home) =>
@@ -47,6 +47,17 @@ describe('a loss of 3% a week', () => {
     const home = wasting();
     home.weighWeekly(17.6, 17.1, 16.6, 16.6, 16.6, 16.6);
     expect(alertsOf(home)).toEqual(NONE);
+  });
+
+  test('keeps its raise through a steeper fall, and once the vet knows', () => {
+    const home = homeWith({ species: 'cat', range: [3.5, 5] }, 7);
+    home.score(9);
+    weighEvery(21, home, 6.3);
+    feedMore(home);
+    const [, last] = home.weighWeekly(5.7, 5.6);
+    home.send({ type: 'explainLoss', petId: home.petId });
+    home.log({ ...last, note: 'At the vet' });
+    expect(home.plan.reason).toBe('tooFast');
   });
 
   test('loses its raise if the weight behind it is put right', () => {
@@ -91,6 +102,12 @@ describe('a loss with no diet', () => {
     expect(alertsOf(home).unplannedLoss).not.toBeNull();
   });
 
+  test('is flagged by the trend of a pet that is weighed monthly', () => {
+    const home = homeWith({}, 20);
+    weighEvery(28, home, ...Array.from({ length: 14 }, (_, month) => 19.8 * 0.991 ** month));
+    expect(alertsOf(home).unplannedLoss).not.toBeNull();
+  });
+
   test('is not flagged when it took years, or rests on one reading', () => {
     const [slow, once] = [cat(), cat()];
     weighEvery(90, slow, 4.9, 4.8, 4.7, 4.6);
@@ -123,14 +140,43 @@ describe('a loss with no diet', () => {
   test('is not the weight that went with a birth', () => {
     const home = cat();
     home.setHealth('pregnant');
-    home.weighWeekly(5.3, 5.6, 4.8, 4.7);
+    home.weighWeekly(5.3, 5.6);
+    home.setHealth('nursing');
+    home.weighWeekly(4.8, 4.7);
     expect(alertsOf(home)).toEqual(NONE);
     home.setHealth();
     home.weighWeekly(4.7, 4.7);
     expect(alertsOf(home)).toEqual(NONE);
   });
 
-  test('that an import shows waits for the next weigh-in', () => {
+  test('is flagged in a pregnancy', () => {
+    const home = cat();
+    home.setHealth('pregnant');
+    home.weighWeekly(4.8, 4.6, 4.4);
+    expect(alertsOf(home).unplannedLoss).not.toBeNull();
+  });
+
+  test('in one leap asks for a second weight, unless the pet is seldom weighed', () => {
+    const [often, seldom] = [7, 30].map((days) => {
+      const home = cat();
+      weighEvery(days, home, 5, 5, 4.1);
+      return home;
+    });
+    expect(alertsOf(often)).toEqual({ ...NONE, isFallUnconfirmed: true });
+    often.weigh(4.1);
+    for (const home of [often, seldom]) expect(alertsOf(home).unplannedLoss.toKg).toBe(4.1);
+  });
+
+  test("is counted from a puppy's peak, and takes none of its food", () => {
+    const home = homeWith({ birthDate: '2026-11-10', range: [25, 36] }, 6);
+    home.weighWeekly(7, 8, 9);
+    const { dailyKcal } = home.plan;
+    home.weighWeekly(8.4, 8.1, 7.8);
+    expect(alertsOf(home).unplannedLoss.fromKg).toBe(9);
+    expect(home.plan.dailyKcal).toBe(dailyKcal);
+  });
+
+  test.each([null, 7])('that an import shows waits for the next weigh-in, at score %s', (score) => {
     const home = cat(4.5);
     home.pass(1);
     const history = [-120, -110, -100].map((days) => ({
@@ -141,6 +187,7 @@ describe('a loss with no diet', () => {
       editedAt: home.now,
     }));
     home.file.weights.unshift(...history);
+    if (score) home.score(score);
     expect(alertsOf(home)).toEqual(NONE);
     home.weighWeekly(4.5);
     expect(alertsOf(home).unplannedLoss).toMatchObject({ fromKg: 5, toKg: 4.5 });
@@ -153,6 +200,19 @@ describe('regain after the goal', () => {
     weighEvery(200, home, 16);
     home.weighWeekly(16.5, 16.6, 16.7);
     expect(alertsOf(home).drift).toMatchObject({ way: 'above', goalKg: 16 });
+  });
+
+  test('is not cut for again within four weeks, nor while the weight heads back', () => {
+    const home = dogOnADiet();
+    weighEvery(200, home, 16);
+    home.weighWeekly(17, 17, 17);
+    home.send({ type: 'correctDrift', petId: home.petId, planVersion: home.plan.version });
+    home.weighWeekly(17, 17, 17);
+    expect(alertsOf(home)).toEqual(NONE);
+    home.weighWeekly(17);
+    expect(alertsOf(home).drift.way).toBe('above');
+    home.weighWeekly(16.9, 16.8);
+    expect(alertsOf(home)).toEqual(NONE);
   });
 
   test("is not one step of a small cat's scale", () => {

@@ -90,3 +90,10 @@ test('a diet ends at once when a birth date shows that the pet is still growing'
   home.editPet({ birthDate: aged(60) });
   expect(home.plan).toMatchObject({ direction: 'lose', dailyKcal: 560 });
 });
+
+test('a birthday takes no food away until there is a weight to go with it', () => {
+  const home = homeWith({ birthDate: '2026-10-08', range: [28, 32] }, 10);
+  home.pass(35);
+  home.saveFood({ kcalPer100g: 400 });
+  expect(home.plan.dailyKcal).toBe(1180);
+});

@@ -58,6 +58,14 @@ describe('health answers', () => {
     expect(veryThin.file.plans.map(({ direction }) => direction)).not.toContain('gain');
   });
 
+  it('are not cleared by an older answer from an offline phone', () => {
+    const home = dogOnADiet();
+    const { editedAt } = home.setHealth('ill');
+    home.setHealth('pregnant');
+    home.send({ type: 'setHealth', petId: home.petId, conditions: [], editedAt });
+    expect(home.file.pet.conditions).toEqual(['pregnant']);
+  });
+
   it('start no diet by being cleared', () => {
     const home = dogOnADiet();
     home.setHealth('nursing');
@@ -185,11 +193,22 @@ describe("the vet's figure", () => {
   });
 
   it('stays when an illness is added, but not for a pregnancy', () => {
+    const home = homeWith({}, 17);
+    home.score(5);
+    home.setVetKcal(900);
+    home.setHealth('diabetic');
+    expect(home.plan).toMatchObject({ dailyKcal: 900, goalWeightKg: null });
+    home.setHealth('diabetic', 'pregnant');
+    expect(home.plan).toBeNull();
+  });
+
+  it.each([
+    ['falls ill', (home) => home.setHealth('ill')],
+    ['turns out to be a puppy', (home) => home.editPet({ birthDate: '2026-06-01' })],
+  ])('for slimming is paused when the pet %s', (_, change) => {
     const home = dogOnADiet();
     home.setVetKcal(500);
-    home.setHealth('diabetic');
-    expect(home.plan).toMatchObject({ dailyKcal: 500, goalWeightKg: null });
-    home.setHealth('diabetic', 'pregnant');
+    change(home);
     expect(home.plan).toBeNull();
   });
 });

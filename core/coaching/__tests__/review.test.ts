@@ -220,3 +220,15 @@ test('a pet that regains is offered the diet again', () => {
   home.weighWeekly(17.5);
   expect(offered()).toMatchObject({ goalWeightKg: 16, dailyKcal: 560 });
 });
+
+test('an imported weight moves no plan at a later edit either', () => {
+  const home = dogOnADiet();
+  home.pass(150);
+  const { petId, now: at, plan } = home;
+  const weights = [{ id: petId, at, kg: 16 }];
+  home.send({ type: 'importWeights', petId, importId: petId, oneADay: false, weights });
+  home.editPet({ name: 'Bix' });
+  expect(home.plan).toBe(plan);
+  home.weighWeekly(16);
+  expect(home.plan.status).toBe('reached');
+});

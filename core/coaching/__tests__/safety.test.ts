@@ -64,7 +64,7 @@ function expectSafe(home) {
   if (!plan) return expect(file.plans.at(-1).status).toBe('paused');
   expect(planSchema.safeParse(plan).error).toBeUndefined();
   if (plan.working.method === 'vet') return expect(plan.dailyKcal).toBe(home.vetKcal);
-  if (file.weights.length > 0) expect(needsVet(file)).toBe(false);
+  expect(needsVet(file)).toBe(false);
   const { baseKcal, factor, activityFactor, breedFactor, basisKg } = plan.working;
   const floor = floorKcal(plan.goalWeightKg ?? basisKg);
   const unrounded = Math.max(floor, baseKcal * factor * activityFactor * breedFactor);

@@ -41,6 +41,7 @@ export const pets = pgTable(
     mealsPerDay: smallint().notNull(),
     archived: boolean().notNull(),
     conditions: text().array().$type<Pet['conditions']>().notNull().default([]),
+    conditionsEditedAt: instant(),
     appetiteNotedAt: instant(),
     notEatingSince: instant(),
     lossExplainedAt: instant(),

@@ -27,7 +27,7 @@ export function AppetiteAlert({ file }: PetProps) {
     onPress: async () =>
       (await note(null)) && showToast(t('alerts.isEating', pet), stillNot.onPress),
   };
-  if (fast.isUrgent) {
+  if (fast.state === 'urgent') {
     return (
       <Notice
         isAlert
@@ -39,11 +39,13 @@ export function AppetiteAlert({ file }: PetProps) {
   }
   const isInDoubt = now >= fast.vetBy;
   const when = describe.moment(fast.vetBy, today, timeZone);
+  const watching = isInDoubt ? t('alerts.hasEaten', pet) : t('alerts.offFood', { when });
+  const wasServed = fast.state === 'served';
   return (
     <Notice
       icon="meal"
-      title={t('alerts.offFoodTitle', pet)}
-      text={isInDoubt ? t('alerts.hasEaten', pet) : t('alerts.offFood', { when })}
+      title={t(wasServed ? 'alerts.servedTitle' : 'alerts.offFoodTitle', pet)}
+      text={wasServed ? t('alerts.served') : watching}
       action={eatingAgain}
       lesserAction={mayLog && isInDoubt && stillNot}
     />

@@ -12,6 +12,7 @@ import { useWeightAlerts } from '@/hooks/useCoaching';
 import { useMayManage } from '@/hooks/useTier';
 import * as format from '@/text/format';
 import type { PetProps } from '../shell/withPet';
+import { AppText } from '../ui/AppText';
 import { confirm } from '../ui/Confirm';
 import { Notice } from '../ui/Notice';
 import { showToast } from '../ui/Toast';
@@ -27,6 +28,11 @@ function useExplaining(pet: Pet) {
   const onPress = async () =>
     (await confirm(question)) && submit({ type: 'explainLoss', petId: pet.id });
   return useMayManage(pet.id) && { label: t('alerts.explained'), onPress };
+}
+
+function BirthHint({ pet }: { pet: Pet }) {
+  const { t } = useTranslation();
+  return pet.conditions.includes('pregnant') && <AppText>{t('alerts.givenBirth')}</AppText>;
 }
 
 function Rapid({ file, loss }: PetProps & { loss: RapidLoss }) {
@@ -58,7 +64,9 @@ function Rapid({ file, loss }: PetProps & { loss: RapidLoss }) {
       text={text.filter(Boolean).join(' ')}
       action={mayManage && offer && { label: t('plan.driftAction.below'), onPress: feedMore }}
       lesserAction={!offer && explain}
-    />
+    >
+      <BirthHint pet={pet} />
+    </Notice>
   );
 }
 
@@ -76,7 +84,9 @@ function Unplanned({ file: { pet }, loss }: PetProps & { loss: UnplannedLoss }) 
         to: format.roughWeight(loss.toKg, units),
       })}
       lesserAction={useExplaining(pet)}
-    />
+    >
+      <BirthHint pet={pet} />
+    </Notice>
   );
 }
 

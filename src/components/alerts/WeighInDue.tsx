@@ -1,4 +1,4 @@
-// A gentle nudge, once a weigh-in is a week overdue.
+// A gentle nudge, once a weigh-in is a week overdue or the last one was a big fall.
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isWeighInOverdue } from '@core/alerts/weighIns';
@@ -6,6 +6,7 @@ import { planOn } from '@core/coaching/planHistory';
 import { dayOf } from '@core/days';
 import { useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
+import { useWeightAlerts } from '@/hooks/useCoaching';
 import { useMayLog } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
@@ -17,14 +18,16 @@ export function WeighInDue({ file }: PetProps) {
   const { pet, weights } = file;
   const [now, today, timeZone] = [useNow(), useToday(), useTimeZone()];
   const plan = planOn(file, today, timeZone);
-  if (!useMayLog(pet) || !isWeighInOverdue(file, plan, now)) return null;
+  const { isFallUnconfirmed } = useWeightAlerts(file);
+  if (!useMayLog(pet) || !(isFallUnconfirmed || isWeighInOverdue(file, plan, now))) return null;
   const date = describe.day(dayOf(weights.at(-1)?.at ?? now, timeZone), today);
+  const why = plan?.direction === 'grow' ? t('alerts.weighGrowing') : t('alerts.weigh', { date });
   return (
     <RowGroup>
       <ListRow
         icon="weight"
-        title={t('alerts.weighTitle', pet)}
-        detail={plan?.direction === 'grow' ? t('alerts.weighGrowing') : t('alerts.weigh', { date })}
+        title={t(isFallUnconfirmed ? 'alerts.weighAgainTitle' : 'alerts.weighTitle', pet)}
+        detail={isFallUnconfirmed ? t('alerts.weighAgain') : why}
         onPress={() => router.push(links.log({ petId: pet.id, kind: 'weight' }))}
       />
     </RowGroup>

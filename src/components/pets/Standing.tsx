@@ -15,7 +15,9 @@ export function Standing({ file }: PetProps) {
   const { pet } = file;
   const [now, today, timeZone, units] = [useNow(), useToday(), useTimeZone(), useUnits()];
   const [found, alerts] = [useOutlook(file), useWeightAlerts(file)];
-  const outlook = found?.state === 'steady' && Object.values(alerts).some(Boolean) ? null : found;
+  // Good news must not stand beside an alert.
+  const isGood = ['steady', 'onPace', 'growing'].includes(found?.state ?? '');
+  const outlook = isGood && Object.values(alerts).some(Boolean) ? null : found;
   const plan = planOn(file, today, timeZone);
   const nextDay = nextWeighInDay(file, plan, timeZone);
   if (pet.archived || !nextDay) return null;

@@ -19,6 +19,9 @@ function missingOrNewer<Item extends Edited>(held: Item[], restored: Edited[] = 
 
 const entriesOf = (file: PetFile) => [...file.weights, ...file.feeds];
 
+const healthOf = ({ pet: { id, conditions, conditionsEditedAt: editedAt } }: PetFile) =>
+  editedAt ? [{ id, conditions, editedAt }] : [];
+
 type ImportedWeight = WeightEntry & { importId: string };
 
 /** A queue that the disk refused would stop every pull. What is left out is still in its file. */
@@ -72,14 +75,10 @@ export function lostInRestore(held: Ledger, restored: Confirmed, newId: () => st
     // An entry cannot go back without its pet.
     const pets = missingOrNewer([file.pet], kept && [kept.pet]);
     const foods = missingOrNewer(file.foods, kept?.foods);
-    const { conditions } = file.pet;
-    const isUnwell = conditions.some((condition) => !kept?.pet.conditions.includes(condition));
-    // It is stamped as the plan that it stopped, and goes before the weights that would start one.
-    const stoppedAt = file.plans.findLast(({ reason }) => reason === 'health')?.startsAt;
-    const health = { id, editedAt: stoppedAt ?? file.pet.editedAt };
+    const answers = missingOrNewer(healthOf(file), kept && healthOf(kept));
     return [
       ...pets.map((pet) => again({ type: 'savePet', pet }, pet)),
-      ...(isUnwell ? [again({ type: 'setHealth', petId: id, conditions }, health)] : []),
+      ...answers.map((given) => again({ type: 'setHealth', petId: id, ...given }, given)),
       ...foods.map((food) => again({ type: 'saveFood', food }, food)),
       ...entries,
     ];

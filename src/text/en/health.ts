@@ -83,6 +83,8 @@ export const health = {
       'Offer something tempting, whatever the budget. If nothing is eaten by {{when}}, call your vet.',
     hasEaten:
       'A meal was left, and none has been logged as eaten since. If {{name}} has eaten nothing for a day, call your vet today.',
+    servedTitle: 'Did {{name}} eat it?',
+    served: 'A meal was logged after a day without food. If it is left too, call your vet today.',
     isNotEating: '{{name}} is marked as not eating.',
     fastShort: 'Call your vet today. A cat must not go a day without food.',
     worseSigns:
@@ -100,6 +102,7 @@ export const health = {
     unplannedTitle: 'See your vet about {{name}}’s weight',
     unplanned:
       'It is down {{share}} since {{date}}, from about {{from}} to {{to}}, with no diet to explain it. That can be the first sign of illness, even in a pet who seems well.',
+    givenBirth: 'If she has given birth, mark her as nursing under Health.',
     explained: 'My vet knows',
     explainTitle: 'Close this alert?',
     explainBody:
@@ -118,6 +121,8 @@ export const health = {
     },
     weighTitle: 'Time to weigh {{name}}',
     weigh: 'Last weighed on {{date}}',
+    weighAgainTitle: 'Weigh {{name}} again',
+    weighAgain: 'That was a big fall. If it is right, call your vet.',
     weighGrowing: 'A new weight keeps the portions right',
   },
   outlook: {

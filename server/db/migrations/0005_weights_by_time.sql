@@ -1,1 +1,0 @@
-CREATE INDEX "weights_household_id_pet_id_at_index" ON "weights" USING btree ("household_id","pet_id","at");

@@ -65,7 +65,7 @@ module.exports = defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ group: ['node:*', 'react*', 'expo*'], message: 'core is pure.' }] },
+        { patterns: [{ group: ['node:*', 'react*', 'expo', 'expo-*'], message: 'core is pure.' }] },
       ],
       'no-restricted-syntax': [
         'error',

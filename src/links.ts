@@ -4,6 +4,7 @@ import type { EntryKind } from '@core/model/entry';
 import type { Day } from '@core/model/fields';
 import type { FoodKind } from '@core/model/food';
 import type { Perk } from '@core/tiers';
+import type { ChartRange } from '@core/weights/chart';
 
 function withQuery(path: string, query: Record<string, string | undefined>) {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
@@ -32,7 +33,7 @@ export const links = {
   assess: (id: string) => `/pet/${id}/assess`,
   scores: (id: string) => `/pet/${id}/scores`,
   plan: (id: string) => `/pet/${id}/plan`,
-  chart: (id: string) => `/pet/${id}/chart`,
+  chart: (id: string, range?: ChartRange) => withQuery(`/pet/${id}/chart`, { range }),
   history: (id: string) => `/pet/${id}/history`,
   versions: (id: string) => `/pet/${id}/versions`,
   card: (id: string) => `/pet/${id}/card`,

@@ -1,5 +1,4 @@
 // The files that can be exported: what each must fetch, and how it is written.
-// eslint-disable-next-line no-restricted-imports -- `expo*` also matches core's own `export`.
 import type { Collection } from '../api/export';
 import type { Instant } from '../model/fields';
 import type { Ledger } from '../model/ledger';

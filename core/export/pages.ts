@@ -1,5 +1,4 @@
 // Folds an export's pages into pets' files, one pet at a time so that no step is long.
-// eslint-disable-next-line no-restricted-imports -- `expo*` also matches core's own `export`.
 import type { ExportPage } from '../api/export';
 import { applyChanges } from '../model/applyChanges';
 import type { Change, PetFile } from '../model/ledger';

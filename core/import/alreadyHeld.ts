@@ -1,7 +1,7 @@
 // Which of a file's weights a pet has already. The review shows it, and the write's rule holds to it.
 import { daysBetween } from '../days';
 import type { Instant } from '../model/fields';
-import { dayFinder } from '../report/dayFinder';
+import { householdClock } from '../householdClock';
 
 type Held = readonly { at: Instant }[];
 
@@ -20,7 +20,7 @@ function firstFrom(weights: Held, at: Instant) {
 
 /** Makes a test of whether `weights` has one on the same day or, if not `oneADay`, at the same time. */
 export function alreadyHeld(weights: Held, oneADay: boolean, timeZone: string) {
-  const dayAt = dayFinder(timeZone);
+  const dayAt = householdClock(timeZone).dayOf;
   const shareDay = (a: Instant, b: Instant) =>
     Math.abs(daysBetween(a, b)) < NEARBY_DAYS && dayAt(a) === dayAt(b);
   return (at: Instant) => {

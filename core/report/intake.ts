@@ -4,7 +4,7 @@ import { during } from '../feeding/dayTotals';
 import { areTogether } from '../feeding/sittings';
 import type { FeedEntry } from '../model/entry';
 import { roundTo, sum } from '../numbers';
-import { dayFinder } from './dayFinder';
+import { householdClock } from '../householdClock';
 import { periodBounds } from './period';
 
 type Eaten = Pick<FeedEntry, 'at' | 'kind' | 'foodName' | 'kcal'>;
@@ -23,7 +23,7 @@ function addFood(foods: Map<string, LoggedFood>, more: LoggedFood) {
 
 /** `feeds` run from oldest to newest. */
 export function intakeOf(feeds: Eaten[], period: Period, timeZone: string): Intake {
-  const dayOf = dayFinder(timeZone);
+  const { dayOf } = householdClock(timeZone);
   const days = new Map<string, IntakeDay>();
   let lastMealAt = '';
   const foods = new Map<string, LoggedFood>();

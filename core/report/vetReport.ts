@@ -7,7 +7,7 @@ import { feedingGuide } from '../feeding/guide';
 import { feedKind } from '../model/entry';
 import type { Day, Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
-import { dayFinder } from './dayFinder';
+import { householdClock } from '../householdClock';
 import { meanIntake } from './intake';
 import { periodBounds } from './period';
 import { meanBudgetKcal, planRows } from './planVersions';
@@ -49,7 +49,7 @@ const byKindThenUse = (a: LoggedFood, b: LoggedFood) =>
 export function vetReport(request: ReportRequest) {
   const { period, intake, today, timeZone } = request;
   const bounds = periodBounds(period, timeZone);
-  const dayOf = dayFinder(timeZone);
+  const { dayOf } = householdClock(timeZone);
   const file = fileAtEnd(request, bounds.end);
   const { pet, foods } = file;
   const weights = during(file.weights, bounds);

@@ -12,6 +12,14 @@ export const entryRef = ({ kind, petId, id }: EntryDetails) =>
   ({ collection: kind === 'weight' ? 'weights' : 'feeds', petId, id }) as const;
 
 export const toSave = (entry: EntryDetails): Intent => ({ type: 'saveEntry', entry });
+
+/** A delete is final, so this saves a copy. An imported weight comes back as part of its import. */
+export function toRestore(entry: Entry, id: string): Intent {
+  if (entry.kind !== 'weight' || !entry.importId) return toSave({ ...entry, id });
+  const { petId, importId } = entry;
+  return { type: 'importWeights', petId, importId, oneADay: false, weights: [{ ...entry, id }] };
+}
+
 export const toRemove = (entry: EntryDetails): Intent => ({ type: 'remove', ref: entryRef(entry) });
 
 /** Less than a day ahead is a slip of time zone, not worth losing the entry over. */

@@ -49,6 +49,8 @@ export function createClient(ports: Ports): Client {
     loadFeeds: (span) => askServer(({ sync }) => sync.loadFeeds(span)),
     fetchIntake: (petId, period) =>
       askServer(({ sync, backend }) => sync.sendAll().then(() => backend.intake(petId, period))),
+    fetchExportPage: (query, signal) =>
+      askServer(({ backend }) => backend.exportPage(query, signal)),
     syncNow: () => askServer(({ sync }) => sync.sendAll().then(sync.pullNow)),
 
     requestSignInMail: (request) => ports.backend.requestSignInMail(request),

@@ -2,6 +2,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { MailRequest, SessionRequest } from '@core/api/auth';
 import type { Problem } from '@core/api/errors';
+import type { ExportPage, ExportQuery } from '@core/api/export';
 import type { Intake, Period } from '@core/api/intake';
 import type { NewInvite } from '@core/api/invites';
 import type { BillingStatus } from '@core/api/subscription';
@@ -48,6 +49,7 @@ export interface Client {
   loadFeeds(span: FeedSpan): Promise<void>;
   /** Asks the server what a pet ate, once the queue has been sent. Needs Pro. */
   fetchIntake(petId: string, period: Period): Promise<Intake>;
+  fetchExportPage: (query: ExportQuery, signal: AbortSignal) => Promise<ExportPage>;
   /** Sends the queue and pulls the news without waiting out a back-off. Rejects if either fails. */
   syncNow(): Promise<void>;
 

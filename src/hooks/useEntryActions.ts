@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Entry } from '@core/model/entry';
-import { toRemove, toSave } from '@core/rules/entries';
+import { toRemove, toRestore } from '@core/rules/entries';
 import { confirm } from '@/components/ui/Confirm';
 import { showToast } from '@/components/ui/Toast';
 import { links } from '@/links';
@@ -19,9 +19,9 @@ export function useEntryActions() {
   /** Entries that one person logged. */
   async function remove(entry: Entry, ...others: Entry[]) {
     const entries = [entry, ...others];
-    // A delete is final, so Undo logs the same thing anew, which one can do only in one's own name.
+    // Undo logs the same thing anew, which one can do only in one's own name.
     const isOwn = entry.userId === ownId;
-    const undo = () => submit(...entries.map((one) => toSave({ ...one, id: client.newId() })));
+    const undo = () => submit(...entries.map((one) => toRestore(one, client.newId())));
     const question = {
       title: t('log.deleteTitle'),
       body: t('log.deleteBody', { who: nameOf(entry.userId) }),

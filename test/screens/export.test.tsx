@@ -2,14 +2,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { fetchExportPage } from '@/components/export/fetchExportPage';
 import { CREDENTIALS_KEY } from '@/data/stored';
 import { WRITES } from '../memoryBackend/faults';
 import { addPet, daysAgo, logMeal, removePet, stamped, times } from '../sync/support/intents';
 import { choose, createWorld, sees, tap } from './app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-jest.mock('@/components/export/fetchExportPage', () => ({ fetchExportPage: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -20,7 +18,6 @@ async function openExport() {
   const world = createWorld();
   await world.openAsAnn('/settings');
   const { token } = JSON.parse(world.device.disk.values.get(CREDENTIALS_KEY));
-  fetchExportPage.mockImplementation(world.device.network.as(token).exportPage);
   await tap(/Export data/);
   const { backend, device, petId } = world;
   return { backend, device, petId, server: backend.as(token) };
@@ -136,10 +133,12 @@ test('with no pets, the account can still be exported', async () => {
 });
 
 test('when the server starts over, nothing from before stays in the file', async () => {
-  const { backend } = await openExport();
+  const { backend, device } = await openExport();
   const formerHome = backend.as((await backend.signIn('kit@example.com')).token);
   await act(() => formerHome.write(stamped(addPet())));
-  fetchExportPage.mockResolvedValueOnce({ ...(await formerHome.exportPage({})), more: true });
+  jest
+    .spyOn(device.client, 'fetchExportPage')
+    .mockResolvedValueOnce({ ...(await formerHome.exportPage({})), more: true });
   await choose(/Everything/);
   await tap('Share or save JSON');
   expect(JSON.parse(await sharedText()).pets).toMatchObject([{ pet: { name: 'Biscuit' } }]);

@@ -3,7 +3,7 @@ import { DAY_MS } from '../../days';
 import type { Day } from '../../model/fields';
 import { dayMsOf, FIRST_YEAR, partsOf, type DateOrder } from '../cells/date';
 import { eachOf, type Work } from '../work';
-import type { HouseholdClock } from './clock';
+import type { HouseholdClock } from '../../householdClock';
 import type { Written } from './series';
 import type { Skip, SkipReason } from './skips';
 

@@ -4,7 +4,7 @@ import type { PetFile } from '../../model/ledger';
 import type { Table } from '../table/readTable';
 import { between, type Work } from '../work';
 import { judgeFor } from './believable';
-import { householdClock } from './clock';
+import { householdClock } from '../../householdClock';
 import { chooseDateOrder } from './dateOrder';
 import { decideBy, type Answers, type Decide, type Decision } from './decisions';
 import { chooseSources } from './layout';

@@ -1,5 +1,4 @@
 // Sorts a table's rows into one series for each pet that the file speaks of.
-// eslint-disable-next-line no-restricted-imports -- `expo*` also matches core's own `export`.
 import { unguardText } from '../../export/textGuard';
 import type { WrittenDate } from '../cells/date';
 import type { WrittenWeight } from '../cells/weight';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, DAY_MS, dayOf } from '../../days';
-import { dayFinder } from '../dayFinder';
+import { householdClock } from '../../householdClock';
 import { intakeOf, joinIntakes, meanIntake, NO_INTAKE } from '../intake';
 import { splitAt } from '../period';
 
@@ -25,7 +25,7 @@ test.each([
   const instants = Array.from({ length: 3000 }, (_, step) =>
     new Date(Date.parse('2011-01-10') + step * 175 * 60_000).toISOString(),
   );
-  expect(instants.map(dayFinder(zone))).toEqual(instants.map((at) => dayOf(at, zone)));
+  expect(instants.map(householdClock(zone).dayOf)).toEqual(instants.map((at) => dayOf(at, zone)));
 });
 
 test("counts each feed on its household's day, a 25-hour one too", () => {

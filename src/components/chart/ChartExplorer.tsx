@@ -6,16 +6,19 @@ import { firstAdultIndex } from '@core/coaching/standing';
 import { dayOf } from '@core/days';
 import { shownWeight } from '@core/units';
 import { CHART_RANGES, type ChartRange } from '@core/weights/chart';
-import { trendKgAt } from '@core/weights/trend';
+import { TREND_WINDOW, trendKgAt } from '@core/weights/trend';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
+import { useMayLog } from '@/hooks/useTier';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { size, space } from '@/theme/tokens';
+import { ImportRow } from '../import/ImportRow';
 import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
 import { SegmentedSwitch } from '../ui/Choices';
 import { Hero } from '../ui/Figures';
 import { Column } from '../ui/Layout';
+import { RowGroup } from '../ui/Rows';
 import { Legend } from './Legend';
 import { WeightPlot } from './WeightPlot';
 
@@ -29,6 +32,7 @@ export function ChartExplorer({ file, first, range, onRange }: Props) {
   const { t } = useTranslation();
   const [units, timeZone] = [useUnits(), useTimeZone()];
   const { weights } = file;
+  const mayLog = useMayLog(file.pet);
   const [pickedId, setPickedId] = useState<string | null>(null);
   const pickedIndex = weights.findIndex(({ id }) => id === pickedId);
   const index = pickedIndex >= first ? pickedIndex : weights.length - 1;
@@ -72,6 +76,11 @@ export function ChartExplorer({ file, first, range, onRange }: Props) {
         onPick={({ id }) => setPickedId(id)}
       />
       {hasTrend && <Legend file={file} />}
+      {mayLog && weights.length < TREND_WINDOW && (
+        <RowGroup>
+          <ImportRow pet={file.pet} />
+        </RowGroup>
+      )}
       {weights.length > first && (
         <AppText kind="label" role="heading" aria-level={2} style={styles.listLabel}>
           {t('chart.readings')}

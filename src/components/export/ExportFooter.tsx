@@ -6,7 +6,7 @@ import { handsOverBy } from '@/services/shareFile';
 import * as format from '@/text/format';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
-import { Bar } from '../ui/Figures';
+import { Bar, spokenAsProgress } from '../ui/Figures';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import type { Progress } from './makeExport';
@@ -18,16 +18,7 @@ function Working({ stage, done, total, onCancel }: Progress & { onCancel: () => 
   const counts = { done: format.number(done), total: format.number(total) };
   return (
     <Row gap="md">
-      <Column
-        fills
-        gap="xs"
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={total && Math.floor((100 * done) / total)}
-      >
+      <Column fills gap="xs" {...spokenAsProgress(title, total && done / total)}>
         <AppText kind="rowTitle">{title}</AppText>
         <Bar parts={[{ tone: 'ink', amount: done }]} whole={total} />
         {total > 0 && <AppText kind="figureSmall">{t('exporting.soFar', counts)}</AppText>}

@@ -9,7 +9,6 @@ import { Unreachable } from '@/services/backend';
 import { useServices } from '@/services/services';
 import * as describe from '@/text/describe';
 import { showToast } from '../ui/Toast';
-import { fetchExportPage } from './fetchExportPage';
 import { makeExport, type Made, type Progress } from './makeExport';
 
 type ExportState =
@@ -55,7 +54,7 @@ export function useExport(firstKind: ExportKind) {
       const made = await makeExport({
         kind,
         pages,
-        fetchPage: fetchExportPage,
+        fetchPage: client.fetchExportPage,
         onProgress,
         signal,
       });

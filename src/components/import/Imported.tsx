@@ -33,7 +33,10 @@ export function Imported({ saving, failure, parent, onCarryOn, onUndone }: Props
 
   const onward =
     petId && !otherPetId
-      ? { label: t('importing.seeChart'), onPress: () => router.dismissTo(links.chart(petId)) }
+      ? {
+          label: t('importing.seeChart'),
+          onPress: () => router.dismissTo(links.chart(petId, 'all')),
+        }
       : { label: t('importing.seePets'), onPress: () => goToTab(links.pets) };
   const footer = (
     <>

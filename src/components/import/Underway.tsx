@@ -5,7 +5,7 @@ import { dataTones } from '@/theme/tokens';
 import { Page } from '../shell/Page';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
-import { Bar } from '../ui/Figures';
+import { Bar, spokenAsProgress } from '../ui/Figures';
 import { Column } from '../ui/Layout';
 
 interface Props {
@@ -22,16 +22,7 @@ export function Underway({ title, share, detail, onCancel }: Props) {
   );
   return (
     <Page footer={footer}>
-      <Column
-        gap="lg"
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.floor(share * 100)}
-        style={styles.middle}
-      >
+      <Column gap="lg" {...spokenAsProgress(title, share)} style={styles.middle}>
         <AppText kind="heading" centred>
           {title}
         </AppText>

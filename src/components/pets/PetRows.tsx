@@ -14,6 +14,7 @@ import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { NotEatingSheet } from '../alerts/NotEatingSheet';
 import { HealthRow } from '../health/HealthRow';
+import { ImportRow } from '../import/ImportRow';
 import type { PetProps } from '../shell/withPet';
 import { confirm } from '../ui/Confirm';
 import { ListRow, RowGroup } from '../ui/Rows';
@@ -99,6 +100,7 @@ export function SharingRows({ file: { pet } }: PetProps) {
         value={useTierAllows('reports') ? null : t('pro.tier.pro')}
         onPress={() => router.push(links.report(pet.id))}
       />
+      {useMayLog(pet) && <ImportRow pet={pet} />}
     </RowGroup>
   );
 }

@@ -2,18 +2,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { links } from '@/links';
+import { ImportRow } from '../import/ImportRow';
 import { ListRow, RowGroup } from '../ui/Rows';
 
 export function DataRows() {
   const { t } = useTranslation();
   return (
     <RowGroup>
-      <ListRow
-        icon="upload"
-        title={t('exporting.importRow')}
-        detail={t('exporting.importHint')}
-        onPress={() => router.push(links.importWeights())}
-      />
+      <ImportRow />
       <ListRow
         icon="download"
         title={t('exporting.title')}

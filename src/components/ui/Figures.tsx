@@ -55,6 +55,17 @@ export function Bar({ parts, whole }: { parts: { tone: Tone; amount: number }[];
   );
 }
 
+/** Props that have a screen reader speak a view as one progress bar. */
+export const spokenAsProgress = (label: string, share: number) =>
+  ({
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.floor(share * 100),
+  }) as const;
+
 export function Dot({ tone }: { tone: Tone }) {
   return <View style={[useStyles().dot, { backgroundColor: usePalette()[tone] }]} />;
 }

@@ -1,8 +1,6 @@
 export const exporting = {
   exporting: {
     yourData: 'Your data',
-    importRow: 'Import weights',
-    importHint: 'From a spreadsheet or a scale',
     title: 'Export data',
     hint: 'All your history, as CSV or JSON',
     intro: 'Your records are yours to keep. Each file covers every pet, from the first day.',

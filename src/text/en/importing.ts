@@ -1,6 +1,7 @@
 export const importing = {
   importing: {
     title: 'Import weights',
+    rowHint: 'From a spreadsheet or a scale',
     pitch: 'Bring the history with you',
     intro:
       'From a spreadsheet, a scale’s app or a litter box. Each row needs a date and a weight, and you see it all before anything is saved.',

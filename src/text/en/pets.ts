@@ -104,7 +104,6 @@ export const pets = {
     planned: 'Planned: {{date}}',
     typical: 'Typical growth, roughly',
     age: '{{months}} mo',
-    import: 'Import weights',
     readings: 'Weigh-ins',
   },
 };

@@ -1,7 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { firstInRange, openingRange } from '@core/weights/chart';
+import { CHART_RANGES, firstInRange, openingRange } from '@core/weights/chart';
 import { ChartExplorer } from '@/components/chart/ChartExplorer';
 import { LogWeightButton } from '@/components/chart/LogWeightButton';
 import { EntryRow } from '@/components/log/EntryRow';
@@ -17,7 +18,10 @@ export default withPet(function Chart({ file }) {
   const { t } = useTranslation();
   const { pet, weights } = file;
   const [today, timeZone] = [useToday(), useTimeZone()];
-  const [range, setRange] = useState(() => openingRange(weights, today, timeZone));
+  const asked = useLocalSearchParams().range;
+  const [range, setRange] = useState(
+    () => CHART_RANGES.find((known) => known === asked) ?? openingRange(weights, today, timeZone),
+  );
   const first = firstInRange(weights, range, today, timeZone);
   const newestFirst = useMemo(() => weights.slice(first).reverse(), [weights, first]);
   return (

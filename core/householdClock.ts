@@ -1,15 +1,21 @@
-// How far a household's clock is ahead of UTC, for the thousands of instants in a file.
+// A household's clock for thousands of instants, where asking its time zone is most of the work.
 import { IANAZone } from 'luxon';
-import { DAY_MS } from '../../days';
-import { remembering } from '../work';
+import { DAY_MS } from './days';
+import type { Day, Instant } from './model/fields';
 
 export function householdClock(timeZone: string) {
   const zone = IANAZone.create(timeZone);
   const exactly = (ms: number) => zone.offset(ms) * 60_000;
-  const atStartOf = remembering((day: number) => exactly(day * DAY_MS));
+  const offsets = new Map<number, number>();
+
+  function atStartOf(day: number) {
+    const offsetMs = offsets.get(day) ?? exactly(day * DAY_MS);
+    offsets.set(day, offsetMs);
+    return offsetMs;
+  }
 
   function offsetMsAt(ms: number) {
-    // Asking a zone is slow, and none has changed its clocks and changed them back in six days.
+    // No zone has changed its clocks and changed them back in six days.
     const day = Math.floor(ms / DAY_MS / 6) * 6;
     return atStartOf(day) === atStartOf(day + 6) ? atStartOf(day) : exactly(ms);
   }
@@ -23,7 +29,9 @@ export function householdClock(timeZone: string) {
     return Math.max(guessMs, clockMs - offsetMsAt(guessMs));
   }
 
-  return { dayMsAt, msOf };
+  const dayOf = (at: Instant): Day => new Date(dayMsAt(Date.parse(at))).toISOString().slice(0, 10);
+
+  return { offsetMsAt, dayMsAt, dayOf, msOf };
 }
 
 export type HouseholdClock = ReturnType<typeof householdClock>;

@@ -14,6 +14,11 @@ describe('the unit', () => {
     ['4 350 g', 4.35],
     ['153', 4.337],
     ['10 lb 6 oz', 4.706],
+    ['4kg350', 4.35],
+    ['9.6#', 4.354],
+    ['~4.35', 4.35],
+    ['9.6 lb (4.35 kg)', 4.354],
+    ['4.35 kg / 9.6 lbs', 4.35],
   ])('of %s is the only one that suits a cat of 4.4 kg', (cell, kg) => {
     expect(kgsOf(weekly(cell))).toEqual([kg]);
   });
@@ -88,6 +93,13 @@ describe('the columns', () => {
     const text = kgRows('2024-10-13,4.35', row, '2024-10-14,4.6');
     const { days, lines } = read(text, { open: [MISO, TOFU], cameFromId: 'Miso' });
     expect([days, lines]).toEqual([['2024-10-13 4.35'], { secondTable: [3, 4] }]);
+  });
+});
+
+describe('a note', () => {
+  it('takes in a remark beside the weight', () => {
+    const { weights } = read('Date,kg,Note\n2024-10-13,4.35 (vet),jabs');
+    expect(weights).toMatchObject([{ kg: 4.35, note: 'vet; jabs' }]);
   });
 });
 

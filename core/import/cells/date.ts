@@ -32,6 +32,7 @@ const YEAR_FIRST = /^(\d{4}) ?[-/. 年] ?(\d\d?) ?[-/. 月] ?(\d\d?)[.日]?$/;
 const YEAR_LAST = /^(\d\d?) ?([-/. ]) ?(\d\d?) ?\2 ?(\d\d|\d{4})$/;
 // Without its last dot, 4.10 is a weight.
 const NO_YEAR = /^(\d\d?)(?:[-/]|\.(?=\d+\.))(\d\d?)\.?$/;
+const YEAR_OR_NONE = /^((19|20)?\d\d)?$/;
 
 function inFigures(text: string): Omit<WrittenDate, 'time'> | null {
   const ordered = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
@@ -47,7 +48,8 @@ function inWords(text: string): Omit<WrittenDate, 'time'> | null {
   const month = MONTH_BY_NAME.get(name);
   const figures = bare.match(/\d+/g) ?? [];
   const [day, ...year] = figures[0]?.length === 4 ? figures.reverse() : figures;
-  if (!month || otherWords.length > 0 || !day || day.length > 2 || year.length > 1) return null;
+  if (!month || otherWords.length > 0 || !day || day.length > 2) return null;
+  if (!YEAR_OR_NONE.test(year.join())) return null;
   return { figures: [day, month, ...year].map(Number), order: 'dayFirst' };
 }
 

@@ -67,7 +67,7 @@ export function* readSeries(table: Table, sources: Source[], skip: Skip): Work<S
         seriesOf(row, source).written.push({
           row,
           heading,
-          note: textOf(row, source.note),
+          note: [found.weight.remark, textOf(row, source.note)].filter(Boolean).join('; '),
           ...found,
         });
     }

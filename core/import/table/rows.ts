@@ -3,8 +3,9 @@ import Papa from 'papaparse';
 import type { Reading } from '../../input/number';
 import { readCountedDate, readDate } from '../cells/date';
 import { readWeightCell } from '../cells/weight';
-import { MAX_ROWS, type FileFault } from '../limits';
+import { MAX_COLUMNS, MAX_ROWS, type FileFault } from '../limits';
 import type { Work } from '../work';
+import { listCells } from './listLine';
 
 export interface Row {
   /** From 1, counting blank lines and those inside a cell, as an editor does. */
@@ -14,11 +15,10 @@ export interface Row {
 
 /** How far down a title and the like can push the header. */
 export const LEADING_ROWS = 50;
-const MAX_COLUMNS = 100;
 const STRETCH_CHARACTERS = 64_000;
 const TRIAL_CHARACTERS = 8000;
-/** The last three are for lists kept in a notes app. */
-const SEPARATORS = ['\t', ';', ',', '|', ': ', ' - ', ' '];
+const LIST = ' ';
+const SEPARATORS = ['\t', ';', ',', '|', LIST];
 
 type Newline = '\n' | '\r';
 
@@ -26,17 +26,28 @@ type Newline = '\n' | '\r';
 const trimmed = (cell: string) =>
   cell.startsWith(' "') ? cell.trim().replace(/^"(.*)"$/, '$1') : cell.trim();
 
+/** A list has no quoting, and its cells are found a line at a time. */
+const formatOf = (separator: string, newline: Newline) =>
+  separator === LIST
+    ? { delimiter: '\t', newline, fastMode: true }
+    : { delimiter: separator, newline };
+
+const cellsOf = (data: string[], separator: string) =>
+  (separator === LIST ? listCells(data.join('  ')) : data).slice(0, MAX_COLUMNS).map(trimmed);
+
+const isDated = (cells: string[]) =>
+  cells.length > 1 && cells.some((cell) => readDate(cell) ?? readCountedDate(cell));
+
 /** Papa's own guess goes by even rows, which a title or a decimal comma upsets. */
 function separatorOf(text: string, newline: Newline) {
-  const scores = SEPARATORS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(text.slice(0, TRIAL_CHARACTERS), { delimiter, newline });
-    const dated = data.filter(
-      (cells) => cells.length > 1 && cells.some((cell) => readDate(cell) ?? readCountedDate(cell)),
-    );
+  const trial = text.slice(0, TRIAL_CHARACTERS);
+  const scores = SEPARATORS.map((separator) => {
+    const { data } = Papa.parse<string[]>(trial, formatOf(separator, newline));
+    const dated = data.map((row) => cellsOf(row, separator)).filter(isDated);
     // A long log may open with dates alone.
     const score = dated.filter((cells) => cells.some(readWeightCell)).length + dated.length / 10;
-    // Spaces also part a date from its time, and a figure from its unit.
-    return delimiter.includes(' ') ? score / 2 : score;
+    // Most tables would pass for a list too.
+    return separator === LIST ? score / 2 : score;
   });
   const best = Math.max(...scores);
   return SEPARATORS.find((_, index) => best > 0 && scores[index] === best) ?? ',';
@@ -59,8 +70,7 @@ export function* splitRows(
     const isLast = start + stretch.length === text.length;
     const found: Papa.ParseStepResult<string[]>[] = [];
     Papa.parse<string[]>(stretch, {
-      delimiter: separator,
-      newline,
+      ...formatOf(separator, newline),
       step: (row) => found.push(row),
     });
     const cutShort = isLast ? undefined : found.pop();
@@ -72,7 +82,7 @@ export function* splitRows(
       // Two ditto marks make one quoted cell of all the rows between them.
       const swallowsRows = data.some((cell) => /^[\r\n]/.test(cell) && cell.includes(separator));
       if (errors[0] ?? swallowsRows) return { fault: { reason: 'openQuote', line } };
-      const cells = data.slice(0, MAX_COLUMNS).map(trimmed);
+      const cells = cellsOf(data, separator);
       if (cells.some(Boolean)) rows.push({ line, cells });
       line += data.join('').split(newline).length;
     }

@@ -4,6 +4,7 @@
 export type Work<Result> = Generator<number, Result, void>;
 
 const STEP_ITEMS = 250;
+const SAMPLE_ITEMS = 40;
 
 export function* eachOf<Item>(
   items: readonly Item[],
@@ -38,3 +39,8 @@ export function sampleOf<Item>(items: readonly Item[], count: number) {
   const stride = Math.ceil(items.length / count);
   return items.filter((_, index) => index % stride === 0 || index === items.length - 1);
 }
+
+export const holdsForMost = <Item>(items: readonly Item[], test: (item: Item) => unknown) => {
+  const sample = sampleOf(items, SAMPLE_ITEMS);
+  return sample.filter(test).length > sample.length / 2;
+};

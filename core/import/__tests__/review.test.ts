@@ -50,9 +50,33 @@ describe('the unit', () => {
     const { days, lines } = read('Date,Weight (lb/oz)\n2024-10-13,9.12\n2024-10-20,10 6');
     expect([days, lines]).toEqual([['2024-10-20 4.706'], { unreadableWeight: [2] }]);
   });
+});
 
-  it('may be split over a column of pounds and one of ounces', () => {
-    expect(kgsOf('Date,Lbs,Oz\n2024-10-13,10,6\n2024-10-20,10,')).toEqual([4.706, 4.536]);
+describe('a weight over two columns', () => {
+  it.each([
+    ['Lbs,Oz', '10,6', '10,'],
+    ['Pounds,Ounces', '10.375,', '10,0'],
+    ['Weight,Oz', '10,6', '10,0'],
+    ['Miso lbs,oz', '10,6', '10,-'],
+    ['Weight,', '10 lb,6 oz', '10 lb,'],
+    ['kg,g', '4,706', '4,536'],
+    ['Weight (lb),Weight (oz)', '10.375,166', '10,160'],
+  ])('is read under %s', (headings, first, second) => {
+    const text = `Date,${headings}\n2024-10-13,${first}\n2024-10-20,${second}`;
+    expect(kgsOf(text)).toEqual([4.706, 4.536]);
+  });
+
+  it('is asked about where the second has no heading', () => {
+    const text = 'Date\tWeight\t\n2024-10-13\t10\t6';
+    const { question } = read(text);
+    expect(question).toMatchObject({ topic: 'nextColumn', example: '6' });
+    expect(kgsOf(text, { answers: { [question.key]: 'oz' } })).toEqual([4.706]);
+    expect(kgsOf(text, { answers: { [question.key]: 'other' } })).toEqual([4.536]);
+  });
+
+  it('does not take in the ounces of a meal', () => {
+    const text = 'Date,Weight (lb),Amount (oz)\n2024-10-13,10,6';
+    expect(kgsOf(text, { answers: { weightColumn: 1 } })).toEqual([4.536]);
   });
 });
 

@@ -6,6 +6,8 @@ interface Values {
   dateColumn: number;
   weightColumn: number | 'eachPet';
   nameColumn: number | 'none';
+  /** Small figures with no heading, just after whole ones. */
+  nextColumn: 'oz' | 'other';
   /** A pet's id, or `NO_PET`. */
   pet: string;
   dateOrder: DateOrder;

@@ -1,22 +1,18 @@
 // Chooses the columns to read: the weights, and for each the date and whatever else goes with it.
-import { unitNamed } from '../../input/unitWords';
 import type { Column, Role } from '../table/columns';
 import { holdsDates, holdsFigures } from '../table/readTable';
 import { soleOf, type Decide } from './decisions';
+import { chooseRemainder, statedPair, withoutUnit, type Remainder } from './remainder';
 
 export interface Source extends Partial<
-  Record<'year' | 'time' | 'offset' | 'unit' | 'ounces' | 'event' | 'name' | 'note', Column>
+  Record<'year' | 'time' | 'offset' | 'unit' | 'event' | 'name' | 'note', Column>
 > {
   weight: Column;
   date: Column;
+  remainder?: Remainder;
 }
 
 const indexOf = ({ index }: Column) => index;
-
-const withoutUnit = ({ words }: Column) => words.filter((word) => !unitNamed(word)).join();
-
-const isOuncesOf = (pounds: Column, { index, unit, subject }: Column) =>
-  pounds.unit === 'lb' && unit === 'oz' && index === pounds.index + 1 && subject === pounds.subject;
 
 /** As `Weight (lb)` does `Weight (kg)`. */
 const restates = (first: Column, other: Column) =>
@@ -26,7 +22,7 @@ const restates = (first: Column, other: Column) =>
   withoutUnit(first) === withoutUnit(other);
 
 const withoutRestatements = (columns: Column[]) =>
-  columns.filter((one) => !columns.some((first) => restates(first, one) || isOuncesOf(first, one)));
+  columns.filter((one) => !columns.some((first) => restates(first, one) || statedPair(first, one)));
 
 function chooseWeights(columns: Column[], decide: Decide) {
   const likely = withoutRestatements(columns.filter(({ role }) => role === 'weight'));
@@ -103,7 +99,7 @@ export function chooseSources(columns: Column[], decide: Decide): Source[] {
       time: first('time'),
       offset: first('offset'),
       unit: next?.role === 'unit' ? next : weight.unit ? undefined : first('unit'),
-      ounces: next && isOuncesOf(weight, next) ? next : undefined,
+      remainder: next && chooseRemainder(weight, next, decide),
       event: first('event'),
       note: first('note') ?? unheaded,
     };

@@ -1,18 +1,21 @@
 // Reads the date and the weight in one row, from however many cells they are spread over.
 import { unitNamed } from '../../input/unitWords';
+import { KG_PER } from '../../units';
 import { readCountedDate, readDate, type WrittenDate } from '../cells/date';
 import { readOffsetMs, readTime } from '../cells/time';
 import { readWeightCell, type WrittenWeight } from '../cells/weight';
 import { speaksOfWeight, unitAmong, wordsOf } from '../cells/words';
-import { cellOf } from '../table/columns';
+import { cellOf, isBlank } from '../table/columns';
 import type { Table } from '../table/readTable';
 import type { Row } from '../table/rows';
 import { remembering } from '../work';
 import type { Source } from './layout';
+import type { Remainder } from './remainder';
 import type { SkipReason } from './skips';
 
 /** `4,35` with no quotes in a file of commas, which would pass for 4. */
 function isSplitFigure(row: Row, source: Source, { separator, columns, isOurs }: Table) {
+  if (source.remainder) return false;
   const { index } = source.weight;
   const [whole = '', decimals = ''] = row.cells.slice(index);
   if (separator !== ',' || !/^\d+$/.test(whole) || !/^\d/.test(decimals)) return false;
@@ -28,17 +31,24 @@ export function rowReader(source: Source, table: Table) {
   const hasOunces =
     source.weight.unit === 'lb' && source.weight.words.map(unitNamed).includes('oz');
 
+  function withRemainder(weight: WrittenWeight, row: Row, { column, whole, part }: Remainder) {
+    const [unit, cell] = [weight.unit ?? whole, cellOf(row, column)];
+    const rest = isBlank(cell) ? 0 : weightIn(cell)?.amounts[0];
+    if (rest === 0) return { ...weight, unit };
+    const [amount = 0] = weight.amounts;
+    if (rest === undefined || unit !== whole || !Number.isInteger(amount)) return null;
+    const share = (rest * KG_PER[part]) / KG_PER[whole];
+    return share < 1 || amount === 0 ? { ...weight, amounts: [amount + share], unit } : null;
+  }
+
   function weightOf(row: Row): WrittenWeight | null {
     const cell = cellOf(row, source.weight);
     const weight = weightIn(hasOunces ? cell.replace(/^(\d+)[ :-](\d\d?)$/, '$1 lb $2') : cell);
     if (!weight) return null;
-    const [pounds = 0] = weight.amounts;
+    const [amount = 0] = weight.amounts;
     // Under such a heading, 9.12 may or may not mean 9 lb 12 oz.
-    if (hasOunces && !weight.unit && !Number.isInteger(pounds)) return null;
-    const ounces = cellOf(row, source.ounces);
-    if (ounces && Number.isInteger(pounds)) {
-      return weightIn(`${pounds} lb ${ounces}`);
-    }
+    if (hasOunces && !weight.unit && !Number.isInteger(amount)) return null;
+    if (source.remainder) return withRemainder(weight, row, source.remainder);
     return weight.unit ? weight : { ...weight, unit: unitIn(cellOf(row, source.unit)) };
   }
 
@@ -55,7 +65,7 @@ export function rowReader(source: Source, table: Table) {
 
   return (row: Row): { date: WrittenDate; weight: WrittenWeight } | SkipReason => {
     const isOtherEvent = source.event && !isWeighing(cellOf(row, source.event));
-    if (isOtherEvent || /^[-–—]*$/.test(cellOf(row, source.weight))) return 'noWeight';
+    if (isOtherEvent || isBlank(cellOf(row, source.weight))) return 'noWeight';
     if (isSplitFigure(row, source, table)) return 'splitFigure';
     const [date, weight] = [dateOf(row), weightOf(row)];
     if (!date) return 'unreadableDate';

@@ -3,7 +3,7 @@ import type { MassUnit } from '../../input/unitWords';
 import { kgOf } from '../cells/weight';
 import { unitAmong } from '../cells/words';
 import { cellOf } from '../table/columns';
-import { sampleOf } from '../work';
+import { holdsForMost, sampleOf } from '../work';
 import type { Judge } from './believable';
 import { soleOf, type Decide } from './decisions';
 import type { Timed } from './moments';
@@ -11,11 +11,6 @@ import type { Series } from './series';
 
 const UNITS = ['kg', 'lb', 'g', 'oz'] as const;
 const SAMPLE_ROWS = 40;
-
-export const holdsForMost = <Item>(items: readonly Item[], test: (item: Item) => unknown) => {
-  const sample = sampleOf(items, SAMPLE_ROWS);
-  return sample.filter(test).length > sample.length / 2;
-};
 
 /** Null while it is a question. */
 export function chooseUnit(series: Series, timed: Timed[], { suits }: Judge, decide: Decide) {

@@ -5,11 +5,10 @@ import { MAX_CHARACTERS } from '../../model/limits';
 import { median, roundTo } from '../../numbers';
 import { KG_PER } from '../../units';
 import { kgOf } from '../cells/weight';
-import { eachOf, type Work } from '../work';
+import { eachOf, holdsForMost, type Work } from '../work';
 import type { Judge } from './believable';
 import type { Timed } from './moments';
 import type { Skip } from './skips';
-import { holdsForMost } from './unit';
 
 export interface Weighing extends Timed {
   kg: number;

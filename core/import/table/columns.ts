@@ -35,6 +35,8 @@ export interface Column {
   /** The heading's, but for a pet's name. */
   words: string[];
   example: string;
+  /** A sample, if it holds weights. */
+  figures: number[];
   role: Role;
   /** The unit in its heading. */
   unit: MassUnit | null;
@@ -47,6 +49,9 @@ export interface Column {
 
 export const cellOf = (row: Row, column: Column | undefined) =>
   (column && row.cells[column.index]) ?? '';
+
+/** Apps and printouts put dashes where they have nothing. */
+export const isBlank = (cell: string) => /^[-–—]*$/.test(cell);
 
 const isPlain = (word: string) => means(word, 'weight', 'pet', 'filler') || isMass(unitNamed(word));
 
@@ -104,6 +109,8 @@ export function describeColumn(
     heading,
     words,
     example: (role === 'weight' ? cells.find(readWeightCell) : cells[0]) ?? '',
+    figures:
+      role === 'weight' ? cells.flatMap((cell) => readWeightCell(cell)?.amounts.at(-1) ?? []) : [],
     role,
     unit,
     ...naming,

@@ -3,7 +3,7 @@ import type { Reading } from '../../input/number';
 import { wordsOf } from '../cells/words';
 import { MAX_FILE_BYTES, MAX_ROWS, type FileFault } from '../limits';
 import { between, sampleOf, type Work } from '../work';
-import { describeColumn, type Column } from './columns';
+import { describeColumn, isBlank, type Column } from './columns';
 import { findHeader, findSecondTable } from './header';
 import { isOwnExport, ownRoleOf } from './ownExport';
 import { splitRows, type Row } from './rows';
@@ -62,9 +62,7 @@ export function* readTable(text: string, petNames: string[]): Work<Reading<Table
   const columns: Column[] = [];
   for (let index = 0; index < width; index++) {
     yield 0.9 + (0.1 * index) / width;
-    const filled = rows
-      .map(({ cells }) => cells[index] ?? '')
-      .filter((cell) => cell && cell !== '-');
+    const filled = rows.map(({ cells }) => cells[index] ?? '').filter((cell) => !isBlank(cell));
     const heading = header.headings[index] ?? '';
     const column = describeColumn(
       index,

@@ -67,6 +67,7 @@ export function optionsOf(decision: Decision, { columns }: Table, ledger: Ledger
         const detail = kg ? format.weight(kg, ledger.user.units) : null;
         return { value, title: t(`importing.option.${value}`), detail };
       });
+    case 'nextColumn':
     case 'rowOrder':
     case 'farOff':
       return decision.options.map((value) => ({ value, title: t(`importing.option.${value}`) }));

@@ -122,6 +122,12 @@ describe('dates with no year', () => {
     });
   });
 
+  it('take it from the headings between them, but not from a title alone', () => {
+    const { days } = read('2022\nOct 13 - 4.3\n\nNovember 2024\nNov 10 - 4.4');
+    expect(days).toEqual(['2022-10-13 4.3', '2024-11-10 4.4']);
+    expect(read('2022\nDec 13 - 4.3\nJan 10 - 4.4').question.topic).toBe('year');
+  });
+
   it('take it from a column of years', () => {
     expect(read('Year,Date,kg\n2022,5 Mar,4.3\n2024,9 Mar,4.4').days).toEqual([
       '2022-03-05 4.3',

@@ -105,6 +105,10 @@ describe('a file that cannot be read', () => {
 
   it.each([
     ['is never closed', kgRows('2024-10-13,4.35', '2024-10-14,"4.3', '2024-10-15,4.3')],
+    [
+      'is closed rows later',
+      kgRows('2024-10-13,4.35', '2024-10-14,4.3,"big', '2024-10-15,4.3,waist 14"'),
+    ],
     ['is a ditto mark', kgRows('2024-10-13,4.35,vet', '2024-10-14,4.3,"', '2024-10-15,4.3,"')],
   ])('names the line of a quotation mark that %s', (_, text) => {
     expect(read(text).fault).toEqual({ reason: 'openQuote', line: 3 });

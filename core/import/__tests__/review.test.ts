@@ -85,6 +85,8 @@ describe('the columns', () => {
     'Date,Goal (kg),Weight (kg),Change,Food (g),BCS\n2024-10-13,4,4.35,0.5,55,5/9',
     'Date,Weight (kg),Weight (lb)\n2024-10-13,4.35,9.6',
     'Date of birth,Date,Week,Weight\n2015-05-01,2024-10-13,3,4.35',
+    'Week,Date,Goal (kg),Actual (kg)\n1,2024-10-13,4,4.35',
+    'Date,Weekly weigh-in\n2024-10-13,4.35',
     ',Miso\n2024-10-13,4.35',
     'Päivä,kg\n2024-10-13,4.35',
   ])('are found in %j', (text) => {
@@ -118,9 +120,20 @@ describe('the columns', () => {
     const { days, lines } = read(text, { open: [MISO, TOFU], cameFromId: 'Miso' });
     expect([days, lines]).toEqual([['2024-10-13 4.35'], { secondTable: [3, 4] }]);
   });
+
+  it('end at a stranger’s name where the dates start over, and not at a remark', () => {
+    const linesWith = (...rows) => read(kgRows('2024-10-13,4.35', '2024-10-20,4.3', ...rows)).lines;
+    expect(linesWith('Luna', '2024-10-14,4.6')).toEqual({ secondTable: [4, 5] });
+    expect(linesWith('New food', '2024-10-27,4.3')).toEqual({ noWeight: [4] });
+    expect(linesWith('November', kgRows('2024-11-03,4.3'))).toEqual({ noWeight: [4, 5] });
+  });
 });
 
 describe('a note', () => {
+  it('is not made of an app’s dashes', () => {
+    expect(read('Date,kg,Remarks\n2024-10-13,4.35,--').weights[0].note).toBeNull();
+  });
+
   it('takes in a remark beside the weight', () => {
     const { weights } = read('Date,kg,Note\n2024-10-13,4.35 (vet),jabs');
     expect(weights).toMatchObject([{ kg: 4.35, note: 'vet; jabs' }]);
@@ -194,6 +207,16 @@ describe('rows that are skipped', () => {
       alreadyThere: [13],
       noWeight: [14],
     });
+  });
+
+  it('include a goal or an average, with a date or without', () => {
+    const { lines } = read(',Date,kg\n,2024-10-13,4.35\nGoal,2024-12-31,4\nAverage,,4.35');
+    expect(lines).toEqual({ summary: [3, 4] });
+  });
+
+  it('include a litter box’s zeros, with no question about whose they are', () => {
+    const { lines } = read('Date,Pet,kg\n2024-10-13,Miso,4.35\n2024-10-13,,0');
+    expect(lines).toEqual({ noWeight: [3] });
   });
 
   it('include slips far from their neighbours, even the newest, unless they are wanted', () => {

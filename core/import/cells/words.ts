@@ -17,7 +17,8 @@ const VOCABULARY = {
   date: oneOf(`date day when timestamp datetime datum tag fecha data dato jour дата 日付 日期`),
   year: oneOf('year jahr annee ano anno jaar'),
   time: oneOf('time zeit uhrzeit heure hora ora tijd tid время'),
-  weight: oneOf(`weight weights weighed wt mass bodyweight gewicht korpergewicht poids peso vikt
+  weight:
+    oneOf(`weight weights weigh weighed wt mass bodyweight gewicht korpergewicht poids peso vikt
     vekt vægt waga paino вес 体重`),
   pet: oneOf(`pet name who cat dog kitten puppy animal patient tier katze hund nom chat chien nombre
     mascota gato perro nome naam`),
@@ -30,7 +31,10 @@ const VOCABULARY = {
     % percent fat bmi height length temp temperature duration dose count visits waste litter owner
     my me human person ziel zielgewicht differenz futter alter objectif objetivo`),
   otherDate: oneOf('birth birthday birthdate born dob next due goal target geburtsdatum'),
-  filler: oneOf('s in en of the body value reading amount current measured recorded wert'),
+  summary: oneOf(`goal target ideal total sum average avg mean ziel zielgewicht summe mittelwert
+    durchschnitt objectif moyenne`),
+  filler: oneOf(`s in en of the body value reading amount current actual measured recorded daily
+    weekly monthly wert`),
 };
 
 export type Meaning = keyof typeof VOCABULARY;

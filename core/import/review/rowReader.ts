@@ -4,7 +4,7 @@ import { KG_PER } from '../../units';
 import { readCountedDate, readDate, type WrittenDate } from '../cells/date';
 import { readOffsetMs, readTime } from '../cells/time';
 import { readWeightCell, type WrittenWeight } from '../cells/weight';
-import { speaksOfWeight, unitAmong, wordsOf } from '../cells/words';
+import { means, mentions, speaksOfWeight, unitAmong, wordsOf } from '../cells/words';
 import { cellOf, isBlank } from '../table/columns';
 import type { Table } from '../table/readTable';
 import type { Row } from '../table/rows';
@@ -22,6 +22,17 @@ function isSplitFigure(row: Row, source: Source, { separator, columns, isOurs }:
   const hasNoPlace = !columns[row.cells.findLastIndex(Boolean)]?.heading;
   const isNote = source.note?.index === index + 1 && !isOurs;
   return (hasNoPlace || isNote) && readWeightCell(decimals) !== null;
+}
+
+/** A row led by a label such as Goal or Average, which may have a date too. */
+function isSummary({ cells }: Row, { name, note }: Source) {
+  const index = cells.findIndex(Boolean);
+  const label = cells[index] ?? '';
+  if (index === name?.index || index === note?.index) return false;
+  const words = /\d/.test(label) ? [] : wordsOf(label);
+  return (
+    mentions(words, 'summary') && words.every((word) => means(word, 'summary', 'weight', 'filler'))
+  );
 }
 
 export function rowReader(source: Source, table: Table) {
@@ -55,7 +66,7 @@ export function rowReader(source: Source, table: Table) {
   function dateOf(row: Row): WrittenDate | null {
     const cell = cellOf(row, source.date);
     const date = readDate(cell) ?? readCountedDate(cell);
-    const year = cellOf(row, source.year);
+    const year = cellOf(row, source.year) || row.year;
     if (year && date?.figures.length === 2) date.figures.push(Number(year));
     const time = (source.time && readTime(cellOf(row, source.time))) ?? date?.time;
     if (!date || !time) return date;
@@ -66,8 +77,11 @@ export function rowReader(source: Source, table: Table) {
   return (row: Row): { date: WrittenDate; weight: WrittenWeight } | SkipReason => {
     const isOtherEvent = source.event && !isWeighing(cellOf(row, source.event));
     if (isOtherEvent || isBlank(cellOf(row, source.weight))) return 'noWeight';
+    if (isSummary(row, source)) return 'summary';
     if (isSplitFigure(row, source, table)) return 'splitFigure';
     const [date, weight] = [dateOf(row), weightOf(row)];
+    // A litter box logs 0 when it cleans itself, and a repeated header has no figure at all.
+    if (weight?.amounts[0] === 0 || (!weight && !/\d/.test(row.cells.join()))) return 'noWeight';
     if (!date) return 'unreadableDate';
     return weight ? { date, weight } : 'unreadableWeight';
   };

@@ -3,7 +3,7 @@ import { unguardText } from '../../export/textGuard';
 import type { WrittenDate } from '../cells/date';
 import type { WrittenWeight } from '../cells/weight';
 import { nameKey } from '../cells/words';
-import { cellOf, type Column } from '../table/columns';
+import { cellOf, isBlank, type Column } from '../table/columns';
 import type { Table } from '../table/readTable';
 import type { Row } from '../table/rows';
 import { eachOf, remembering, type Work } from '../work';
@@ -34,8 +34,11 @@ export function* readSeries(table: Table, sources: Source[], skip: Skip): Work<S
   const keyOf = remembering(nameKey);
   const readers = sources.map((source) => ({ source, read: rowReader(source, table) }));
 
-  const textOf = (row: Row, column: Column | undefined) =>
-    table.isOurs ? unguardText(cellOf(row, column)) : cellOf(row, column);
+  function textOf(row: Row, column: Column | undefined) {
+    const cell = cellOf(row, column);
+    if (table.isOurs) return unguardText(cell);
+    return isBlank(cell) ? '' : cell;
+  }
 
   function seriesOf(row: Row, source: Source) {
     const { index, heading, subject: headed } = source.weight;

@@ -15,6 +15,7 @@ export const SKIP_REASONS = [
   'readOnly',
   'leftOut',
   'alreadyThere',
+  'summary',
   'noWeight',
 ] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];

@@ -1,7 +1,7 @@
-// Finds the table among a file's rows: its headings, if it has any, and where it starts and ends.
+// Finds the table among a file's rows: its headings, if it has any, and where it starts.
 import { readCountedDate, readDate } from '../cells/date';
 import { readWeightCell } from '../cells/weight';
-import { mentions, nameKey, unitAmong, wordsOf } from '../cells/words';
+import { mentions, unitAmong, wordsOf } from '../cells/words';
 import { LEADING_ROWS, type Row } from './rows';
 
 export interface Header {
@@ -15,7 +15,7 @@ export interface Header {
 
 const hasDate = ({ cells }: Row) => cells.some(readDate);
 const hasWeight = ({ cells }: Row) => cells.some((cell) => !readDate(cell) && readWeightCell(cell));
-const filledIn = ({ cells }: Row) => cells.filter(Boolean);
+export const filledIn = ({ cells }: Row) => cells.filter(Boolean);
 
 /** A heading such as Date, with dates beneath it. `Date range: last year` above a table is not. */
 function headsDates(row: Row, beneath: Row[]) {
@@ -57,19 +57,4 @@ export function findHeader(allRows: Row[]): Header {
     .findLastIndex((row) => !hasDate(row) && !hasWeight(row));
   const isHeader = rows[above]?.cells.slice(1).some(Boolean);
   return isHeader ? headerAt(rows, above) : { headings: [], start: above + 1 };
-}
-
-/** Where a second table starts, whose pet, columns or unit may be others. Or -1. */
-export function findSecondTable(body: Row[], header: Header, petNames: string[]) {
-  const names = new Set(petNames.map(nameKey));
-  const isWords = (row: Row) => !row.cells.some((cell) => /\d/.test(cell));
-  const isHeadings = (row: Row | undefined) =>
-    row && isWords(row) && filledIn(row).length > 1 && mentions(wordsOf(row.cells.join()), 'date');
-
-  return body.findIndex((row, index) => {
-    if (index === 0 || !isWords(row)) return false;
-    const [title = '', ...others] = filledIn(row);
-    if (others.length === 0) return names.has(nameKey(title)) || isHeadings(body[index + 1]);
-    return isHeadings(row) && row.cells.join() !== header.row?.cells.join();
-  });
 }

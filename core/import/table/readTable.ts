@@ -4,9 +4,10 @@ import { wordsOf } from '../cells/words';
 import { MAX_FILE_BYTES, MAX_ROWS, type FileFault } from '../limits';
 import { between, sampleOf, type Work } from '../work';
 import { describeColumn, isBlank, type Column } from './columns';
-import { findHeader, findSecondTable } from './header';
+import { findHeader } from './header';
 import { isOwnExport, ownRoleOf } from './ownExport';
 import { splitRows, type Row } from './rows';
+import { findSecondTable, withYears } from './sections';
 
 export interface Table {
   /** The words above the weights, which may name the pet or the unit. */
@@ -44,7 +45,8 @@ export function* readTable(text: string, petNames: string[]): Work<Reading<Table
   if (fault) return { fault };
   const split = yield* between(0, 0.9, splitRows(text));
   if (split.fault) return split;
-  const { rows: all, separator } = split.value;
+  const { separator } = split.value;
+  const all = withYears(split.value.rows);
   if (all.length === 0) return { fault: { reason: 'empty' } };
 
   const header = findHeader(all);

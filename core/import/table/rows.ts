@@ -6,11 +6,14 @@ import { readWeightCell } from '../cells/weight';
 import { MAX_COLUMNS, MAX_ROWS, type FileFault } from '../limits';
 import type { Work } from '../work';
 import { listCells } from './listLine';
+import { isOwnExport } from './ownExport';
 
 export interface Row {
   /** From 1, counting blank lines and those inside a cell, as an editor does. */
   line: number;
   cells: string[];
+  /** That of the heading above it, in a list that is kept year by year. */
+  year?: string;
 }
 
 /** How far down a title and the like can push the header. */
@@ -53,6 +56,14 @@ function separatorOf(text: string, newline: Newline) {
   return SEPARATORS.find((_, index) => best > 0 && scores[index] === best) ?? ',';
 }
 
+/** Two stray quotes, such as ditto marks, make one cell of all the rows between them. */
+const holdsRows = (cell: string, separator: string, newline: Newline) =>
+  cell
+    .split(newline)
+    .slice(1)
+    .map((line) => line.split(separator))
+    .some((cells) => isDated(cells) && cells.some(readWeightCell));
+
 export function* splitRows(
   text: string,
 ): Work<Reading<{ rows: Row[]; separator: string }, FileFault>> {
@@ -79,8 +90,9 @@ export function* splitRows(
     }
 
     for (const { data, errors } of found) {
-      // Two ditto marks make one quoted cell of all the rows between them.
-      const swallowsRows = data.some((cell) => /^[\r\n]/.test(cell) && cell.includes(separator));
+      const swallowsRows =
+        data.some((cell) => holdsRows(cell, separator, newline)) &&
+        !isOwnExport(rows[0]?.cells ?? []);
       if (errors[0] ?? swallowsRows) return { fault: { reason: 'openQuote', line } };
       const cells = cellsOf(data, separator);
       if (cells.some(Boolean)) rows.push({ line, cells });

@@ -132,6 +132,7 @@ export const importing = {
       readOnly: 'Pet is read-only or archived',
       leftOut: 'Left out',
       alreadyThere: 'Already has a weight that day',
+      summary: 'A goal, total or average',
       noWeight: 'No weight in the row',
     },
 

@@ -162,6 +162,11 @@ describe('the pet', () => {
     expect([Object.keys(byPet), lines]).toEqual([['Miso'], { leftOut: [2, 3, 5] }]);
   });
 
+  it('is asked where the rows name only another pet than the one it was opened from', () => {
+    const { question } = read('Pet,Date,kg\nTofu,2024-10-13,5', { open, cameFromId: 'Miso' });
+    expect(question).toMatchObject({ about: { name: 'Tofu' }, options: ['Miso', 'Tofu'] });
+  });
+
   it('gets nothing while it is read-only', () => {
     expect(read(fixture('two-cats'), { closed: [TOFU] }).lines).toEqual({ readOnly: [2, 3, 5] });
   });

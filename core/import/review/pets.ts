@@ -29,6 +29,9 @@ export function choosePet(series: Series, isAlone: boolean, pets: Pets, decide: 
   const obvious = inTitle.length > 0 ? soleOf(inTitle) : (cameFrom ?? soleOf(atHome));
   const found = series.name || !isAlone ? petNamed(series, all) : obvious;
   const isClosed = found !== null && closed.includes(found);
+  // As when one pet's export is opened from another's page.
+  const isDisputed = isAlone && series.name !== '' && cameFrom && cameFrom !== found;
+  const named = isClosed ? NO_PET : (found?.pet.id ?? null);
   const [first] = series.written;
 
   const chosen = decide({
@@ -36,7 +39,7 @@ export function choosePet(series: Series, isAlone: boolean, pets: Pets, decide: 
     about: { key: series.key, name: series.name },
     example: first && !isAlone ? cellOf(first.row, series.source.weight) : undefined,
     options: [...open.map(({ pet }) => pet.id), ...(isAlone && !isClosed ? [] : [NO_PET])],
-    value: isClosed ? NO_PET : (found?.pet.id ?? null),
+    value: isDisputed ? null : named,
   });
   if (chosen === null) return null;
   return open.find(({ pet }) => pet.id === chosen) ?? (isClosed ? 'readOnly' : 'leftOut');

@@ -11,6 +11,9 @@ import { optionsOf, questionOf, topicOf } from './decisionWording';
 import { Options, type OnAnswer } from './Options';
 import type { Draft } from './useDraft';
 
+/** On a narrow phone, more than this side by side breaks a name in the middle. */
+const LINE_CHARACTERS = 32;
+
 export function Understood({ draft, onAnswer }: { draft: Draft; onAnswer: OnAnswer }) {
   const { t } = useTranslation();
   const ledger = useLedger((whole) => whole);
@@ -22,11 +25,14 @@ export function Understood({ draft, onAnswer }: { draft: Draft; onAnswer: OnAnsw
       <RowGroup>
         {review.decisions.map((decision) => {
           const options = optionsOf(decision, table, ledger);
+          const title = topicOf(decision);
+          const chosen = options.find(({ value }) => value === decision.value)?.title ?? '';
+          const fitsBeside = title.length + chosen.length <= LINE_CHARACTERS;
           return (
             <ListRow
               key={decision.key}
-              title={topicOf(decision)}
-              value={options.find(({ value }) => value === decision.value)?.title}
+              title={title}
+              {...(fitsBeside ? { value: chosen } : { detail: chosen })}
               onPress={options.length > 1 && (() => setOpen(decision))}
             />
           );

@@ -35,7 +35,7 @@ export const importing = {
       unopened: 'The file would not open. If it is in a cloud folder, download it first.',
     },
     garbled:
-      'Some letters in names or notes could not be read. The weights are not affected. To keep the letters, save the file as CSV UTF-8.',
+      'Some letters with accents could not be read, in names, notes or months. To keep them, save the file as CSV UTF-8.',
 
     ask: {
       dateColumn: 'Which column has the day of each weigh-in?',
@@ -113,7 +113,7 @@ export const importing = {
       cancel: 'Look again',
     },
     nothingNew: 'Nothing new here',
-    allThere: 'These weights are in Tuckwell already.',
+    allThere: 'Every row is in Tuckwell already, or was skipped for a reason below.',
     allSkipped: 'Every row was skipped. The reasons are below.',
 
     skipped: 'Skipped',

@@ -92,6 +92,7 @@ describe('a file that cannot be read', () => {
     ['empty', ' \n,,\n'],
     ['noDates', 'Date,Weight\n'],
     ['noDates', 'Week,Weight\n1,4.35\n2,4.3'],
+    ['noDates', 'Month,Weight\nOct-24,4.35\nNov-24,4.3'],
     ['noWeights', 'Date,Mood\n2024-10-13,cross'],
     ['workbook', decoded('PK', [3, 4, 20, 0], '[Content_Types].xml')],
     ['workbook', decoded([0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1])],

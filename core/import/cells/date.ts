@@ -33,6 +33,8 @@ const YEAR_LAST = /^(\d\d?) ?([-/. ]) ?(\d\d?) ?\2 ?(\d\d|\d{4})$/;
 // Without its last dot, 4.10 is a weight.
 const NO_YEAR = /^(\d\d?)(?:[-/]|\.(?=\d+\.))(\d\d?)\.?$/;
 const YEAR_OR_NONE = /^((19|20)?\d\d)?$/;
+/** A spreadsheet writes October 2024 as `Oct-24`, which would pass for the 24th. */
+const MONTH_ALONE = /^[a-z]+\.?-\d\d$/;
 
 function inFigures(text: string): Omit<WrittenDate, 'time'> | null {
   const ordered = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
@@ -49,7 +51,7 @@ function inWords(text: string): Omit<WrittenDate, 'time'> | null {
   const figures = bare.match(/\d+/g) ?? [];
   const [day, ...year] = figures[0]?.length === 4 ? figures.reverse() : figures;
   if (!month || otherWords.length > 0 || !day || day.length > 2) return null;
-  if (!YEAR_OR_NONE.test(year.join())) return null;
+  if (!YEAR_OR_NONE.test(year.join()) || MONTH_ALONE.test(bare)) return null;
   return { figures: [day, month, ...year].map(Number), order: 'dayFirst' };
 }
 

@@ -3,7 +3,6 @@
 export const MAX_FILE_MB = 5;
 export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
 export const MAX_ROWS = 50_000;
-export const MAX_COLUMNS = 100;
 
 export type FileFault =
   | { reason: 'tooLarge' | 'tooManyRows' | 'empty' | 'noDates' | 'noWeights' }

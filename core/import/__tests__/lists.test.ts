@@ -50,6 +50,11 @@ describe('a list from a notes app', () => {
   );
 });
 
+it('keeps the start of a very long line', () => {
+  const [{ kg, note }] = read(`2024-10-13 4.35 kg ${'and so on '.repeat(500)}`).weights;
+  expect([kg, note.length, note.at(-1)]).toEqual([4.35, 280, '…']);
+});
+
 it('reads a vet’s printout', () => {
   const { days } = read(`Oak Animal Hospital
 Patient: Miso    DOB: 05/01/2015    Weight: 9.9 lbs

@@ -3,7 +3,6 @@ import { isMass, unitNamed } from '../../input/unitWords';
 import { readDate } from '../cells/date';
 import { readWeightCell } from '../cells/weight';
 import { means, mentions, nameKey, wordsOf } from '../cells/words';
-import { MAX_COLUMNS } from '../limits';
 
 const BULLET = /^\s*[-–—*•·◦]\s*/;
 const GAP = /\s{2,}/;
@@ -11,6 +10,8 @@ const BREAK = /\s{2,}|:\s|\s[-–]+>?\s|[—=→]/;
 const ITEM_NUMBER = /^\d+[.)]$/;
 /** In one date with its time, or one weight. */
 const MOST_WORDS = 8;
+/** Room for a date, a weight and more of a note than is kept. */
+const LONGEST_LINE = 400;
 
 const wordsIn = (text: string) => text.split(/\s/).filter(Boolean);
 const isUnit = (word = '') => isMass(unitNamed(nameKey(word)));
@@ -76,7 +77,7 @@ function undatedCells(line: string) {
 }
 
 export function listCells(whole: string) {
-  const line = whole.replace(BULLET, '').trim();
+  const line = whole.slice(0, LONGEST_LINE).replace(BULLET, '').trim();
   const pieces = line.split(BREAK).map(wordsIn);
   const withFigures = pieces.filter((words) => /\d/.test(words.join()));
   for (const dated of withFigures) {
@@ -86,7 +87,7 @@ export function listCells(whole: string) {
     const own = [...weightsAndWords(before), date.text, ...weightsAndWords(dated.slice(date.end))];
     const isWeight = (cell: string) => cell !== date.text && readWeightCell(cell);
     const cells: string[] = [];
-    for (const words of pieces.slice(0, MAX_COLUMNS)) {
+    for (const words of pieces) {
       const isNote = !/\d/.test(words[0] ?? '') && cells.some(isWeight);
       cells.push(...(words === dated ? own : isNote ? [words.join(' ')] : weightsAndWords(words)));
     }

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import type { Reading } from '../../input/number';
 import { readCountedDate, readDate } from '../cells/date';
 import { readWeightCell } from '../cells/weight';
-import { MAX_COLUMNS, MAX_ROWS, type FileFault } from '../limits';
+import { MAX_ROWS, type FileFault } from '../limits';
 import type { Work } from '../work';
 import { listCells } from './listLine';
 import { isOwnExport } from './ownExport';
@@ -18,6 +18,7 @@ export interface Row {
 
 /** How far down a title and the like can push the header. */
 export const LEADING_ROWS = 50;
+const MAX_COLUMNS = 100;
 const STRETCH_CHARACTERS = 64_000;
 const TRIAL_CHARACTERS = 8000;
 const LIST = ' ';

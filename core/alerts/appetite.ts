@@ -5,18 +5,28 @@ import { areTogether } from '../feeding/sittings';
 import { servedKcal, type FeedEntry } from '../model/entry';
 import type { Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
+import type { Pet } from '../model/pet';
 
 /** With no word for this long, a mark no longer says how the cat is. */
 const STALE_DAYS = 7;
 const GAP_DAYS = 1.5;
+const SMALL_KITTEN_DAYS = 183;
+const SAFE_DAYS = { none: 1, kitten: 0.5, diabetic: 0 };
 
 export interface Fast {
   /** When it last ate or, if that is not known, first left a meal. */
   since: Instant;
-  /** A day after that. */
+  frailty: keyof typeof SAFE_DAYS;
+  /** A day after that, or sooner for a frail cat. */
   vetBy: Instant;
-  /** `urgent` once it is known to have gone that day without food, and `served` if it then got a meal. */
+  /** `urgent` once it is known to have had no food by then, and `served` if it then got a meal. */
   state: 'watched' | 'urgent' | 'served';
+}
+
+/** Insulin with no food can kill within hours, and a small kitten has no reserves. */
+function frailtyOf({ conditions, birthDate }: Pet, now: Instant) {
+  if (conditions.includes('diabetic')) return 'diabetic';
+  return birthDate && daysBetween(birthDate, now) < SMALL_KITTEN_DAYS ? 'kitten' : 'none';
 }
 
 /** Meals left days apart say nothing of those between them. */
@@ -46,14 +56,17 @@ function fastIn({ pet, feeds }: PetFile, now: Instant, timeZone: string): Fast |
 
   // With each of a day's meals left, no gap in the logs can hide one that was eaten.
   const leftThemAll = givenMealNumbers(pet, left, timeZone).size >= pet.mealsPerDay;
-  const followsMeal = leftThemAll && first && lastAteAt && daysBetween(lastAteAt, first) <= 1.1;
+  const mealGapDays = leftThemAll ? 1.1 : 1 / pet.mealsPerDay + 0.25;
+  const followsMeal = first && lastAteAt && daysBetween(lastAteAt, first) <= mealGapDays;
   const leftSince = followsMeal ? lastAteAt : first;
   const [since] = [saidSince, leftSince].flatMap((at) => at ?? []).sort();
   if (!since) return null;
 
-  const vetBy = new Date(Date.parse(since) + DAY_MS).toISOString();
-  const knownUntil = saidSince || leftThemAll ? now : (last ?? since);
-  return { since, vetBy, state: knownUntil >= vetBy ? 'urgent' : 'watched' };
+  const frailty = frailtyOf(pet, now);
+  const vetBy = new Date(Date.parse(since) + SAFE_DAYS[frailty] * DAY_MS).toISOString();
+  const isOngoing = saidSince !== null || leftThemAll;
+  const isUrgent = (isOngoing && now >= vetBy) || (last ?? since) >= vetBy;
+  return { since, frailty, vetBy, state: isUrgent ? 'urgent' : 'watched' };
 }
 
 /** Serving a meal is not eating it, so the first after an urgent fast leaves a question. */

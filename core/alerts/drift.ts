@@ -69,5 +69,6 @@ export function courseBackToGoal(request: GoalRequest): PlanTerms | null {
   if (plan?.direction !== 'maintain' || !plan.goalWeightKg || isVetsFigure(plan)) return null;
   const terms = goalTerms({ ...request, goalKg: plan.goalWeightKg });
   const hasStrayed = differsBy(request.weight.kg, plan.goalWeightKg) > NEEDS_A_DIET;
-  return hasStrayed && terms.direction === 'lose' ? terms : null;
+  const isLess = terms.direction === 'lose' && terms.dailyKcal < plan.dailyKcal;
+  return hasStrayed && isLess ? terms : null;
 }

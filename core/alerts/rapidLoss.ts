@@ -68,3 +68,13 @@ export function moreFoodOffer(file: PetFile, loss = rapidLoss(file)) {
     review: { weightId: weighIn.id, weeklyChangePct },
   };
 }
+
+/** Whether more food has had its time to work during this loss. */
+export const outlastsRaise = ({ plans }: PetFile, { since, weighIn }: RapidLoss) =>
+  plans.some(
+    ({ review, working, startsAt }) =>
+      review &&
+      working.factor > 1 &&
+      startsAt >= since &&
+      daysBetween(startsAt, weighIn.at) >= TRIAL_DAYS,
+  );

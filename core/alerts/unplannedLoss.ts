@@ -31,11 +31,14 @@ export interface UnplannedLoss extends Fall {
 interface Level {
   kg: number;
   count: number;
+  /** Of the middle one. */
+  at: Instant;
 }
 
 const levelOver = (readings: Reading[]): Level => ({
   kg: mean(readings.map(({ kg }) => kg)),
   count: readings.length,
+  at: readings[Math.floor((readings.length - 1) / 2)]?.at ?? '',
 });
 
 /** Each earlier level with each way of reading the present one. */
@@ -47,33 +50,33 @@ function comparisons(readings: Reading[], newest: Reading, isYoung: boolean) {
     .map((count) => levelOver(readings.slice(-count)));
   const trend = levelOver(readings.slice(-TREND_WINDOW));
 
-  return readings.slice(first, -1).flatMap(({ at: since }, offset) => {
+  return readings.slice(first, -1).flatMap((_, offset) => {
     const end = first + offset + 1;
     const trendFrom = (start: number) =>
       levelOver(readings.slice(Math.max(start, end - TREND_WINDOW), end));
     // A youngster's trend trails far below what it weighed.
     const from = trendFrom(isYoung ? end - 1 : first);
     return [
-      { since, from: trendFrom(0), to: trend },
-      ...latest
-        .filter(({ count }) => end + count <= readings.length)
-        .map((to) => ({ since, from, to })),
+      { from: trendFrom(0), to: trend },
+      ...latest.filter(({ count }) => end + count <= readings.length).map((to) => ({ from, to })),
     ];
   });
 }
 
 function greatestFall({ readings, noiseVariance }: Series, isYoung: boolean): Fall | undefined {
   const newest = readings.at(-1);
+  const kgs = readings.map(({ kg }) => kg);
+  if (!newest || newest.kg > Math.max(...kgs) * (1 - WORRYING_PCT / 200)) return undefined;
   const sure = isYoung ? SURE_WHEN_YOUNG : sureAmong(readings.length);
-  return (newest ? comparisons(readings, newest, isYoung) : [])
-    .flatMap(({ since, from, to }) => {
+  return comparisons(readings, newest, isYoung)
+    .flatMap(({ from, to }) => {
       const lostPctAt = (kg: number) => 100 * (1 - kg / from.kg);
       const lostPct = lostPctAt(to.kg);
       const isClear =
         lostPct >= WORRYING_PCT &&
         lostPct >= sure * Math.sqrt(noiseVariance * (1 / from.count + 1 / to.count)) &&
         readings.slice(-Math.min(to.count, 2)).every(({ kg }) => lostPctAt(kg) >= WORRYING_PCT / 2);
-      return isClear ? { since, fromKg: from.kg, toKg: to.kg, lostPct } : [];
+      return isClear ? { since: from.at, fromKg: from.kg, toKg: to.kg, lostPct } : [];
     })
     .sort((a, b) => b.lostPct - a.lostPct)[0];
 }

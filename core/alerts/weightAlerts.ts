@@ -11,19 +11,18 @@ import { hasUnconfirmedFall } from './weighIns';
 /** A pace that was measured longer ago than this is not the pace now. */
 export const PACE_STANDS_DAYS = 35;
 
+export const hasLossAlert = (alerts: Record<'rapidLoss' | 'unplannedLoss', object | null>) =>
+  alerts.rapidLoss !== null || alerts.unplannedLoss !== null;
+
 export function weightAlerts(file: PetFile, now: Instant) {
-  const [rapid, unplanned, drift] = [rapidLoss(file), unplannedLoss(file), driftOf(file)];
+  const [rapid, unplanned] = [rapidLoss(file), unplannedLoss(file)];
   const isWithin = (days: number, alert: { weighIn: { at: Instant } } | null) =>
     alert !== null && daysBetween(alert.weighIn.at, now) <= days;
   const losses = {
     rapidLoss: isWithin(PACE_STANDS_DAYS, rapid) ? rapid : null,
     unplannedLoss: isWithin(HALF_YEAR_DAYS, unplanned) ? unplanned : null,
   };
-  // A pet that may be ill is not offered less food, and one that is losing fast has its own offer.
-  const isOverruled = losses.rapidLoss ?? (drift?.way === 'above' && losses.unplannedLoss);
-  return {
-    ...losses,
-    drift: isOverruled ? null : drift,
-    isFallUnconfirmed: hasUnconfirmedFall(file),
-  };
+  // One problem gets one notice, and a pet that may be ill is never offered less food.
+  const drift = hasLossAlert(losses) ? null : driftOf(file);
+  return { ...losses, drift, isFallUnconfirmed: hasUnconfirmedFall(file) };
 }

@@ -32,7 +32,8 @@ export function possibleConditions(pet: {
   );
 }
 
+/** Nursing takes the place of a pregnancy. */
 export const withCondition = (conditions: Condition[], changed: Condition, applies: boolean) =>
-  condition.options.filter((option) =>
-    option === changed ? applies : conditions.includes(option),
-  );
+  condition.options
+    .filter((option) => (option === changed ? applies : conditions.includes(option)))
+    .filter((option) => !(option === 'pregnant' && changed === 'nursing' && applies));

@@ -69,12 +69,10 @@ export function newMilestones(file: PetFile, timeZone: string): Milestone[] {
   const course = latestCourse(file);
   const weight = course && judgedWeight(file, course);
   if (!weight || weight.at < course.first.startsAt) return [];
-  // A diet must not take the credit for a loss that began without it.
-  if (course.direction === 'lose' && weightAlerts(file, weight.at).unplannedLoss) return [];
   const { first } = course;
   const heldIds = heldMilestones(file).map(({ id }) => id);
   const band = bandOf(file, timeZone);
-  return marksOf(course, band)
+  const passed = marksOf(course, band)
     .filter((mark) => passes(first, mark, weight.kg))
     .filter(({ type }) => type !== 'idealBand' || (band && within(weight.kg, band)))
     .map((mark) => ({
@@ -88,6 +86,10 @@ export function newMilestones(file: PetFile, timeZone: string): Milestone[] {
       seenBy: [],
     }))
     .filter(({ id }) => !heldIds.includes(id));
+  // A diet must not take the credit for a loss that began without it.
+  const mayBeIllness =
+    passed.length > 0 && course.direction === 'lose' && weightAlerts(file, weight.at).unplannedLoss;
+  return mayBeIllness ? [] : passed;
 }
 
 /** The weigh-in that bears a milestone out: its own, or else the next that passes the mark. */
@@ -124,11 +126,13 @@ export function cameTooFast(file: PetFile) {
   const [course, weight] = [latestCourse(file), file.weights.at(-1)];
   const pace = course && weight && measuredPace({ file, course, weight });
   // With no pace at all, it came within a day or in one leap.
-  return !pace || pace.verdict === 'fast' || rapidLoss(file) !== null;
+  return !pace || pace.verdict === 'fast';
 }
 
-/** Nobody is shown a celebration from before they joined. */
-export const uncelebratedBy = (file: PetFile, { userId, joinedAt }: Member) =>
-  heldMilestones(file).filter(
+/** Nobody is shown a celebration from before they joined, nor one beside an alert of rapid loss. */
+export function uncelebratedBy(file: PetFile, { userId, joinedAt }: Member) {
+  const due = heldMilestones(file).filter(
     ({ seenBy, reachedAt }) => reachedAt >= joinedAt && !seenBy.includes(userId),
   );
+  return due.length > 0 && rapidLoss(file) ? [] : due;
+}

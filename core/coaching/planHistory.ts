@@ -68,11 +68,21 @@ export function planOn(file: PetFile, day: Day, timeZone: string): Plan | null {
 /** How long Today tells of what a weigh-in led to. */
 export const NEWS_DAYS = 3;
 
-/** The newest version, while it is news that a weigh-in changed the budget of a plan with a goal. */
-export function planNews({ plans }: PetFile, now: Instant): Plan | null {
-  const [before, plan] = [plans.at(-2), plans.at(-1)];
-  if (!plan?.goalWeightKg || isChosen(plan) || before?.dailyKcal === plan.dailyKcal) return null;
-  return daysBetween(plan.startsAt, now) < NEWS_DAYS ? plan : null;
+export const isGrowthSlowing = (before: Plan | undefined, plan: Plan) =>
+  before?.reason === 'growth' &&
+  plan.reason === 'growth' &&
+  plan.working.factor < before.working.factor;
+
+/** Today's version, while it is news that the budget changed by more than following the weight. */
+export function planNews(file: PetFile, plan: Plan | null, now: Instant): Plan | null {
+  const before = plan && file.plans.findLast(({ version }) => version < plan.version);
+  if (!before || isChosen(plan) || before.dailyKcal === plan.dailyKcal) return null;
+  const isNews =
+    plan.goalWeightKg !== null ||
+    plan.reason === 'grownUp' ||
+    plan.review !== null ||
+    isGrowthSlowing(before, plan);
+  return isNews && daysBetween(plan.startsAt, now) < NEWS_DAYS ? plan : null;
 }
 
 export const budgetOf = ({ status, dailyKcal }: PlanTerms) =>

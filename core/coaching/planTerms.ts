@@ -57,22 +57,23 @@ export const estimateTerms = (pet: PetDetails, weight: Weight): PlanTerms => ({
 });
 
 /** A youngster that loses weight needs no less for it. One far higher than now was a slip. */
-function recentPeakKg(weights: WeightEntry[], newest: WeightEntry) {
+function recentPeak(weights: WeightEntry[], newest: WeightEntry) {
   const earlier = weights.filter(({ at, kg }) => {
     const days = daysBetween(at, newest.at);
     return days >= 1 && days <= GROWN_WEIGHT_WITHIN_DAYS && kg <= newest.kg * 1.25;
   });
-  return Math.max(newest.kg, ...earlier.map(({ kg }) => kg));
+  return earlier.reduceRight((peak, weight) => (weight.kg > peak.kg ? weight : peak), newest);
 }
 
 /** A plan with no goal: for growth, or else the estimate. */
 export function openTerms(file: PetFile, weight: WeightEntry, today: Day): PlanTerms {
   const { pet, assessments, weights } = file;
   if (!isGrowing(pet, today)) return estimateTerms(pet, weight);
+  const { at, kg } = recentPeak(weights, weight);
   // An older pet's factor on a younger one's weight would underfeed it.
-  const weighedOn = daysBetween(weight.at, today) < 1 ? today : weight.at.slice(0, 10);
+  const weighedOn = daysBetween(at, today) < 1 ? today : at.slice(0, 10);
   const score = assessments.at(-1)?.score ?? null;
-  const budget = growthBudget(pet, recentPeakKg(weights, weight), score, weighedOn);
+  const budget = growthBudget(pet, kg, score, weighedOn);
   return { ...steadyAt(weight), direction: 'grow', ...budget };
 }
 

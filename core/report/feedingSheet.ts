@@ -33,7 +33,8 @@ export function petDiet(file: PetFile, today: Day, timeZone: string) {
 export type PetDiet = ReturnType<typeof petDiet>;
 
 /** The kind of food that would turn kcal on the sheet into real amounts, if one was saved. */
-export function missingFood({ plan, guide, treats }: PetDiet): 'main' | 'treat' | null {
+export function missingFood({ pet, plan, guide, treats }: PetDiet): 'main' | 'treat' | null {
   if (!guide) return plan && 'main';
-  return treats.length === 0 && guide.treatKcal > 0 ? 'treat' : null;
+  const hasRoom = guide.treatKcal > 0 && !pet.conditions.includes('diabetic');
+  return treats.length === 0 && hasRoom ? 'treat' : null;
 }

@@ -37,14 +37,15 @@ export function readOnlyReason(
   return isReadOnlyPet(ledger, petId, now) ? 'pet_read_only' : null;
 }
 
-/** A read-only pet can still be archived, brought back to a free place, or deleted. */
+/** A read-only pet can still be archived, brought back, deleted, or marked as not eating. */
 function isAlwaysOpen({ files }: Ledger, write: Write) {
   if (write.type === 'savePet') {
     const existing = files[write.pet.id]?.pet;
     const isMoved = existing !== undefined && existing.archived !== write.pet.archived;
     return isMoved && dequal({ ...existing, ...write.pet, archived: existing.archived }, existing);
   }
-  return write.type === 'remove' ? write.ref.collection === 'pets' : write.type === 'seeMilestones';
+  if (write.type === 'remove') return write.ref.collection === 'pets';
+  return write.type === 'seeMilestones' || write.type === 'noteAppetite';
 }
 
 export function requireWritable(ledger: Ledger, write: Write, now: Instant) {

@@ -32,12 +32,17 @@ const BELIEVABLE = { atOnce: 8, perWeek: 5, growthPerWeek: 25 };
 export const levelOf = (kg: number) => 100 * Math.log(kg);
 export const kgOf = (level: number) => Math.exp(level / 100);
 
-export const readingOf = ({ at, kg }: Weight): Reading => ({
-  at,
-  kg,
-  week: Date.parse(at) / DAY_MS / 7,
-  level: levelOf(kg),
-});
+// Each alert goes through the same weights again.
+const knownReadings = new WeakMap<Weight, Reading>();
+
+export function readingOf(weight: Weight): Reading {
+  const known = knownReadings.get(weight);
+  if (known) return known;
+  const { at, kg } = weight;
+  const reading = { at, kg, week: Date.parse(at) / DAY_MS / 7, level: levelOf(kg) };
+  knownReadings.set(weight, reading);
+  return reading;
+}
 
 const apart = (a: Reading, b: Reading) => Math.abs(a.level - b.level);
 

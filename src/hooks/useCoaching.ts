@@ -1,6 +1,6 @@
 // What a pet's weights say. None of it is worked out again when only a meal is logged.
 import { useMemo } from 'react';
-import { weightAlerts } from '@core/alerts/weightAlerts';
+import { hasLossAlert, weightAlerts } from '@core/alerts/weightAlerts';
 import { outlookOf } from '@core/coaching/outlook';
 import { emptyFile, type PetFile } from '@core/model/ledger';
 import { useToday } from './useClock';
@@ -27,3 +27,5 @@ export function useForecast(file: PetFile) {
   const outlook = useOutlook(file);
   return outlook && 'forecast' in outlook ? outlook.forecast : null;
 }
+
+export const useHasLossAlert = (file: PetFile) => hasLossAlert(useWeightAlerts(file));

@@ -1,11 +1,12 @@
 // How a pet is doing, in a sentence or two.
 import type { Forecast } from '@core/coaching/forecast';
 import type { Outlook } from '@core/coaching/outlook';
+import { safeRates } from '@core/coaching/pace';
 import { dayOf, daysBetween } from '@core/days';
 import type { WeightUnit } from '@core/model/household';
 import type { PetFile } from '@core/model/ledger';
 import type { Plan } from '@core/model/plan';
-import { describePace } from './describePlan';
+import { describeChangeRate, describePace } from './describePlan';
 import * as format from './format';
 import { t } from './i18n';
 
@@ -35,9 +36,14 @@ export function describeOutlook(
   const { state, weeklyChangePct, forecast } = outlook;
   const plan = plans.at(-1);
   if (!plan) return null;
-  const next =
-    state === 'onPace'
-      ? forecast && describeArrival(plan, forecast, timeZone)
-      : t(`outlook.advice.${state}.${plan.direction === 'gain' ? 'gain' : 'lose'}`);
-  return [describePace(pet, plan, weeklyChangePct), next].filter(Boolean).join(' ');
+  const direction = plan.direction === 'gain' ? 'gain' : 'lose';
+  if (state !== 'onPace') {
+    return `${describePace(pet, plan, weeklyChangePct)} ${t(`outlook.advice.${state}.${direction}`)}`;
+  }
+  const healthy = t('outlook.healthy', {
+    pace: describeChangeRate(pet, weeklyChangePct),
+    from: format.percent((plan.weeklyRatePct ?? 0) / 2),
+    to: format.percent(safeRates(pet.species, direction).max),
+  });
+  return [healthy, forecast && describeArrival(plan, forecast, timeZone)].filter(Boolean).join(' ');
 }

@@ -1,5 +1,6 @@
 // Why a plan changed, in one sentence.
 import { directionTo } from '@core/coaching/goal';
+import { isGrowthSlowing } from '@core/coaching/planHistory';
 import { daysBetween } from '@core/days';
 import { feedingGuide, fillsTheRest } from '@core/feeding/guide';
 import type { WeightUnit } from '@core/model/household';
@@ -13,13 +14,20 @@ import { t } from './i18n';
 export const describeBudget = (plan: Plan) =>
   plan.status === 'paused' ? format.number(null) : format.kcal(plan.dailyKcal);
 
-export function describePace({ name }: Pet, plan: Plan, weeklyChangePct: number) {
-  const rate = roundTo(Math.abs(weeklyChangePct), 0.1);
-  const trend = rate === 0 ? 'steady' : weeklyChangePct < 0 ? 'losing' : 'gaining';
+const trendOf = (weeklyChangePct: number) =>
+  roundTo(weeklyChangePct, 0.1) === 0 ? 'steady' : weeklyChangePct < 0 ? 'losing' : 'gaining';
+
+export const describeChangeRate = ({ name }: Pet, weeklyChangePct: number) =>
+  t(`versions.pace.${trendOf(weeklyChangePct)}`, {
+    name,
+    rate: format.percent(roundTo(Math.abs(weeklyChangePct), 0.1)),
+  });
+
+export function describePace(pet: Pet, plan: Plan, weeklyChangePct: number) {
   const direction = plan.direction === 'lose' ? 'lose' : 'gain';
-  const isAsAimed = trend === (direction === 'lose' ? 'losing' : 'gaining');
+  const isAsAimed = trendOf(weeklyChangePct) === (direction === 'lose' ? 'losing' : 'gaining');
   return t(`versions.aim.${isAsAimed ? 'same' : direction}`, {
-    pace: t(`versions.pace.${trend}`, { name, rate: format.percent(rate) }),
+    pace: describeChangeRate(pet, weeklyChangePct),
     rate: format.percent(plan.weeklyRatePct ?? 0),
   });
 }
@@ -60,8 +68,17 @@ function describeChange(file: PetFile, plan: Plan) {
   // Nobody fed by the estimate that lasted from adding the pet to checking its body.
   if (before.version === 1 && daysBetween(before.startsAt, plan.startsAt) < 1) return null;
   const inKcal = { from: format.kcal(before.dailyKcal), to: format.kcal(plan.dailyKcal) };
-  return t('versions.change', (plan === file.plans.at(-1) && portionChange(file, plan)) || inKcal);
+  return t(
+    'versions.change',
+    (plan.version >= file.plans.length && portionChange(file, plan)) || inKcal,
+  );
 }
 
 export const describeVersion = (file: PetFile, plan: Plan, unit: WeightUnit) =>
-  [describeReason(file.pet, plan, unit), describeChange(file, plan)].filter(Boolean).join(' ');
+  [
+    describeReason(file.pet, plan, unit),
+    isGrowthSlowing(versionBefore(file, plan), plan) && t('versions.growthSlows'),
+    describeChange(file, plan),
+  ]
+    .filter(Boolean)
+    .join(' ');

@@ -1,8 +1,9 @@
 // One pet's part of the feeding sheet in words, for the paper and for the screen.
+import { isVetsFigure } from '@core/coaching/budget';
 import type { Ration } from '@core/feeding/guide';
 import { mealNames } from '@core/feeding/meals';
 import { missingFood, withoutAScale, type PetDiet } from '@core/report/feedingSheet';
-import { joined } from './describe';
+import { conditions, joined } from './describe';
 import * as format from './format';
 import { t } from './i18n';
 
@@ -38,12 +39,22 @@ function mealsRemark({ pet, plan, guide }: PetDiet): Remark | null {
   return { label: t('sheet.check'), parts: [t(overKcal ? 'sheet.over' : 'sheet.short', { kcal })] };
 }
 
+function healthRemark({ pet, plan }: PetDiet): Remark | null {
+  const parts = [
+    pet.conditions.length > 0 && `${conditions(pet)}.`,
+    plan && isVetsFigure(plan) && t('sheet.byVet'),
+    pet.conditions.includes('diabetic') && t('sheet.diabetic'),
+  ].filter(Boolean);
+  return parts.length > 0 ? { label: t('health.title'), parts: [parts.join(' ')] } : null;
+}
+
 const growthRemark = ({ isOutgrown }: PetDiet): Remark | null =>
   isOutgrown ? { label: t('plan.growingTitle'), parts: [t('sheet.outgrown')] } : null;
 
-function treatsRemark({ guide, treats }: PetDiet): Remark | null {
+function treatsRemark({ pet, guide, treats }: PetDiet): Remark | null {
   if (!guide) return null;
   const label = t('today.kind.treat');
+  if (pet.conditions.includes('diabetic')) return { label, parts: [t('sheet.askFirst')] };
   if (guide.treatKcal === 0) return { label, parts: [t('sheet.noTreats')] };
 
   const fitting = treats.flatMap(({ food, most }) => (most?.amount ? { food, most } : []));
@@ -81,7 +92,7 @@ function supplementsRemark({ supplements }: PetDiet): Remark | null {
   return { label: t('today.kind.supplement'), parts: [joined(...listed)] };
 }
 
-const REMARKS = [mealsRemark, growthRemark, treatsRemark, supplementsRemark];
+const REMARKS = [healthRemark, mealsRemark, growthRemark, treatsRemark, supplementsRemark];
 
 export function describeDay(diet: PetDiet) {
   const { pet, plan, guide } = diet;

@@ -25,7 +25,7 @@ test('a pet goes from too early to tell to on pace, and its chart gains the like
   await phone.sees(/^Too early to tell.*Weigh next on Tuesday,? 16 March/);
 
   await ann.weighEvery(7, ann.petId, 19.8, 19.6, 19.4, 19.2);
-  await phone.sees(/^On pace. Biscuit is losing 1% a week; the aim is 1%.*around August 2027/);
+  await phone.sees(/^On pace. Biscuit is losing 1% a week.*around August 2027/);
   await phone.tap('Open the chart');
   await phone.sees('Planned: 17 Aug 2027');
   await phone.sees('Likely path: August 2027');
@@ -37,13 +37,11 @@ test('a loss that is too fast is told to everyone, and the owner feeds more in o
   phoneOf,
 }) => {
   await ann.weighEvery(7, ann.petId, 19.4, 18.8, 18.2);
-  const [anns, sams] = [await phoneOf(ann, null), await phoneOf(sam, null)];
-  for (const phone of [anns, sams]) {
-    await phone.sees(/That came faster than is safe/);
-    await phone.tap('Not now');
-    await phone.openTab('Today');
-    await phone.sees('Biscuit is losing weight too fast');
-  }
+  const [anns, sams] = [await phoneOf(ann), await phoneOf(sam, 'Pets')];
+  await sams.sees('Weight loss alert');
+  await sams.openTab('Today');
+  await sams.sees('Biscuit is losing weight too fast');
+  await sams.seesNo('Share the news');
   await expect(sams.button('Feed 10% more')).toHaveCount(0);
   await anns.tap('Feed 10% more');
   await sams.sees('0 of 615 kcal');

@@ -115,7 +115,7 @@ export const test = base.extend({
   async phoneOf({ newPhone }, provide) {
     await provide(async ({ email }, tab = 'Today', options?) => {
       const phone = await (await newPhone(options)).signIn(email);
-      if (tab) await phone.openTab(tab);
+      await phone.openTab(tab);
       return phone;
     });
   },

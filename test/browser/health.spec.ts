@@ -30,6 +30,9 @@ test("a diabetic cat gets no plan, and is fed by the vet's figure", async ({ per
   await phone.sees('0 of 232 kcal');
   await expect.poll(() => kim.stored('weights')).toHaveLength(2);
   expect(await kim.stored('plans')).toMatchObject([{ status: 'paused' }, { dailyKcal: 232 }]);
+
+  await phone.page.goto('/feeding-sheet');
+  await phone.sees('Diabetic. The amounts are by the vet’s figure.');
 });
 
 test('an illness pauses the diet for everyone, logging goes on, and the owner resumes it', async ({

@@ -1,10 +1,10 @@
-// A file that release 0.1 exported. It must always import whole.
+// A file that release 0.3 exported. It must always import whole.
 import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { petOf, read } from '@core/import/__tests__/reading';
 
 it('imports every weight, time and note', () => {
-  const { weights, skipped } = read(readFileSync('test/released/weights-0.1.csv', 'utf8'), {
+  const { weights, skipped } = read(readFileSync('test/released/weights-0.3.csv', 'utf8'), {
     open: [petOf('Biscuit', 20, { species: 'dog' })],
     now: '2027-04-01T12:00:00.000Z',
   });

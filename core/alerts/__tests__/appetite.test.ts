@@ -14,6 +14,7 @@ const STEPS = {
   ate: (home) => home.log({ kind: 'meal', kcal: 100 }),
   nibbled: (home) => home.log({ kind: 'meal', kcal: 25, uneatenKcal: 75 }),
   left: (home) => home.log({ kind: 'meal', kcal: 0, uneatenKcal: 100 }),
+  diabetic: (home) => home.setHealth('diabetic'),
   treat: (home) => home.log({ kind: 'treat', kcal: 2 }),
   'not eating for 12': (home) => note(home.as(MEMBER), 12),
   'not eating for 24': (home) => note(home, 24),
@@ -21,8 +22,8 @@ const STEPS = {
 };
 
 /** From 09:00. A number passes that many hours. */
-function stateAfter(steps, species = 'cat') {
-  const home = homeWith({ species, range: [3.5, 5.5] }, 5);
+function stateAfter(steps, details = {}) {
+  const home = homeWith({ species: 'cat', range: [3.5, 5.5], ...details }, 5);
   for (const step of steps) {
     if (STEPS[step]) STEPS[step](home);
     else home.pass(step / 24);
@@ -63,7 +64,7 @@ test.each([
 });
 
 test('a dog that leaves its meals raises no alert', () => {
-  expect(stateAfter(['left', 24, 'left'], 'dog')).toBe('fine');
+  expect(stateAfter(['left', 24, 'left'], { species: 'dog' })).toBe('fine');
 });
 
 test('a word from an offline phone does not overrule a later one', () => {
@@ -72,4 +73,17 @@ test('a word from an offline phone does not overrule a later one', () => {
   note(home, 24);
   note(home, null, { editedAt });
   expect(fastOf(home.file, home.now, 'UTC').state).toBe('urgent');
+});
+
+test('a diabetic cat cannot wait at all, nor a kitten past half a day', () => {
+  expect(stateAfter(['diabetic', 'left'])).toBe('urgent');
+  expect(stateAfter(['not eating for 12', 0.1], { birthDate: '2026-11-01' })).toBe('urgent');
+});
+
+test('the day is counted from the meal before the one that was left', () => {
+  const home = homeWith({ species: 'cat' }, 5);
+  const { at } = STEPS.ate(home);
+  home.pass(0.4);
+  STEPS.left(home);
+  expect(fastOf(home.file, home.now, 'UTC')).toMatchObject({ since: at, state: 'watched' });
 });

@@ -121,11 +121,12 @@ describe('a loss with no diet', () => {
     expect(alertsOf(home)).toEqual(NONE);
   });
 
-  test('is not hidden by a diet that starts afterwards', () => {
+  test('is neither hidden nor celebrated by a diet that starts afterwards', () => {
     const home = fading();
     home.score(7);
-    home.weighWeekly(4.6);
+    weighEvery(28, home, 4.5, 4.4, 4.3);
     expect(home.plan.direction).toBe('lose');
+    expect(home.file.milestones).toEqual([]);
     expect(alertsOf(home).unplannedLoss).not.toBeNull();
   });
 

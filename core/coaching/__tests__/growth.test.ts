@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { dogOnADiet, homeWith, refusedWith, thrownBy } from '../../__tests__/home';
 import { addMonths } from '../../days';
-import { planOn } from '../planHistory';
+import { planNews, planOn } from '../planHistory';
 
 const aged = (months) => addMonths('2027-01-08', -months);
 const kitten = (months, kg) =>
@@ -96,4 +96,17 @@ test('a birthday takes no food away until there is a weight to go with it', () =
   home.pass(35);
   home.saveFood({ kcalPer100g: 400 });
   expect(home.plan.dailyKcal).toBe(1180);
+});
+
+test('a step down for age is news, and so is growing up, but following the weight is not', () => {
+  const home = homeWith({ species: 'cat', birthDate: '2026-04-20' }, 3.5);
+  const news = () => planNews(home.file, home.plan, home.now)?.reason;
+  home.weighWeekly(3.6);
+  expect(news()).toBeUndefined();
+  home.weighWeekly(3.7);
+  expect(news()).toBe('growth');
+  home.pass(80);
+  home.weigh(4);
+  home.pass(8);
+  expect(news()).toBe('grownUp');
 });

@@ -1,28 +1,33 @@
 // A cat that is off its food: a watch at first, and after a day a call to the vet.
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fastOf } from '@core/alerts/appetite';
 import type { Instant } from '@core/model/fields';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
-import { useMayLog } from '@/hooks/useTier';
 import * as describe from '@/text/describe';
 import type { PetProps } from '../shell/withPet';
 import { Notice } from '../ui/Notice';
 import { showToast } from '../ui/Toast';
 
-export function AppetiteAlert({ file }: PetProps) {
+interface Props extends PetProps {
+  /** Today shows the urgent above all pets, and the rest by the pet's own card. */
+  only?: 'urgent' | 'watch';
+}
+
+export const AppetiteAlert = memo(function AppetiteAlert({ file, only }: Props) {
   const { t } = useTranslation();
   const { pet } = file;
   const [now, today, timeZone] = [useNow(), useToday(), useTimeZone()];
-  const [submit, mayLog] = [useSubmit(), useMayLog(pet)];
+  const submit = useSubmit();
   const fast = fastOf(file, now, timeZone);
-  if (!fast) return null;
+  if (!fast || only === (fast.state === 'urgent' ? 'watch' : 'urgent')) return null;
 
   const note = (notEatingSince: Instant | null) =>
     submit({ type: 'noteAppetite', petId: pet.id, notEatingSince });
   const stillNot = { label: t('alerts.stillNot'), onPress: () => note(fast.since) };
-  const eatingAgain = mayLog && {
+  const eatingAgain = {
     label: t('alerts.eatingAgain'),
     onPress: async () =>
       (await note(null)) && showToast(t('alerts.isEating', pet), stillNot.onPress),
@@ -31,8 +36,8 @@ export function AppetiteAlert({ file }: PetProps) {
     return (
       <Notice
         isAlert
-        title={t('alerts.fastTitle')}
-        text={t('alerts.fast', pet)}
+        title={t(`alerts.fastTitle.${fast.frailty}`)}
+        text={t(`alerts.fast.${fast.frailty}`, pet)}
         action={eatingAgain}
       />
     );
@@ -47,7 +52,7 @@ export function AppetiteAlert({ file }: PetProps) {
       title={t(wasServed ? 'alerts.servedTitle' : 'alerts.offFoodTitle', pet)}
       text={wasServed ? t('alerts.served') : watching}
       action={eatingAgain}
-      lesserAction={mayLog && isInDoubt && stillNot}
+      lesserAction={isInDoubt && stillNot}
     />
   );
-}
+});

@@ -1,10 +1,21 @@
-// Every pet's alerts together, so that none lies out of sight below the other pets.
+// Every pet's alerts together, the most urgent first, so that none lies below the other pets.
 import { useDeferredValue } from 'react';
 import { inOrderAdded } from '@core/model/ledger';
 import { useLedger } from '@/hooks/useClient';
-import { PetAlerts } from './PetAlerts';
+import { AppetiteAlert } from './AppetiteAlert';
+import { LossAlert } from './LossAlert';
 
 export function HouseholdAlerts() {
-  const files = useDeferredValue(useLedger((ledger) => ledger.files));
-  return inOrderAdded(files).map((file) => <PetAlerts key={file.pet.id} file={file} />);
+  const all = useDeferredValue(useLedger((ledger) => ledger.files));
+  const files = inOrderAdded(all).filter(({ pet }) => !pet.archived);
+  return (
+    <>
+      {files.map((file) => (
+        <AppetiteAlert key={file.pet.id} file={file} only="urgent" />
+      ))}
+      {files.map((file) => (
+        <LossAlert key={file.pet.id} file={file} />
+      ))}
+    </>
+  );
 }

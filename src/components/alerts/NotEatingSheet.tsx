@@ -31,7 +31,7 @@ export function LastAte({ pet, onClose }: Props) {
     onClose();
     if (!(await submit({ type: 'noteAppetite', petId: pet.id, notEatingSince }))) return;
     // The alert is at the top of a page that may have been scrolled down.
-    showToast(hoursAgo < 24 ? t('alerts.isNotEating', pet) : t('alerts.fastShort', pet));
+    showToast(hoursAgo < 24 ? t('alerts.isNotEating', pet) : t('alerts.fastShort'));
   }
 
   return (

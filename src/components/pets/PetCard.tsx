@@ -10,6 +10,7 @@ import { links } from '@/links';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { dataTones } from '@/theme/tokens';
+import { AlertTag } from '../alerts/PetAlerts';
 import { PetPortrait } from '../drawings/PetPortrait';
 import type { PetProps } from '../shell/withPet';
 import { PendingTag } from '../sync/PendingTag';
@@ -46,6 +47,7 @@ export const PetCard = memo(function PetCard({ file }: PetProps) {
           </Column>
           <Icon name="forward" tone="inkQuiet" />
         </Row>
+        <AlertTag file={file} />
         <Row align="flex-start">
           <Stat
             label={t('log.kind.weight')}

@@ -1,6 +1,7 @@
 // How it is going and when to weigh next, in a few words.
 import { useTranslation } from 'react-i18next';
 import { isWeighInOverdue, nextWeighInDay } from '@core/alerts/weighIns';
+import { hasLossAlert } from '@core/alerts/weightAlerts';
 import { planOn } from '@core/coaching/planHistory';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
@@ -22,8 +23,9 @@ export function Standing({ file }: PetProps) {
   const nextDay = nextWeighInDay(file, plan, timeZone);
   if (pet.archived || !nextDay) return null;
 
-  const asksForWeight = outlook?.state === 'unconfirmed' || isWeighInOverdue(file, plan, now);
-  if (!outlook && asksForWeight) return null;
+  const isSaidElsewhere =
+    outlook?.state === 'unconfirmed' || hasLossAlert(alerts) || isWeighInOverdue(file, plan, now);
+  if (!outlook && isSaidElsewhere) return null;
   const next =
     nextDay > today
       ? t('outlook.weighNext', { date: format.longDate(nextDay) })
@@ -31,7 +33,7 @@ export function Standing({ file }: PetProps) {
   return (
     <AppText testID="standing">
       {outlook && <AppText kind="proseStrong">{`${t(`outlook.title.${outlook.state}`)} `}</AppText>}
-      {[outlook && describeOutlook(file, outlook, units, timeZone), !asksForWeight && next]
+      {[outlook && describeOutlook(file, outlook, units, timeZone), !isSaidElsewhere && next]
         .filter(Boolean)
         .join(' ')}
     </AppText>

@@ -9,6 +9,7 @@ import type { PlanTerms } from '@core/coaching/planTerms';
 import { isLargeChange } from '@core/coaching/standing';
 import type { Pet } from '@core/model/pet';
 import { useUnits } from '@/hooks/useClient';
+import { useToday } from '@/hooks/useClock';
 import type { GoalDraft } from '@/hooks/useGoalDraft';
 import * as format from '@/text/format';
 import { size } from '@/theme/tokens';
@@ -70,6 +71,7 @@ function GoalSlider({ goalKg, draft }: { goalKg: number; draft: GoalDraft }) {
 
 function Pace({ pet, terms, draft }: Omit<Props, 'goalKg'>) {
   const { t } = useTranslation();
+  const today = useToday();
   const { direction, weeklyRatePct, goalDate } = terms;
   if ((direction !== 'lose' && direction !== 'gain') || !weeklyRatePct || !goalDate) return null;
   const { min, max } = safeRates(pet.species, direction);
@@ -83,7 +85,7 @@ function Pace({ pet, terms, draft }: Omit<Props, 'goalKg'>) {
         <Row align="flex-start">
           <Stat label={t('plan.weeklyRate')} figure={rate} note={t('plan.ofBodyWeight')} />
           <Stat
-            label={t('plan.goalDate')}
+            label={goalDate < today ? t('plan.pastGoalDate') : t('plan.goalDate')}
             figure={format.dayAndMonth(goalDate)}
             note={format.year(goalDate)}
           />

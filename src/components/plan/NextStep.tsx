@@ -43,7 +43,7 @@ export function NextStep({ file }: PetProps) {
   const basis = goalBasis(file, now, timeZone);
   if (
     plan.status === 'reached' &&
-    !planNews(file, now) &&
+    !planNews(file, plan, now) &&
     !isOffGoal &&
     plan.goalWeightKg &&
     basis &&

@@ -1,8 +1,8 @@
 // Tells the whole household that the portions have just changed, and why.
 import { useTranslation } from 'react-i18next';
-import { planNews } from '@core/coaching/planHistory';
-import { useUnits } from '@/hooks/useClient';
-import { useNow } from '@/hooks/useClock';
+import { planNews, planOn } from '@core/coaching/planHistory';
+import { useTimeZone, useUnits } from '@/hooks/useClient';
+import { useNow, useToday } from '@/hooks/useClock';
 import { describeVersion, portionChange } from '@/text/describePlan';
 import type { PetProps } from '../shell/withPet';
 import { Notice } from '../ui/Notice';
@@ -10,7 +10,7 @@ import { Notice } from '../ui/Notice';
 export function PlanNews({ file }: PetProps) {
   const { t } = useTranslation();
   const units = useUnits();
-  const plan = planNews(file, useNow());
+  const plan = planNews(file, planOn(file, useToday(), useTimeZone()), useNow());
   return (
     plan && (
       <Notice

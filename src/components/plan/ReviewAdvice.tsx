@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reviewAdvice } from '@core/coaching/dynamicPlan';
 import { useTimeZone } from '@/hooks/useClient';
+import { useHasLossAlert } from '@/hooks/useCoaching';
 import { useTierAllows } from '@/hooks/useTier';
 import { describePace } from '@/text/describePlan';
 import * as format from '@/text/format';
@@ -16,7 +17,7 @@ export function ReviewAdvice({ file, vetOnly }: PetProps & { vetOnly?: boolean }
   const [timeZone, adapts] = [useTimeZone(), useTierAllows('dynamicPlans')];
   const advice = useMemo(() => reviewAdvice(file, timeZone), [file, timeZone]);
   const plan = file.plans.at(-1);
-  if (!advice || !plan || file.pet.archived) return null;
+  if (useHasLossAlert(file) || !advice || !plan || file.pet.archived) return null;
   // A call for the vet is for every tier.
   if ((vetOnly ?? !adapts) && ICONS[advice.outcome] !== 'vet') return null;
 

@@ -2,20 +2,15 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NEWS_DAYS } from '@core/coaching/planHistory';
-import { daysBetween } from '@core/days';
 import { dayTotals } from '@core/feeding/dayTotals';
 import type { Day } from '@core/model/fields';
 import { useTimeZone } from '@/hooks/useClient';
-import { useNow, useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/useClock';
 import { useNames } from '@/hooks/useNames';
 import { useMayLog } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
-import { DriftNotice } from '../alerts/DriftNotice';
-import { WeighInDue } from '../alerts/WeighInDue';
-import { PlanNews } from '../plan/PlanNews';
-import { ReviewAdvice } from '../plan/ReviewAdvice';
+import { AlertTag } from '../alerts/PetAlerts';
 import type { PetProps } from '../shell/withPet';
 import { PendingTag } from '../sync/PendingTag';
 import { AppText } from '../ui/AppText';
@@ -23,6 +18,7 @@ import { Column, Panel, Row } from '../ui/Layout';
 import { Tappable } from '../ui/Tappable';
 import { BudgetBar, BudgetKey } from './BudgetBar';
 import { BudgetRing } from './BudgetRing';
+import { CoachingNotices } from './CoachingNotices';
 import { FedTwice } from './FedTwice';
 import { OverBudget } from './OverBudget';
 import { TreatsOver } from './WhatIsLeft';
@@ -49,9 +45,8 @@ interface Props extends PetProps {
 
 export const PetDay = memo(function PetDay({ file, day, isCompact }: Props) {
   const { pet } = file;
-  const [timeZone, now, isToday] = [useTimeZone(), useNow(), useToday() === day];
+  const [timeZone, isToday] = [useTimeZone(), useToday() === day];
   const mayLog = useMayLog(pet);
-  const wasJustWeighed = daysBetween(file.weights.at(-1)?.at ?? now, now) < NEWS_DAYS;
   const totals = dayTotals(file, day, timeZone);
   // A past day with no logs is unknown, not a fast.
   const isKnown = isToday || totals.feeds.length > 0;
@@ -73,6 +68,7 @@ export const PetDay = memo(function PetDay({ file, day, isCompact }: Props) {
                 {describe.eaten(isKnown ? totals.eatenKcal : null, totals.budgetKcal)}
               </AppText>
               {isToday && <LastFed file={file} />}
+              {isToday && <AlertTag file={file} />}
               <PendingTag petId={pet.id} />
             </Column>
           </Row>
@@ -82,12 +78,9 @@ export const PetDay = memo(function PetDay({ file, day, isCompact }: Props) {
         <TreatsOver totals={totals} isCompact={isCompact} />
         {mayLog && <WhatNext {...{ file, day, totals, isCompact }} />}
       </Panel>
-      {isToday && <PlanNews file={file} />}
-      {isToday && wasJustWeighed && <ReviewAdvice file={file} vetOnly />}
       <FedTwice pet={pet} totals={totals} />
       <OverBudget totals={totals} />
-      {isToday && <DriftNotice file={file} />}
-      {isToday && <WeighInDue file={file} />}
+      {isToday && <CoachingNotices file={file} />}
     </Column>
   );
 });

@@ -112,6 +112,7 @@ export const coaching = {
     weeklyRate: 'Each week',
     ofBodyWeight: 'of body weight',
     goalDate: 'Goal around',
+    pastGoalDate: 'Was planned for',
     tooFast: 'Capped at {{rate}} a week. Losing any faster can damage a cat’s liver.',
     tooSlow: 'Kept at {{rate}} a week. Any slower, and a dog’s progress is too small to follow.',
     rateMeaning:

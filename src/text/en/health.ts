@@ -76,15 +76,26 @@ export const health = {
       nearlyADay: 'Nearly a day ago',
       aDay: 'A day ago or more',
     },
-    fastTitle: 'Call your vet today',
-    fast: '{{name}} has not eaten for a day or more. Going without food can quickly damage a cat’s liver, so do not wait. Offer any food that {{name}} likes, whatever the budget.',
+    fastTitle: {
+      none: 'Call your vet today',
+      kitten: 'Call your vet now',
+      diabetic: 'Call your vet now',
+    },
+    fast: {
+      none: '{{name}} has not eaten for a day or more. That can quickly damage a cat’s liver, so do not wait. Offer any food that {{name}} likes, whatever the budget.',
+      kitten:
+        '{{name}} has not eaten for half a day or more, and a kitten has little in reserve. Keep offering food.',
+      diabetic:
+        '{{name}} is diabetic and is not eating. Ask your vet before giving any more insulin.',
+    },
+    tag: { fasting: 'Not eating: call the vet', losing: 'Weight loss alert' },
     offFoodTitle: '{{name}} is off food',
     offFood:
       'Offer something tempting, whatever the budget. If nothing is eaten by {{when}}, call your vet.',
     hasEaten:
       'A meal was left, and none has been logged as eaten since. If {{name}} has eaten nothing for a day, call your vet today.',
     servedTitle: 'Did {{name}} eat it?',
-    served: 'A meal was logged after a day without food. If it is left too, call your vet today.',
+    served: 'A meal was logged after a spell without food. If it is left too, call your vet today.',
     isNotEating: '{{name}} is marked as not eating.',
     fastShort: 'Call your vet today. A cat must not go a day without food.',
     worseSigns:
@@ -94,15 +105,20 @@ export const health = {
     isEating: 'Good. {{name}} is marked as eating.',
     rapidTitle: '{{name}} is losing weight too fast',
     rapid: 'About {{rate}} a week has come off since {{date}}, and more than 2% is not safe.',
-    feedMore: 'Feed {{kcal}} a day from now.',
+    feedMore: 'Meanwhile, feed {{kcal}} a day.',
+    ownerCanRaise: 'The household’s owner can raise the budget to {{kcal}}.',
+    vetAfterRaise: 'More food has not stopped it, so see your vet this week.',
     vetIfGoesOn: 'Weigh again in a week. If it goes on, or {{name}} seems unwell, see your vet.',
     vetNow: 'No diet explains it, so see your vet this week.',
-    tellVet: 'Tell your vet, who may want to change the figure.',
+    tellVet: 'Tell your vet, unless this is what their figure was meant to do.',
     newBudget: 'The budget is now {{kcal}}.',
     unplannedTitle: 'See your vet about {{name}}’s weight',
-    unplanned:
-      'It is down {{share}} since {{date}}, from about {{from}} to {{to}}, with no diet to explain it. That can be the first sign of illness, even in a pet who seems well.',
-    givenBirth: 'If she has given birth, mark her as nursing under Health.',
+    unplanned: 'It is down {{share}} since {{date}}, from about {{from}} to {{to}}.',
+    noDiet:
+      'No diet explains that. It can be the first sign of illness, even in a pet who seems well.',
+    notGrowingTitle: '{{name}} is not growing',
+    unlessBirth: 'If she has given birth, that explains it.',
+    givenBirth: 'She has given birth',
     explained: 'My vet knows',
     explainTitle: 'Close this alert?',
     explainBody:
@@ -112,7 +128,7 @@ export const health = {
       above: '{{name}}’s weight is creeping up',
       below: '{{name}}’s weight is slipping',
     },
-    drift: 'The trend is {{trend}}, and the goal is {{goal}}.',
+    drift: 'Lately it has been about {{trend}}, and the goal is {{goal}}.',
     wayBack: {
       diet: 'A diet of {{kcal}} a day would lead back to it.',
       above: 'Feeding {{kcal}} a day should bring it back.',
@@ -146,16 +162,17 @@ export const health = {
     notGrowing: 'At this age {{name}} should be gaining every week. Ask your vet.',
     advice: {
       slow: {
-        lose: 'Check that every meal and treat is measured and logged.',
+        lose: 'Check that every meal and treat is logged. If they are, ask your vet how much less is safe.',
         gain: 'Check that meals are being finished, and ask your vet if they are.',
       },
       fast: {
-        lose: 'Check that meals are being finished, and ask your vet if it goes on.',
+        lose: 'Check that every meal is given and finished.',
         gain: 'Check that every meal and treat is measured and logged.',
       },
     },
     arrives: 'The goal looks likely around {{month}}.',
-    arrivesLate: 'That would reach the goal later than planned, around {{month}}.',
+    arrivesLate: 'That tends to slow, so expect the goal later than planned, around {{month}}.',
+    healthy: '{{pace}}, within the healthy {{from}} to {{to}}.',
     weighNext: 'Weigh next on {{date}}.',
     weighToday: 'The next weigh-in is due.',
   },

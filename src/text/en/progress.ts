@@ -28,6 +28,7 @@ export const progress = {
       lose: '{{pace}}; the aim is to lose {{rate}} a week.',
       gain: '{{pace}}; the aim is to gain {{rate}} a week.',
     },
+    growthSlows: 'Growth has slowed, so less food is needed for the size.',
     change: '{{from}}\u00a0→\u00a0{{to}}',
     news: 'New portions for {{name}}',
     smallNews: 'A new budget for {{name}}',

@@ -8,6 +8,9 @@ export const sheet = {
       'These amounts were right on {{date}}. Plans change, so print a new sheet when one does.',
     catsMustEat: 'If a cat eats nothing for a day, call a vet.',
     nothing: 'None',
+    byVet: 'The amounts are by the vet’s figure.',
+    diabetic: 'If a meal is left, call the owner or the vet before any insulin.',
+    askFirst: 'None without asking the owner.',
     noPlan: 'No amounts are set. Ask the owner what to give.',
     noFood_one: '1 meal a day. No main food is in the plan, so ask the owner what to give.',
     noFood_other:

@@ -2,7 +2,7 @@
 import type { Row } from '../table/rows';
 
 /** Those that the owner can mend come first. */
-export const SKIP_REASONS = [
+const SKIP_REASONS = [
   'farOff',
   'outOfRange',
   'unreadableWeight',

@@ -10,6 +10,7 @@ import { listOf } from '../db/bulk';
 import { onlyRow, prepared, type Database } from '../db/database';
 import { households } from '../db/schema/households';
 import * as tables from '../db/schema/records';
+import { byKeys, type PetTable } from './byKeys';
 import { changesOf, collections, petRecordsIn } from './collections';
 import { loadForImport } from './loadForImport';
 
@@ -31,17 +32,15 @@ interface Wanted {
 export const inHousehold = (table: { householdId: PgColumn }) =>
   eq(table.householdId, sql.placeholder('householdId'));
 
-type PetTable = Record<'householdId' | 'petId' | 'id', PgColumn>;
-
 const ofPlannedPets = (table: PetTable) =>
   and(inHousehold(table), sql`${table.petId} = any(${sql.placeholder('plannedPetIds')})`);
 
 const targeted = (table: PetTable) =>
-  and(
-    inHousehold(table),
-    sql`(${table.petId}, ${table.id}) in (select * from unnest(
-      ${sql.placeholder('targetPetIds')}::uuid[], ${sql.placeholder('targetIds')}::uuid[]
-    ))`,
+  byKeys(
+    table,
+    sql.placeholder('targetHouseholdIds'),
+    sql.placeholder('targetPetIds'),
+    sql.placeholder('targetIds'),
   );
 
 const selectLedger = prepared((db) => {
@@ -87,6 +86,7 @@ export async function loadLedger(
   const lists = await selectLedger(db)
     .execute({
       householdId: household.id,
+      targetHouseholdIds: targets.map(() => household.id),
       targetPetIds: targets.map(({ petId }) => petId),
       targetIds: targets.map(({ id }) => id),
       plannedPetIds,

@@ -5,18 +5,18 @@ import { listOf } from '../db/bulk';
 import { onlyRow, type Database } from '../db/database';
 import { households } from '../db/schema/households';
 import { tombstones, weights } from '../db/schema/records';
+import { byKeys, type PetTable } from './byKeys';
 
 /** Not prepared: an import can make a small table large, and a plan made before would scan it all. */
 export function loadForImport(db: Database, householdId: string, scope: ImportScope) {
-  type Table = typeof weights | typeof tombstones;
-  const ofPet = (table: Table) =>
-    and(eq(table.householdId, householdId), eq(table.petId, scope.petId));
-  const named = (table: Table) =>
-    and(ofPet(table), sql`${table.id} = any(${sql.param(scope.ids)})`);
+  const { petId, ids, from, to } = scope;
+  const each = (value: string) => sql.param(ids.map(() => value));
+  const named = (table: PetTable) => byKeys(table, each(householdId), each(petId), sql.param(ids));
+  const ofPet = and(eq(weights.householdId, householdId), eq(weights.petId, petId));
   return db
     .select({
       named: listOf(weights, named(weights)),
-      near: listOf(weights, and(ofPet(weights), between(weights.at, scope.from, scope.to))),
+      near: listOf(weights, and(ofPet, between(weights.at, from, to))),
       deleted: listOf(tombstones, named(tombstones)),
     })
     .from(households)

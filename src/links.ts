@@ -4,7 +4,7 @@ import type { EntryKind } from '@core/model/entry';
 import type { Day } from '@core/model/fields';
 import type { FoodKind } from '@core/model/food';
 import type { Perk } from '@core/tiers';
-import type { ChartRange } from '@core/weights/chart';
+import type { ChartRange } from '@core/weights/ranges';
 
 function withQuery(path: string, query: Record<string, string | undefined>) {
   const pairs = Object.entries(query).flatMap(([name, value]) =>

@@ -1,12 +1,11 @@
 // The plan that adapts: 5% less or more after a weigh-in, or the reason for leaving it be.
-import { rapidLoss } from '../alerts/rapidLoss';
 import { addDays, calendarDaysBetween, dayOf } from '../days';
 import { dayTotals } from '../feeding/dayTotals';
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
 import { ceilTo, mean, roundTo } from '../numbers';
 import { fitOf, type Trend } from '../scale/fit';
-import { lastWeeks, levelOf, seriesOf, type Series } from '../scale/series';
+import { lastWeeks, levelOf, type Series } from '../scale/series';
 import { adjustedBudget, floorKcal, isAdjusted, isVetsFigure } from './budget';
 import { runningCourse, type Course } from './course';
 import { measuredPace, type CheckUp, type MeasuredPace, type Verdict } from './measuredPace';
@@ -30,7 +29,7 @@ interface Review extends CheckUp {
   timeZone: string;
 }
 
-function stepFor({ direction }: Course, verdict: Verdict | null | undefined) {
+export function stepFor({ direction }: Course, verdict: Verdict | null | undefined) {
   if (!verdict) return null;
   return (verdict === 'slow') === (direction === 'lose') ? 'cut' : 'raise';
 }
@@ -47,7 +46,8 @@ export function budgetFor(verdict: Verdict, course: Course, lastKcal: number) {
 export const ceilingKcal = ({ versions, first }: Course) =>
   CEILING * (versions.findLast((plan) => !isAdjusted(plan)) ?? first).dailyKcal;
 
-const stepOf = ({ review, working }: Plan) => review && (working.factor < 1 ? 'cut' : 'raise');
+export const stepOf = ({ review, working }: Plan) =>
+  review && (working.factor < 1 ? 'cut' : 'raise');
 
 const daysOn = (plan: Plan, { weight, timeZone }: Review) =>
   calendarDaysBetween(plan.startsAt, weight.at, timeZone);
@@ -147,30 +147,4 @@ export function reviewAdvice(file: PetFile, timeZone: string) {
   const checkUp = newestCheckUp(file, timeZone);
   const finding = checkUp && (futileRaises(checkUp) ?? findingOf(checkUp));
   return finding?.outcome === 'adjust' ? null : finding;
-}
-
-/**
- * The version to go back to, if the latest adjustments rest on a weigh-in that is gone or has proved
- * a slip. They are worked out again only if a weigh-in `wasAmended`, so filling in history moves none.
- */
-export function versionBeforeMistake(file: PetFile, wasAmended: boolean) {
-  const course = runningCourse(file);
-  if (!course?.last.review) return null;
-  // From the weigh-in that the course began with, which is the next one's witness.
-  const opening = file.weights.findLastIndex(({ at }) => at <= course.first.startsAt);
-  const { readings } = seriesOf(file.weights.slice(Math.max(0, opening)));
-  const trustedAt = new Set(readings.map(({ at }) => at));
-  const unexcused = { ...file, pet: { ...file.pet, lossExplainedAt: null } };
-  const sound = course.versions.findLast((plan, index) => {
-    const weight = file.weights.findLast(
-      ({ id, at }) => id === plan.review?.weightId && trustedAt.has(at),
-    );
-    if (!weight) return !plan.review;
-    if (!wasAmended) return true;
-    if (plan.reason === 'tooFast') return rapidLoss(unexcused, weight) !== null;
-    const versions = course.versions.slice(0, index);
-    const then = { ...course, versions, last: versions.at(-1) ?? plan };
-    return stepFor(course, measuredPace({ file, course: then, weight })?.verdict) === stepOf(plan);
-  });
-  return sound === course.last ? null : sound;
 }

@@ -1,7 +1,8 @@
 // What follows from saving or deleting a weigh-in: the dynamic plan's review, and milestones.
 import type { Write, WriteOf } from '../api/writes';
-import { adjustedTerms, versionBeforeMistake } from '../coaching/dynamicPlan';
+import { adjustedTerms } from '../coaching/dynamicPlan';
 import { amendedMilestones, heldMilestones, newMilestones } from '../coaching/milestones';
+import { versionBeforeMistake } from '../coaching/mistakenSteps';
 import { daysBetween } from '../days';
 import type { Instant } from '../model/fields';
 import type { Change, Ledger, PetFile } from '../model/ledger';

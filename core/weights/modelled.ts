@@ -5,7 +5,8 @@ import { growthCurveOf } from '../coaching/growthCurve';
 import { addDays, addMonths, instantAt, wholeMonthsBetween } from '../days';
 import type { Day } from '../model/fields';
 import type { PetFile } from '../model/ledger';
-import type { ChartRange, Modelled } from './chart';
+import type { Modelled } from './chart';
+import type { ChartRange } from './ranges';
 
 /** The shortest range is for a close look at the readings. */
 const GLIMPSE_DAYS = 14;

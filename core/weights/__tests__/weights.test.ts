@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { addDays } from '../../days';
-import { chartGeometry, firstInRange, nearestPoint, timeTicks } from '../chart';
+import { chartGeometry, nearestPoint, timeTicks } from '../chart';
+import { firstInRange } from '../ranges';
 import { isUnlikelyFor, surprisingJump } from '../checks';
 import { trendKgAt } from '../trend';
 

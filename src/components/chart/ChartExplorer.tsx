@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { firstAdultIndex } from '@core/coaching/standing';
 import { dayOf } from '@core/days';
 import { shownWeight } from '@core/units';
-import { CHART_RANGES, type ChartRange } from '@core/weights/chart';
+import { CHART_RANGES, type ChartRange } from '@core/weights/ranges';
 import { TREND_WINDOW, trendKgAt } from '@core/weights/trend';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
 import { useMayLog } from '@/hooks/useTier';

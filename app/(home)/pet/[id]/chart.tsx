@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { CHART_RANGES, firstInRange, openingRange } from '@core/weights/chart';
+import { CHART_RANGES, firstInRange, openingRange } from '@core/weights/ranges';
 import { ChartExplorer } from '@/components/chart/ChartExplorer';
 import { LogWeightButton } from '@/components/chart/LogWeightButton';
 import { EntryRow } from '@/components/log/EntryRow';

@@ -75,4 +75,4 @@ export function Legend({ file }: PetProps) {
   );
 }
 
-const styles = StyleSheet.create({ key: { minWidth: '40%' } });
+const styles = StyleSheet.create({ key: { minWidth: '47%' } });

@@ -6,12 +6,13 @@ import { kgOf } from '../scale/series';
 import { budgetFor, ceilingKcal } from './dynamicPlan';
 import { plainVerdict, type CheckUp } from './measuredPace';
 
-const MOST_WEEKS = 104;
+/** Further out, a small error in the pace moves the date by months. */
+const MOST_WEEKS = 52;
 
 export interface Forecast {
   /** From the newest weigh-in. */
   path: { at: Instant; kg: number }[];
-  /** Null if the goal is over two years off at this pace. */
+  /** Null if the goal is over a year off at this pace. */
   arrivesAt: Instant | null;
 }
 

@@ -23,7 +23,7 @@ const RECENT_WEEKS = [3, 6, 12];
 const NEW_PACE_ERRORS = 3.3;
 /** Two readings must lie past a bound by this share of the weight, in percent. */
 const PAIR_MARGIN = { slow: 0.5, fast: 1 };
-/** About what a diet slows by in two weeks, in percent a week. A cut that is sure comes that early. */
+/** In percent a week. Some doubt never fades, and without this every cut would come late. */
 const HEAD_START = 0.03;
 const FAST_ERRORS = 0.3;
 

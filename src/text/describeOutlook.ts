@@ -13,7 +13,7 @@ import { t } from './i18n';
 const LATE_DAYS = 30;
 
 function describeArrival({ goalDate }: Plan, { arrivesAt }: Forecast, timeZone: string) {
-  if (!arrivesAt || !goalDate) return null;
+  if (!arrivesAt || !goalDate) return t('outlook.farOff');
   const month = format.month(dayOf(arrivesAt, timeZone));
   return t(
     daysBetween(goalDate, arrivesAt) > LATE_DAYS ? 'outlook.arrivesLate' : 'outlook.arrives',

@@ -75,7 +75,7 @@ describe('the forecast', () => {
   });
 
   test('of a slow dog is later than planned, and less so if its plan adapts', () => {
-    const home = weighed(dogOnADiet(), 19.8, 19.8, 19.5, 19.6, 19.3, 19.3, 19, 19.1);
+    const home = weighed(dogOnADiet(), 19.8, 19.8, 19.4, 19.5, 19.2, 19.2, 18.8, 18.9);
     const [fixed, adapting] = [false, true].map((adapts) => outlookIn(home, adapts).forecast);
     expect(adapting.arrivesAt > home.plan.goalDate).toBe(true);
     expect(fixed.arrivesAt > adapting.arrivesAt).toBe(true);

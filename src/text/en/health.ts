@@ -172,6 +172,7 @@ export const health = {
     },
     arrives: 'The goal looks likely around {{month}}.',
     arrivesLate: 'That tends to slow, so expect the goal later than planned, around {{month}}.',
+    farOff: 'The goal is probably over a year away.',
     healthy: '{{pace}}, within the healthy {{from}} to {{to}}.',
     weighNext: 'Weigh next on {{date}}.',
     weighToday: 'The next weigh-in is due.',

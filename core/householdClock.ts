@@ -2,17 +2,12 @@
 import { IANAZone } from 'luxon';
 import { DAY_MS } from './days';
 import type { Day, Instant } from './model/fields';
+import { remembering } from './remembering';
 
 export function householdClock(timeZone: string) {
   const zone = IANAZone.create(timeZone);
   const exactly = (ms: number) => zone.offset(ms) * 60_000;
-  const offsets = new Map<number, number>();
-
-  function atStartOf(day: number) {
-    const offsetMs = offsets.get(day) ?? exactly(day * DAY_MS);
-    offsets.set(day, offsetMs);
-    return offsetMs;
-  }
+  const atStartOf = remembering((day: number) => exactly(day * DAY_MS));
 
   function offsetMsAt(ms: number) {
     // No zone has changed its clocks and changed them back in six days.

@@ -86,3 +86,6 @@ export const vetBudget = (dailyKcal: number, basisKg: number): Budget => ({
 
 export const isVetsFigure = ({ working, status }: Pick<Plan, 'working' | 'status'>) =>
   working.method === 'vet' && status !== 'paused';
+
+/** The latest version, if it is a vet's figure. */
+export const currentVetsFigure = (plans: readonly Plan[]) => plans.slice(-1).find(isVetsFigure);

@@ -65,6 +65,9 @@ export function planOn(file: PetFile, day: Day, timeZone: string): Plan | null {
   return plan && plan.status !== 'paused' ? plan : null;
 }
 
+export const versionBefore = ({ plans }: PetFile, plan: Plan) =>
+  plans.findLast(({ version }) => version < plan.version);
+
 /** How long Today tells of what a weigh-in led to. */
 export const NEWS_DAYS = 3;
 
@@ -75,7 +78,7 @@ export const isGrowthSlowing = (before: Plan | undefined, plan: Plan) =>
 
 /** Today's version, while it is news that the budget changed by more than following the weight. */
 export function planNews(file: PetFile, plan: Plan | null, now: Instant): Plan | null {
-  const before = plan && file.plans.findLast(({ version }) => version < plan.version);
+  const before = plan && versionBefore(file, plan);
   if (!before || isChosen(plan) || before.dailyKcal === plan.dailyKcal) return null;
   const isNews =
     plan.goalWeightKg !== null ||

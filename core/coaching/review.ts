@@ -7,7 +7,7 @@ import { within } from '../model/limits';
 import type { Assessment } from '../model/pet';
 import type { Plan } from '../model/plan';
 import { differsBy, weightBehind, withoutSpikes } from '../weights/checks';
-import { isVetsFigure } from './budget';
+import { currentVetsFigure, isVetsFigure } from './budget';
 import { isHeld, standingVersions, WORTH_REPLANNING } from './course';
 import { goalLimitsKg, isNear, type Scored } from './goal';
 import { GROWN_WEIGHT_WITHIN_DAYS, isGrowing } from './growth';
@@ -149,5 +149,5 @@ export function reviewPlan(whole: Review): Revision | null {
   if (hold || !weight) return hold;
   const scored = isGrowing(file.pet, today) ? null : adultScore(file, timeZone);
   if (scored) return reviewGoalPlan(review, weight, scored);
-  return file.plans.slice(-1).some(isVetsFigure) ? null : reviewOpenPlan(review, weight);
+  return currentVetsFigure(file.plans) ? null : reviewOpenPlan(review, weight);
 }

@@ -12,7 +12,7 @@ export type ExportKind = (typeof CSV_KINDS)[number] | 'household';
 interface Recipe {
   type: 'csv' | 'json';
   only?: Collection;
-  write: (ledger: Ledger, exportedAt: Instant) => Iterable<Piece>;
+  write: (ledger: Ledger, exportedAt: Instant) => Iterator<Piece, void, void>;
 }
 
 export const EXPORTS: Record<ExportKind, Recipe> = {

@@ -3,7 +3,7 @@ import type { ExportPage } from '../api/export';
 import { applyChanges } from '../model/applyChanges';
 import type { Change, PetFile } from '../model/ledger';
 
-export function* filesIn(pages: readonly ExportPage[]): Generator<PetFile> {
+export function* filesIn(pages: readonly ExportPage[]): Generator<PetFile, void, void> {
   const changesByPet = new Map<string, Change[]>();
   for (const change of pages.flatMap((page) => page.changes)) {
     const petId = change.collection === 'pets' ? change.record.id : change.record.petId;

@@ -13,5 +13,3 @@ export function* batchesOf<Item>(items: readonly Item[]) {
     yield items.slice(start, start + RECORDS_PER_PIECE);
   }
 }
-
-export const textOf = (pieces: Iterable<Piece>) => Array.from(pieces, ({ text }) => text).join('');

@@ -1,5 +1,6 @@
 // The columns of each CSV file. Programs read these headings, so they are never translated.
 import { bandOf } from '../coaching/bodyCondition';
+import { budgetOf } from '../coaching/planHistory';
 import type { Ledger } from '../model/ledger';
 import { roundTo } from '../numbers';
 import { personCell, textCell, weightCell, wordsCell } from './cells';
@@ -67,7 +68,7 @@ export function plansCsv(ledger: Ledger) {
       Direction: ({ direction }) => direction,
       Method: ({ working }) => wordsCell(working.method),
       // A paused version keeps the budget that it stopped, which must not read as one to feed.
-      'Budget (kcal a day)': ({ status, dailyKcal }) => (status === 'paused' ? null : dailyKcal),
+      'Budget (kcal a day)': budgetOf,
       'Food (g a day)': ({ status, gramsPerDay }) => (status === 'paused' ? null : gramsPerDay),
       [`Start weight (${units})`]: ({ startWeightKg }) => weightCell(startWeightKg, units),
       [`Goal weight (${units})`]: ({ goalWeightKg }) => weightCell(goalWeightKg, units),

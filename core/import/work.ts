@@ -1,4 +1,4 @@
-// Ways through a long file: in steps that a screen can draw between, by sample, and from memory.
+// Ways through a long file: in steps that a screen can draw between, and by sample.
 
 /** Yields the share of it that is done. */
 export type Work<Result> = Generator<number, Result, void>;
@@ -23,15 +23,6 @@ export function* between<Result>(from: number, to: number, work: Work<Result>): 
     if (step.done) return step.value;
     yield from + step.value * (to - from);
   }
-}
-
-/** Most of what a long file holds is repeats. */
-export function remembering<Key, Value>(find: (key: Key) => Value) {
-  const known = new Map<Key, Value>();
-  return (key: Key) => {
-    if (!known.has(key)) known.set(key, find(key));
-    return known.get(key) as Value;
-  };
 }
 
 /** About `count` items, evenly spread, with the first and the last. */

@@ -34,6 +34,8 @@ export const characterCount = (text: string) => Array.from(text).length;
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
+export const withoutUnstorable = (value: string) => value.split(UNSTORABLE).join('');
+
 export const text = (maxCharacters: number) =>
   z
     .string()

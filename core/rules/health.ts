@@ -1,6 +1,6 @@
 // What the household says of a pet's health.
 import type { WriteOf } from '../api/writes';
-import { isVetsFigure } from '../coaching/budget';
+import { currentVetsFigure } from '../coaching/budget';
 import { isBreeding } from '../coaching/health';
 import { pausedTerms } from '../coaching/holds';
 import { daysBetween } from '../days';
@@ -30,7 +30,7 @@ export function setHealth(ledger: Ledger, write: WriteOf<'setHealth'>): Change[]
   // A figure that the vet gave before would starve a mother and her litter.
   const hasBegun = after.some((stage) => !before.includes(stage));
   const weight = weights.at(-1);
-  if (hasBegun && weight && plans.slice(-1).some(isVetsFigure)) {
+  if (hasBegun && weight && currentVetsFigure(plans)) {
     changes.push(newVersion(file, { reason: 'health', terms: pausedTerms(file, weight) }, write));
   }
   return changes;

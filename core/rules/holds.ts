@@ -1,9 +1,10 @@
 // Pausing a plan, resuming it, and putting the vet's figure in its place.
 import { invalid, refusal } from '../api/errors';
 import type { WriteOf } from '../api/writes';
-import { isVetsFigure } from '../coaching/budget';
+import { currentVetsFigure } from '../coaching/budget';
 import { needsVet } from '../coaching/health';
 import { pausedTerms, resumedTerms, vetKcalLimits, vetTerms } from '../coaching/holds';
+import { isPaused } from '../coaching/planHistory';
 import { dayOf } from '../days';
 import type { Instant } from '../model/fields';
 import type { Change, Ledger } from '../model/ledger';
@@ -14,10 +15,10 @@ import { fileToPlan, newVersion } from './plans';
 
 function momentOf(ledger: Ledger, write: WriteOf<'setPlanStatus' | 'setVetKcal'>, now: Instant) {
   const file = fileToPlan(ledger, write);
-  const [weight, current] = [file.weights.at(-1), file.plans.at(-1)];
+  const weight = file.weights.at(-1);
   if (!weight) throw refusal('needs_weight', 'A plan needs a weight');
   const { timeZone } = ledger.household;
-  return { file, weight, current, timeZone, today: dayOf(now, timeZone) };
+  return { file, weight, timeZone, today: dayOf(now, timeZone) };
 }
 
 export function setPlanStatus(
@@ -26,15 +27,14 @@ export function setPlanStatus(
   { now }: WriteContext,
 ): Change[] {
   const moment = momentOf(ledger, write, now);
-  const { file, weight, current } = moment;
-  const isPaused = current?.status === 'paused';
+  const { file, weight } = moment;
   if (write.status === 'paused') {
     const terms = pausedTerms(file, weight);
-    return isPaused ? [] : [newVersion(file, { reason: 'paused', terms }, write)];
+    return isPaused(file) ? [] : [newVersion(file, { reason: 'paused', terms }, write)];
   }
 
   if (needsVet(file)) throw refusal('needs_vet', "The pet's health rules out a worked-out plan");
-  if (!isPaused && !(current && isVetsFigure(current))) return [];
+  if (!isPaused(file) && !currentVetsFigure(file.plans)) return [];
   if (!weightToScore(file.weights, write.editedAt)) {
     throw refusal('needs_weight', 'Resuming needs a weight from the last 30 days');
   }

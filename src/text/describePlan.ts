@@ -1,6 +1,6 @@
 // Why a plan changed, in one sentence.
 import { directionTo } from '@core/coaching/goal';
-import { isGrowthSlowing } from '@core/coaching/planHistory';
+import { isGrowthSlowing, versionBefore } from '@core/coaching/planHistory';
 import { daysBetween } from '@core/days';
 import { feedingGuide, fillsTheRest } from '@core/feeding/guide';
 import type { WeightUnit } from '@core/model/household';
@@ -44,9 +44,6 @@ export function describeReason(pet: Pet, plan: Plan, unit: WeightUnit) {
       : format.roughWeight(goalKg, unit);
   return t(`versions.reason.${plan.reason}`, { name: pet.name, weight, goal });
 }
-
-const versionBefore = ({ plans }: PetFile, plan: Plan) =>
-  plans.findLast(({ version }) => version < plan.version);
 
 /** Null if the day's food is the same, as when a change is smaller than a mark on the cup. */
 export function portionChange(file: PetFile, plan: Plan) {

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { createMemoryBackend } from '../../../test/memoryBackend';
 import { dogOnADiet } from '../../__tests__/home';
 import { householdJson } from '../json';
-import { textOf } from '../pieces';
+import { textOf } from './textOf';
 
 const NOW = '2027-01-08T09:00:00.000Z';
 

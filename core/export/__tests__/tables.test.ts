@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { dogOnADiet, homeWith, MEMBER, OWNER } from '../../__tests__/home';
-import { textOf } from '../pieces';
+import { textOf } from './textOf';
 import { bodyChecksCsv, feedingCsv, plansCsv, weightsCsv } from '../tables';
 
 const rowsOf = (pieces) => Papa.parse(textOf(pieces), { header: true, skipEmptyLines: true }).data;

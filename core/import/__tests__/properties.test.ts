@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { textOf } from '../../export/pieces';
+import { textOf } from '../../export/__tests__/textOf';
 import { weightsCsv } from '../../export/tables';
 import { weightEntry } from '../../model/entry';
 import { text } from '../../model/fields';

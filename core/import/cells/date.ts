@@ -66,7 +66,7 @@ export function readDate(cell: string): WrittenDate | null {
 const SERIAL_OF_1970 = 25_569;
 
 /** A spreadsheet's serial number or a Unix time, which only a heading can tell from any figure. */
-export function readCountedDate(cell: string): WrittenDate | null {
+function readCountedDate(cell: string): WrittenDate | null {
   const isSerial = /^[2-5]\d{4}([.,]\d+)?$/.test(cell);
   if (!isSerial && !/^1\d{9}(\d{3})?$/.test(cell)) return null;
   const ms = isSerial
@@ -80,6 +80,8 @@ export function readCountedDate(cell: string): WrittenDate | null {
     time: isSerial && time.sinceMidnightMs === 0 ? null : time,
   };
 }
+
+export const readDateOrCount = (cell: string) => readDate(cell) ?? readCountedDate(cell);
 
 const inFull = (year: number) =>
   year > 99 ? year : year + (year < FIRST_YEAR % 100 ? 2000 : 1900);

@@ -1,14 +1,14 @@
 // Reads the date and the weight in one row, from however many cells they are spread over.
 import { unitNamed } from '../../input/unitWords';
+import { remembering } from '../../remembering';
 import { KG_PER } from '../../units';
-import { readCountedDate, readDate, type WrittenDate } from '../cells/date';
+import { readDateOrCount, type WrittenDate } from '../cells/date';
 import { readOffsetMs, readTime } from '../cells/time';
 import { readWeightCell, type WrittenWeight } from '../cells/weight';
 import { means, mentions, speaksOfWeight, unitAmong, wordsOf } from '../cells/words';
 import { cellOf, isBlank } from '../table/columns';
 import type { Table } from '../table/readTable';
 import type { Row } from '../table/rows';
-import { remembering } from '../work';
 import type { Source } from './layout';
 import type { Remainder } from './remainder';
 import type { SkipReason } from './skips';
@@ -65,7 +65,7 @@ export function rowReader(source: Source, table: Table) {
 
   function dateOf(row: Row): WrittenDate | null {
     const cell = cellOf(row, source.date);
-    const date = readDate(cell) ?? readCountedDate(cell);
+    const date = readDateOrCount(cell);
     const year = cellOf(row, source.year) || row.year;
     if (year && date?.figures.length === 2) date.figures.push(Number(year));
     const time = (source.time && readTime(cellOf(row, source.time))) ?? date?.time;

@@ -1,12 +1,13 @@
 // Sorts a table's rows into one series for each pet that the file speaks of.
 import { unguardText } from '../../export/textGuard';
+import { remembering } from '../../remembering';
 import type { WrittenDate } from '../cells/date';
 import type { WrittenWeight } from '../cells/weight';
 import { nameKey } from '../cells/words';
 import { cellOf, isBlank, type Column } from '../table/columns';
 import type { Table } from '../table/readTable';
 import type { Row } from '../table/rows';
-import { eachOf, remembering, type Work } from '../work';
+import { eachOf, type Work } from '../work';
 import type { Source } from './layout';
 import { rowReader } from './rowReader';
 import type { Skip, Skipped } from './skips';

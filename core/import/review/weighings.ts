@@ -1,6 +1,6 @@
 // Turns one pet's rows into the weights to save, and notes what about them deserves a second look.
 import type { MassUnit } from '../../input/unitWords';
-import { characterCount, type Instant } from '../../model/fields';
+import { characterCount, withoutUnstorable, type Instant } from '../../model/fields';
 import { MAX_CHARACTERS } from '../../model/limits';
 import { median, roundTo } from '../../numbers';
 import { KG_PER } from '../../units';
@@ -24,7 +24,7 @@ export type Doubt =
   { kind: 'unlikely'; kg: number } | { kind: 'jump'; line: number; fromKg: number; kg: number };
 
 function noteOf(cell: string) {
-  const note = cell.replace(/[\0\uD800-\uDFFF]/gu, '').trim();
+  const note = withoutUnstorable(cell).trim();
   if (note.length <= MAX_CHARACTERS.note || characterCount(note) <= MAX_CHARACTERS.note) {
     return note || null;
   }

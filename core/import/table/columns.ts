@@ -1,6 +1,6 @@
 // Tells what each column holds, from its heading and a sample of its cells.
 import { isMass, unitNamed, type MassUnit } from '../../input/unitWords';
-import { readCountedDate, readDate } from '../cells/date';
+import { readDate, readDateOrCount } from '../cells/date';
 import { readTime } from '../cells/time';
 import { readWeightCell } from '../cells/weight';
 import {
@@ -73,7 +73,7 @@ function roleOf(words: string[], cells: string[], petNames: string[]): Role {
     cells.length > 0 && cells.filter(test).length >= cells.length / 2;
   const isMeasure = mentions(words, 'otherMeasure');
   const holdsDates = mentions(words, 'date', 'time')
-    ? cells.some((cell) => readDate(cell) ?? readCountedDate(cell))
+    ? cells.some(readDateOrCount)
     : mostly(readDate);
 
   if (mentions(words, 'note')) return 'note';

@@ -1,5 +1,5 @@
 // Finds the table among a file's rows: its headings, if it has any, and where it starts.
-import { readCountedDate, readDate } from '../cells/date';
+import { readDate, readDateOrCount } from '../cells/date';
 import { readWeightCell } from '../cells/weight';
 import { mentions, unitAmong, wordsOf } from '../cells/words';
 import { LEADING_ROWS, type Row } from './rows';
@@ -24,7 +24,7 @@ function headsDates(row: Row, beneath: Row[]) {
   return row.cells.some((heading, column) => {
     if (!isDateHeading(heading)) return false;
     const cells = beneath.map(({ cells: others }) => others[column] ?? '');
-    const firstDate = cells.findIndex((cell) => readDate(cell) ?? readCountedDate(cell));
+    const firstDate = cells.findIndex(readDateOrCount);
     return firstDate >= 0 && !cells.slice(0, firstDate).some(isDateHeading);
   });
 }

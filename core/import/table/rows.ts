@@ -1,7 +1,7 @@
 // Has Papa Parse split text into rows, a stretch at a time, and notes the line that each starts on.
 import Papa from 'papaparse';
 import type { Reading } from '../../input/number';
-import { readCountedDate, readDate } from '../cells/date';
+import { readDateOrCount } from '../cells/date';
 import { readWeightCell } from '../cells/weight';
 import { MAX_ROWS, type FileFault } from '../limits';
 import type { Work } from '../work';
@@ -39,8 +39,7 @@ const formatOf = (separator: string, newline: Newline) =>
 const cellsOf = (data: string[], separator: string) =>
   (separator === LIST ? listCells(data.join('  ')) : data).slice(0, MAX_COLUMNS).map(trimmed);
 
-const isDated = (cells: string[]) =>
-  cells.length > 1 && cells.some((cell) => readDate(cell) ?? readCountedDate(cell));
+const isDated = (cells: string[]) => cells.length > 1 && cells.some(readDateOrCount);
 
 /** Papa's own guess goes by even rows, which a title or a decimal comma upsets. */
 function separatorOf(text: string, newline: Newline) {

@@ -1,6 +1,6 @@
 // An alert about lost weight, with what the owner can do: feed more, or say what explains it.
 import { useTranslation } from 'react-i18next';
-import { isVetsFigure, type Budget } from '@core/coaching/budget';
+import { currentVetsFigure, type Budget } from '@core/coaching/budget';
 import { withCondition } from '@core/coaching/health';
 import { useSubmit } from '@/hooks/useAttempt';
 import { useIsOwner } from '@/hooks/useClient';
@@ -26,7 +26,7 @@ export function LossNotice({ file: { pet, plans }, title, facts, advice, offer }
   const isPregnant = pet.conditions.includes('pregnant');
   const text = [
     facts,
-    plans.slice(-1).some(isVetsFigure) ? t('alerts.tellVet') : advice,
+    currentVetsFigure(plans) ? t('alerts.tellVet') : advice,
     offer.budget && mayManage && t('alerts.feedMore', { kcal }),
     offer.budget && !isOwner && t('alerts.ownerCanRaise', { kcal }),
     isPregnant && t('alerts.unlessBirth'),

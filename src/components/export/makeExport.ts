@@ -5,6 +5,7 @@ import { EXPORTS, type ExportKind } from '@core/export/kinds';
 import { filesIn } from '@core/export/pages';
 import type { PetFiles } from '@core/model/ledger';
 import { sum } from '@core/numbers';
+import { inSlices } from '@/services/inSlices';
 import { startDraft, type Draft } from '@/services/shareFile';
 import { t } from '@/text/i18n';
 
@@ -28,26 +29,9 @@ export interface Made {
   records: number;
 }
 
-const WORK_BETWEEN_FRAMES_MS = 25;
-
 // React Native's signals have no `throwIfAborted`.
 function stopIfCancelled(signal: AbortSignal) {
   if (signal.aborted) throw new Error('The export was cancelled');
-}
-
-async function inSlices<Item>(
-  items: Iterable<Item>,
-  signal: AbortSignal,
-  take: (item: Item) => void,
-) {
-  let sliceStartMs = performance.now();
-  for (const item of items) {
-    take(item);
-    if (performance.now() - sliceStartMs < WORK_BETWEEN_FRAMES_MS) continue;
-    await new Promise((resume) => setTimeout(resume, 0));
-    stopIfCancelled(signal);
-    sliceStartMs = performance.now();
-  }
 }
 
 /** Resolves to the last page. */
@@ -72,7 +56,8 @@ export async function makeExport(job: Job): Promise<Made | null> {
   const { user, household, serverTime } = await fetchRest(job);
 
   const files: PetFiles = {};
-  await inSlices(filesIn(pages), signal, (file) => (files[file.pet.id] = file));
+  await inSlices(filesIn(pages), signal, { onStep: (file) => (files[file.pet.id] = file) });
+  stopIfCancelled(signal);
   const lists = Object.values(files).flatMap((file) =>
     collection.options.map((name) => file[name]),
   );
@@ -83,11 +68,14 @@ export async function makeExport(job: Job): Promise<Made | null> {
   const draft = startDraft(t(`exporting.kinds.${kind}.fileName`, { day }), type);
   let done = 0;
   try {
-    await inSlices(write({ user, household, files }, serverTime), signal, ({ text, records }) => {
-      draft.append(text);
-      done += records;
-      onProgress({ stage: 'writing', done, total });
+    await inSlices(write({ user, household, files }, serverTime), signal, {
+      onStep({ text, records }) {
+        draft.append(text);
+        done += records;
+        onProgress({ stage: 'writing', done, total });
+      },
     });
+    stopIfCancelled(signal);
   } catch (error) {
     draft.discard();
     throw error;

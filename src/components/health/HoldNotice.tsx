@@ -1,7 +1,7 @@
 // Why a pet has no worked-out plan, or should see a vet before following it, and what to do.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isVetsFigure } from '@core/coaching/budget';
+import { currentVetsFigure } from '@core/coaching/budget';
 import { reasonsForVet } from '@core/coaching/health';
 import { hasOutlivedVetsFigure } from '@core/coaching/holds';
 import { isPaused } from '@core/coaching/planHistory';
@@ -50,7 +50,6 @@ export function HoldNotice({ file }: PetProps) {
       </Notice>
     );
   }
-  const isUnseen =
-    pet.conditions.includes('unexplainedLoss') && !plans.slice(-1).some(isVetsFigure);
+  const isUnseen = pet.conditions.includes('unexplainedLoss') && !currentVetsFigure(plans);
   return isUnseen && <Notice icon="vet" text={t('health.lossNoted', pet)} />;
 }

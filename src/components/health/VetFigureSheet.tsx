@@ -1,6 +1,6 @@
 // Takes the daily kcal that a vet gave.
 import { useTranslation } from 'react-i18next';
-import { isVetsFigure } from '@core/coaching/budget';
+import { currentVetsFigure } from '@core/coaching/budget';
 import { vetKcalLimits } from '@core/coaching/holds';
 import { within } from '@core/model/limits';
 import { amountIn } from '@/forms/readers';
@@ -17,7 +17,7 @@ export function VetFigureSheet({ file, onClose }: PetProps & { onClose: () => vo
   const { t } = useTranslation();
   const submit = useSubmit();
   const { pet, plans, weights } = file;
-  const [given, weight] = [plans.slice(-1).find(isVetsFigure), weights.at(-1)];
+  const [given, weight] = [currentVetsFigure(plans), weights.at(-1)];
 
   const { form, submitWith } = useTextForm(
     { kcal: String(given?.dailyKcal ?? '') },

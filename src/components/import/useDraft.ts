@@ -8,8 +8,8 @@ import { readTable, type Table } from '@core/import/table/readTable';
 import { between, type Work } from '@core/import/work';
 import type { Reading } from '@core/input/number';
 import { useClient, useTimeZone } from '@/hooks/useClient';
+import { inSlices } from '@/services/inSlices';
 import { pickText, type PickFault } from '@/services/pickText';
-import { inSlices } from './inSlices';
 
 export interface Draft {
   name: string;
@@ -37,7 +37,11 @@ export function useDraft(pets: Pets) {
   async function run(work: Work<Outcome>) {
     running.current?.abort();
     running.current = new AbortController();
-    const next = await inSlices(work, setProgress, running.current.signal);
+    let furthest = 0;
+    const next = await inSlices(work, running.current.signal, {
+      onStep: (share) => (furthest = Math.max(furthest, share)),
+      onRest: () => setProgress(furthest),
+    });
     if (next) show(next);
   }
 

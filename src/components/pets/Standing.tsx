@@ -31,7 +31,7 @@ export function Standing({ file }: PetProps) {
       ? t('outlook.weighNext', { date: format.longDate(nextDay) })
       : t('outlook.weighToday');
   return (
-    <AppText testID="standing">
+    <AppText>
       {outlook && <AppText kind="proseStrong">{`${t(`outlook.title.${outlook.state}`)} `}</AppText>}
       {[outlook && describeOutlook(file, outlook, units, timeZone), !isSaidElsewhere && next]
         .filter(Boolean)

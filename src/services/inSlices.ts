@@ -1,21 +1,26 @@
 // Does long work a little at a time, leaving the screen free to draw and to take taps.
-import type { Work } from '@core/import/work';
 
 const SLICE_MS = 25;
 
-/** Null if it was called off. Work that ends within one slice reports no progress. */
-export async function inSlices<Result>(
-  work: Work<Result>,
-  onProgress: (share: number) => void,
+interface Watcher<Step> {
+  onStep: (step: Step) => void;
+  /** Never called for work that ends within one slice. */
+  onRest?: () => void;
+}
+
+/** Null if it was called off. */
+export async function inSlices<Step, Result>(
+  work: Iterator<Step, Result, void>,
   calledOff: AbortSignal,
+  { onStep, onRest }: Watcher<Step>,
 ) {
-  let [restsAt, share] = [Date.now() + SLICE_MS, 0];
+  let restsAt = Date.now() + SLICE_MS;
   while (!calledOff.aborted) {
     const step = work.next();
     if (step.done) return step.value;
-    share = Math.max(share, step.value);
+    onStep(step.value);
     if (Date.now() < restsAt) continue;
-    onProgress(share);
+    onRest?.();
     await new Promise((resume) => setTimeout(resume));
     restsAt = Date.now() + SLICE_MS;
   }

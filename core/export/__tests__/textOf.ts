@@ -1,0 +1,1 @@
+export const textOf = (pieces) => Array.from(pieces, ({ text }) => text).join('');

@@ -11,9 +11,10 @@ const MAY_IMPORT = {
   app: ['core', 'src'],
   'index.ts': ['core', 'src'],
   server: ['core'],
+  release: ['core', 'server'],
   dev: ['core', 'src', 'app', 'server'],
-  test: ['core', 'src', 'app', 'server', 'dev'],
-  bench: ['core', 'src', 'app', 'server', 'dev', 'test'],
+  test: ['core', 'src', 'app', 'server', 'release', 'dev'],
+  bench: ['core', 'src', 'app', 'server', 'release', 'dev', 'test'],
 };
 
 const directions = (alsoAllowed) => [

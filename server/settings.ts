@@ -35,6 +35,11 @@ const proxy = z.union([
 const webAddress = (expected: string) =>
   z.url({ protocol: /^https?$/, ...mustBe(expected) }).transform((url) => url.replace(/\/+$/, ''));
 
+/** Where a build has it, beside the server's own folder. */
+const BUILT_WEB_APP = join(__dirname, '../web');
+
+const holdsWebApp = (folder: string) => existsSync(join(folder, 'index.html'));
+
 const variables = z.object({
   DATABASE_URL: z
     .string(mustBe("PostgreSQL's address, such as postgres://user:password@localhost/tuckwell"))
@@ -61,10 +66,7 @@ const variables = z.object({
   WEB_ROOT: z
     .string()
     .transform((folder) => resolve(folder))
-    .refine(
-      (folder) => existsSync(join(folder, 'index.html')),
-      mustBe('a folder made by `expo export`, with an index.html'),
-    )
+    .refine(holdsWebApp, mustBe('a folder made by `npm run export:web`, with an index.html'))
     .optional(),
   TRUSTED_PROXIES: z
     .string()
@@ -113,7 +115,7 @@ export function readSettings(env: Environment) {
     googleClientId: data.GOOGLE_CLIENT_ID,
     host: data.HOST,
     port: data.PORT,
-    webRoot: data.WEB_ROOT,
+    webRoot: data.WEB_ROOT ?? [BUILT_WEB_APP].find(holdsWebApp),
     trustedProxies: data.TRUSTED_PROXIES,
   };
 }

@@ -7,7 +7,7 @@ const isPageNavigation = ({ method, headers }: FastifyRequest) =>
   ['GET', 'HEAD'].includes(method) && headers.accept?.includes('text/html');
 
 export function serveWebApp(app: FastifyInstance, root: string) {
-  app.register(staticFiles, { root });
+  app.register(staticFiles, { root, preCompressed: true });
   // The app is one page that finds its own screen from the address.
   app.setNotFoundHandler((request, reply) => {
     if (isPageNavigation(request)) reply.sendFile('index.html');

@@ -5,6 +5,7 @@ export const STATUS_BY_CODE = {
   invalid: 400,
   /** A sign-in link, code or provider token that is wrong, used or too old. */
   bad_proof: 400,
+  food_limit: 400,
   unauthenticated: 401,
   owner_only: 403,
   not_your_entry: 403,

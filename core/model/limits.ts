@@ -11,6 +11,7 @@ export const SERVINGS: Bounds = { min: 0.01, max: 100 };
 export const ENTRY_KCAL: Bounds = { min: 0, max: 45_000 };
 export const MEALS_PER_DAY: Bounds = { min: 1, max: 4 };
 export const MAX_AGE_YEARS = 35;
+export const MAX_FOODS_PER_PET = 100;
 
 export const MAX_CHARACTERS = { petName: 30, personName: 30, foodName: 60, note: 280 };
 

@@ -1,12 +1,13 @@
 // Adding and editing a food.
-import { invalid } from '../api/errors';
+import { invalid, refusal } from '../api/errors';
 import type { WriteOf } from '../api/writes';
 import { energyDoubt } from '../feeding/believable';
 import { correctedFeeds } from '../feeding/correction';
 import { fillsTheRest } from '../feeding/guide';
 import { kcalIn, kcalPerUnit } from '../feeding/portions';
 import type { FoodDetails } from '../model/food';
-import { refKey, type Change, type Ledger } from '../model/ledger';
+import { refKey, type Change, type Ledger, type PetFile } from '../model/ledger';
+import { MAX_FOODS_PER_PET } from '../model/limits';
 import { requireOwner } from './access';
 import { isOutdated, requireFile, type WriteContext } from './context';
 
@@ -29,6 +30,9 @@ function requireUsableEnergy(food: FoodDetails) {
   }
 }
 
+export const hasRoomForFood = ({ foods }: Pick<PetFile, 'foods'>) =>
+  foods.length < MAX_FOODS_PER_PET;
+
 export function saveFood(
   ledger: Ledger,
   write: WriteOf<'saveFood'>,
@@ -42,6 +46,9 @@ export function saveFood(
   const existing = foods.find(({ id }) => id === food.id);
   if (tombstones.has(refKey({ ...food, collection: 'foods' }))) return [];
   if (isOutdated(write, existing)) return [];
+  if (!existing && !hasRoomForFood({ foods })) {
+    throw refusal('food_limit', `A pet may have up to ${MAX_FOODS_PER_PET} foods`);
+  }
 
   // Two foods that each filled the budget would feed it twice.
   const displaced = fillsTheRest(food)

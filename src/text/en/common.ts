@@ -62,7 +62,18 @@ export const common = {
     week: 'Days of the week',
     backToToday: 'Back to today',
   },
+  webApp: {
+    isNewer: 'A new version is ready.',
+    update: 'Update',
+    install: 'Add to home screen',
+    installHint: 'Opens like any app, with or without a connection',
+    installByHand: 'In your browser’s Share or ⋮ menu, choose Add to Home Screen.',
+  },
   deadEnd: {
+    food_limit: {
+      title: 'No room for another food',
+      text: 'Delete one that this pet no longer eats. The meals logged with it are kept.',
+    },
     pregnant: {
       title: 'Not during a pregnancy',
       text: 'A body check cannot tell fat from a litter. Do it after the birth.',

@@ -58,6 +58,7 @@ export const problems = {
     owner_only: 'Only the household’s owner can do this.',
     not_your_entry: 'You can change only the entries that you logged.',
     pet_limit: 'The household has no room for another pet.',
+    food_limit: 'That pet has no room for another food. Delete one that it no longer eats.',
     assessment_limit: 'The household has used its free body checks.',
     member_limit: 'That household has no free place. Ask its owner to make room.',
     pet_read_only: 'That pet is read-only, as the household has no room for it on Free.',

@@ -5,7 +5,9 @@ import { startApp } from '@/startApp';
 import { apiUrl } from '@/services/apiUrl';
 import { createBrowserSignIn } from '@/services/browserSignIn';
 import { createDeviceClient } from '@/services/deviceClient';
+import { startWebApp } from '@/services/startWebApp';
 
+startWebApp();
 startApp({
   client: createDeviceClient(apiUrl(), crashReporter),
   reportError: crashReporter.reportError,

@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="dark" />
     <meta name="referrer" content="no-referrer" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/maskable.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

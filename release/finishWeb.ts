@@ -1,4 +1,7 @@
 // The last step of `npm run export:web`: what Expo's export leaves to us.
 import { precompress } from './precompress';
+import { writeServiceWorker } from './serviceWorker';
 
-void precompress(process.argv[2] ?? 'dist/web');
+const [folder = 'dist/web'] = process.argv.slice(2);
+
+void writeServiceWorker(folder).then(() => precompress(folder));

@@ -1,4 +1,4 @@
-// Draws the icons and the splash in assets/ from the mark: npx tsx dev/artwork/renderIcons.ts
+// Draws the icons and the splash from the mark: npx tsx dev/artwork/renderIcons.ts
 import { chromium } from '@playwright/test';
 import { mark } from '@/components/drawings/art/mark';
 import { pathProps, type Shape } from '@/components/drawings/art/shapes';
@@ -16,14 +16,18 @@ interface Icon {
 }
 
 const ICONS: Icon[] = [
-  { file: 'icon.png', pixels: 1024, share: 0.66, groundRadius: '0' },
+  { file: 'assets/icon.png', pixels: 1024, share: 0.66, groundRadius: '0' },
   // Android may mask all but a centred circle, 66/108 of the picture across.
-  { file: 'adaptive-icon.png', pixels: 1024, share: 0.44 },
+  { file: 'assets/adaptive-icon.png', pixels: 1024, share: 0.44 },
   // Android masks the splash with a circle too.
-  { file: 'splash.png', pixels: 1024, share: 0.72 },
-  { file: 'favicon.png', pixels: 96, share: 0.8, groundRadius: '20%' },
+  { file: 'assets/splash.png', pixels: 1024, share: 0.72 },
+  { file: 'assets/favicon.png', pixels: 96, share: 0.8, groundRadius: '20%' },
   // Android's status bar takes only an icon's outline.
-  { file: 'notification-icon.png', pixels: 96, share: 0.96, isAllWhite: true },
+  { file: 'assets/notification-icon.png', pixels: 96, share: 0.96, isAllWhite: true },
+  { file: 'public/icons/192.png', pixels: 192, share: 0.7, groundRadius: '20%' },
+  { file: 'public/icons/512.png', pixels: 512, share: 0.7, groundRadius: '20%' },
+  // A home screen may mask all but a centred circle, four fifths of the picture across.
+  { file: 'public/icons/maskable.png', pixels: 512, share: 0.56, groundRadius: '0' },
 ];
 
 function pathMarkup(shape: Shape) {
@@ -55,7 +59,7 @@ async function renderIcons() {
     for (const icon of ICONS) {
       const page = await browser.newPage({ viewport: { width: icon.pixels, height: icon.pixels } });
       await page.setContent(pageMarkup(icon));
-      await page.screenshot({ path: `assets/${icon.file}`, omitBackground: true });
+      await page.screenshot({ path: icon.file, omitBackground: true });
     }
   } finally {
     await browser.close();

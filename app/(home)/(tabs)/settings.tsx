@@ -4,6 +4,7 @@ import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { AccountRows } from '@/components/settings/AccountRows';
 import { DataRows } from '@/components/settings/DataRows';
 import { HouseholdRows } from '@/components/settings/HouseholdRows';
+import { InstallRow } from '@/components/settings/InstallRow';
 import { ProfileRows } from '@/components/settings/ProfileRows';
 import { ProRows } from '@/components/settings/ProRows';
 import { Page } from '@/components/shell/Page';
@@ -18,6 +19,7 @@ export default function Settings() {
       <Section label={t('household.you')}>
         <ProfileRows />
         <ReminderRow />
+        <InstallRow />
       </Section>
       <Section label={t('tabs.household')}>
         <HouseholdRows />

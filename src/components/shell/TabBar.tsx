@@ -8,6 +8,7 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Tappable } from '../ui/Tappable';
 import { TapShield } from './TapShield';
+import { UpdateNotice } from './UpdateNotice';
 
 const TABS = [
   { route: 'my-pets', label: 'tabs.pets', icon: 'pets' },
@@ -21,6 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
     <TapShield>
+      <UpdateNotice />
       <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {TABS.map(({ route, label, icon }) => {
           const isActive = state.routes[state.index]?.name === route;

@@ -1,7 +1,7 @@
-// app.json, with what depends on the build's Sentry settings.
+// app.json, with what depends on the build's settings.
 const DSN = /^https?:\/\/\w+@[\w.-]+(:\d+)?(\/[\w.-]+)*\/\d+$/;
 
-module.exports = ({ config }) => {
+function withSentry(config) {
   const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
   // Sentry would take a mistyped one in silence, and report nothing.
   if (dsn && !DSN.test(dsn)) {
@@ -15,4 +15,24 @@ module.exports = ({ config }) => {
     url: process.env.SENTRY_URL,
   };
   return { ...config, plugins: [...config.plugins, ['@sentry/react-native/expo', account]] };
-};
+}
+
+/** Claims the web app's invite and sign-in links. Phones allow that only over https. */
+function withLinks(config) {
+  const address = process.env.APP_URL || process.env.EXPO_PUBLIC_API_URL;
+  if (!address?.startsWith('https://')) return config;
+  const host = new URL(address).hostname;
+  const filter = {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: config.extra.linkPaths.map((path) => ({ scheme: 'https', host, path })),
+  };
+  return {
+    ...config,
+    ios: { ...config.ios, associatedDomains: [`applinks:${host}`] },
+    android: { ...config.android, intentFilters: [filter] },
+  };
+}
+
+module.exports = ({ config }) => withLinks(withSentry(config));

@@ -80,6 +80,6 @@ module.exports = defineConfig(
   },
   {
     files: ['**/__tests__/**'],
-    rules: { 'import/no-restricted-paths': directions(['dev', 'test']) },
+    rules: { 'import/no-restricted-paths': directions(['release', 'dev', 'test']) },
   },
 );

@@ -1,5 +1,6 @@
 // The production entry: the app with its real services.
 import '@expo/metro-runtime';
+import '@/services/withoutEval';
 import { crashReporter } from '@/services/crash/deviceReporter';
 import { startApp } from '@/startApp';
 import { apiUrl } from '@/services/apiUrl';

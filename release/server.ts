@@ -21,6 +21,7 @@ export async function bundleServer(release: string) {
     external: ['pg-native'],
   });
   await cp('server/db/migrations', join(outdir, 'migrations'), { recursive: true });
+  await cp('.env.example', join(release, '.env.example'));
   const manifest = { name, version, private: true, engines, scripts: SCRIPTS };
   await writeFile(join(release, 'package.json'), JSON.stringify(manifest, null, 2));
 }

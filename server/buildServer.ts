@@ -6,20 +6,15 @@ import type { Providers } from './auth/providers/provider';
 import { sweepExpired } from './auth/sweep';
 import { HOUR_MS, MINUTE_MS, type Clock } from './clock';
 import { databaseOn } from './db/database';
-import { requireSession } from './http/bearer';
 import { sendError, sendNotFound, sendUnreadableRequest } from './http/errors';
-import { privateLogger, type LoggerOptions } from './http/logging';
-import { applyZodSchemas } from './http/schemas';
+import { OneLineARequest, privateLogger, type LoggerOptions } from './http/logging';
+import { sendSecurityHeaders } from './http/securityHeaders';
 import { drainOnClose } from './http/shutdown';
-import { serveWebApp } from './http/webApp';
+import { webApp } from './http/webApp';
 import type { Mailer } from './mail/mailer';
 import type { PurchaseVerifier } from './pro/purchases';
-import { openRoutes } from './routes/open';
-import { peopleRoutes } from './routes/people';
-import { providerRoutes } from './routes/providers';
-import { readRoutes } from './routes/reads';
-import { subscriptionRoutes } from './routes/subscription';
-import { writeRoutes } from './routes/writes';
+import { apiRoutes } from './routes/api';
+import { appLinkRoutes } from './routes/appLinks';
 import type { Services } from './services';
 import type { ServerSettings } from './settings';
 import { Announcer } from './sync/announcer';
@@ -46,10 +41,13 @@ const MAX_BODY_BYTES = 2 * 1024 * 1024;
 function runBackgroundWork(app: FastifyInstance, services: Services) {
   let stopListening: (() => Promise<void>) | undefined;
   let sweeping: NodeJS.Timeout | undefined;
+  let swept: Promise<void> | undefined;
 
   app.addHook('onReady', (done) => {
     stopListening = listenForNews(services);
-    sweeping = setInterval(() => void sweepExpired(services), HOUR_MS);
+    // At once too, or a process that is restarted often would never get to it.
+    swept = sweepExpired(services);
+    sweeping = setInterval(() => void (swept = sweepExpired(services)), HOUR_MS);
     done();
   });
   app.addHook('preClose', (done) => {
@@ -59,7 +57,7 @@ function runBackgroundWork(app: FastifyInstance, services: Services) {
   });
   app.addHook('onClose', async () => {
     await services.announcer.close();
-    await stopListening?.();
+    await Promise.all([stopListening?.(), swept]);
   });
 }
 
@@ -68,6 +66,7 @@ export function buildServer(parts: ServerParts): FastifyInstance {
   const { pool, mailer, providers = {}, purchaseVerifier, clock, settings, logger } = parts;
   const app = Fastify({
     logger: logger ? privateLogger(logger) : false,
+    logController: new OneLineARequest(),
     trustProxy: settings.trustedProxies ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 2 * MINUTE_MS,
@@ -90,6 +89,7 @@ export function buildServer(parts: ServerParts): FastifyInstance {
   };
 
   app.setErrorHandler(sendError);
+  sendSecurityHeaders(app, settings.appUrl);
   drainOnClose(app);
   runBackgroundWork(app, services);
 
@@ -100,20 +100,10 @@ export function buildServer(parts: ServerParts): FastifyInstance {
     maxAge: 7200,
     strictPreflight: false,
   });
-  app.register(async (api) => {
-    applyZodSchemas(api);
-    await api.register(openRoutes, services);
-    await api.register(providerRoutes, services);
-    await api.register(async (signedIn) => {
-      requireSession(signedIn, services);
-      await signedIn.register(readRoutes, services);
-      await signedIn.register(writeRoutes, services);
-      await signedIn.register(peopleRoutes, services);
-      await signedIn.register(subscriptionRoutes, services);
-    });
-  });
+  app.register(apiRoutes, services);
+  appLinkRoutes(app, settings);
 
-  if (settings.webRoot) serveWebApp(app, settings.webRoot);
+  if (settings.webRoot) app.register(webApp, { root: settings.webRoot });
   else app.setNotFoundHandler(sendNotFound);
   return app;
 }

@@ -28,7 +28,7 @@ async function serve() {
     },
     clock: systemClock,
     settings,
-    logger: { level: 'info' },
+    logger: { level: settings.logLevel },
   });
   const toldToStop = new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);

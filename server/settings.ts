@@ -15,6 +15,11 @@ export interface ServerSettings {
   webRoot?: string;
   /** The proxies whose `X-Forwarded-For` is believed. */
   trustedProxies?: string[];
+  /** From one person, or one address that has not signed in, to one process. */
+  requestsPerMinute?: number;
+  /** With these, iOS and Android are told that the app may open our links. */
+  appleTeamId?: string;
+  androidFingerprints?: string[];
   /** The most records, pets aside, in one page of a pull. */
   syncPageSize?: number;
 }
@@ -31,6 +36,14 @@ const proxy = z.union([
   z.cidrv4(),
   z.cidrv6(),
 ]);
+
+const listOf = (item: z.ZodType, expected: string) =>
+  z
+    .string()
+    .transform((list) => list.split(',').map((part) => part.trim()))
+    .refine((parts) => parts.every((part) => item.safeParse(part).success), mustBe(expected));
+
+const fingerprint = z.string().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/i);
 
 const webAddress = (expected: string) =>
   z.url({ protocol: /^https?$/, ...mustBe(expected) }).transform((url) => url.replace(/\/+$/, ''));
@@ -68,14 +81,20 @@ const variables = z.object({
     .transform((folder) => resolve(folder))
     .refine(holdsWebApp, mustBe('a folder made by `npm run export:web`, with an index.html'))
     .optional(),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform((list) => list.split(',').map((item) => item.trim()))
-    .refine(
-      (items) => items.every((item) => proxy.safeParse(item).success),
-      mustBe('addresses or ranges with commas between, such as loopback,10.0.0.0/8'),
-    )
+  TRUSTED_PROXIES: listOf(
+    proxy,
+    'addresses or ranges with commas between, such as loopback,10.0.0.0/8',
+  ).optional(),
+  REQUESTS_PER_MINUTE: z.coerce.number(mustBe('a whole number above 0')).int().min(1).optional(),
+  LOG_LEVEL: z.enum(['info', 'warn', 'error'], mustBe('info, warn or error')).default('info'),
+  APPLE_TEAM_ID: z
+    .string(mustBe("the ten letters and digits of your Apple team's ID"))
+    .regex(/^[A-Z\d]{10}$/)
     .optional(),
+  ANDROID_CERT_SHA256: listOf(
+    fingerprint,
+    'SHA-256 fingerprints such as 14:6D:E9:…, with commas between',
+  ).optional(),
 });
 
 const httpsDomain = z.url({ protocol: /^https$/, hostname: z.regexes.domain });
@@ -85,6 +104,8 @@ const environment = variables.refine(
     !APPLE_CLIENT_ID || httpsDomain.safeParse(API_URL ?? APP_URL).success,
   { path: ['API_URL'], error: 'must be an https address with a domain name, for Apple to answer' },
 );
+
+export const SETTING_NAMES = Object.keys(variables.shape);
 
 type Environment = Record<string, string | undefined>;
 
@@ -117,5 +138,9 @@ export function readSettings(env: Environment) {
     port: data.PORT,
     webRoot: data.WEB_ROOT ?? [BUILT_WEB_APP].find(holdsWebApp),
     trustedProxies: data.TRUSTED_PROXIES,
+    requestsPerMinute: data.REQUESTS_PER_MINUTE,
+    logLevel: data.LOG_LEVEL,
+    appleTeamId: data.APPLE_TEAM_ID,
+    androidFingerprints: data.ANDROID_CERT_SHA256?.map((print) => print.toUpperCase()),
   };
 }

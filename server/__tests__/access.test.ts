@@ -55,6 +55,7 @@ let daysImported = 0;
 
 const ROUTES = [
   ['GET /health', OPEN],
+  ['GET /health/live', OPEN],
   ['POST /auth/email', OPEN, () => ({ body: { email: newAddress() } })],
   [
     'POST /auth/session',

@@ -1,13 +1,17 @@
-// Starting up: the settings, the migrations, and the production entry as a process of its own.
+// Starting up: the settings, the migrations, and the built server as a process of its own.
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres';
+import { bundleServer } from '../../release/server';
 import { startSmtp } from '../../test/support/smtp';
 import { createPool } from '../db/database';
 import { migrate } from '../db/migrate';
-import { readSettings } from '../settings';
+import { readSettings, SETTING_NAMES } from '../settings';
 import { client, newAddress, refused, times } from './support/harness';
 
 const SETTINGS = {
@@ -23,18 +27,15 @@ function emptyDatabase() {
   return ensureDatabase(name);
 }
 
+// Outside the checkout, where there are no packages to fall back on and no developer's .env.
+const release = mkdtempSync(join(tmpdir(), 'tuckwell-release-'));
+await bundleServer(release);
+afterAll(() => rmSync(release, { recursive: true }));
+
 function runMain(settings) {
-  // Empty values keep a developer's own .env out of the test.
-  const unset = {
-    HOST: '',
-    WEB_ROOT: '',
-    TRUSTED_PROXIES: '',
-    API_URL: '',
-    APPLE_CLIENT_ID: '',
-    GOOGLE_CLIENT_ID: '',
-  };
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
-    env: { ...process.env, ...SETTINGS, ...unset, PORT: '0', ...settings },
+  const child = spawn(process.execPath, ['server/main.js'], {
+    cwd: release,
+    env: { PGPASSWORD: process.env.PGPASSWORD, ...SETTINGS, PORT: '0', ...settings },
   });
   onTestFinished(() => void child.kill());
   const main = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
@@ -61,6 +62,10 @@ it.each([
   ['PORT', '70000'],
   ['WEB_ROOT', 'server'],
   ['TRUSTED_PROXIES', 'loopback,true'],
+  ['REQUESTS_PER_MINUTE', '0'],
+  ['LOG_LEVEL', 'loud'],
+  ['APPLE_TEAM_ID', 'app.tuckwell'],
+  ['ANDROID_CERT_SHA256', '14:6D:E9'],
 ])('names %s when it is %s', (name, value) => {
   expect(() => readSettings({ ...SETTINGS, [name]: value })).toThrow(`${name} must be`);
 });
@@ -73,6 +78,11 @@ it.each(['http://api.tuckwell.test', 'https://localhost', 'https://127.0.0.1'])(
     expect(() => readSettings({ ...withApple, API_URL })).toThrow('API_URL must be an https');
   },
 );
+
+it.each(['.env.example', 'docs/hosting.md'])('has every setting in %s', (file) => {
+  const text = readFileSync(file, 'utf8');
+  expect(SETTING_NAMES.filter((name) => !text.includes(name))).toEqual([]);
+});
 
 it('exits naming every setting that is missing', async () => {
   const main = runMain({ DATABASE_URL: '', SMTP_URL: '' });
@@ -109,4 +119,11 @@ it('serves from an empty database, says when SMTP is down, and stops on a signal
 
   main.child.kill('SIGTERM');
   expect(await main.exitCode).toBe(0);
+  const lines = main.output.trim().split('\n');
+  expect(lines.map((line) => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({
+      req: { method: 'POST', route: '/auth/email' },
+      res: { statusCode: 503 },
+    }),
+  );
 });

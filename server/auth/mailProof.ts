@@ -20,7 +20,9 @@ export async function sendMailProof(services: Services, { email, opens }: MailRe
 
   const token = randomToken();
   const code = randomCode('0123456789', MAIL_CODE_LENGTH);
-  const link = `${opens === 'app' ? 'tuckwell://' : `${settings.appUrl}/`}sign-in?token=${token}`;
+  // Some mail apps strip the app's own scheme, so it is only for phones that need it.
+  const needsScheme = opens === 'app' && !(settings.appleTeamId && settings.androidFingerprints);
+  const link = `${needsScheme ? 'tuckwell://' : `${settings.appUrl}/`}sign-in?token=${token}`;
   const { id } = await db
     .insert(signInMails)
     .values({

@@ -1,5 +1,10 @@
 // Keeps tokens, codes, addresses, names and notes out of the log, by listing what may go in.
-import type { FastifyLoggerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyLoggerOptions,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 
 export type LoggerOptions = Pick<FastifyLoggerOptions, 'level' | 'stream'>;
 
@@ -33,3 +38,14 @@ export const privateLogger = (options: LoggerOptions): FastifyLoggerOptions => (
     err: withoutValues,
   },
 });
+
+/** Fastify would write one as a request comes in, and another as it is answered. */
+export class OneLineARequest extends LogController {
+  override incomingRequest = () => undefined;
+
+  override requestCompleted(err: Error | null | undefined, req: FastifyRequest, res: FastifyReply) {
+    const line = { req, res, responseTime: res.elapsedTime };
+    if (err) res.log.error({ ...line, err }, 'request errored');
+    else res.log.info(line, 'request completed');
+  }
+}

@@ -8,29 +8,47 @@ import {
   urlAfterCallback,
   urlAfterStart,
 } from '../auth/providers/redirects';
-import type { Routes } from '../http/schemas';
+import { clientAddress } from '../http/rateLimit';
+import { gives, type Routes } from '../http/schemas';
+
+const REDIRECT = { 303: z.undefined() };
 
 export const providerRoutes: Routes = (app, services, done) => {
   // Only here: any site can post a form, and the rest of the API takes none.
   app.register(formBody);
-  app.addHook('onRequest', (_request, reply, next) => {
-    reply.header('Cache-Control', 'no-store');
-    next();
-  });
 
-  app.get('/auth/providers', { schema: { response: { 200: providerList } } }, () => ({
+  app.get('/auth/providers', gives(providerList, 'The providers that are set up'), () => ({
     providers: providerName.options.filter((name) => services.providers[name]),
   }));
 
   app.get(
     '/auth/providers/:name',
-    { schema: { params: z.object({ name: providerName }), querystring: providerStart } },
-    async ({ params, query, ip }, reply) =>
-      reply.redirect(await urlAfterStart(services, params.name, query, ip), 303),
+    {
+      schema: {
+        summary: 'Go to a provider, to sign in',
+        params: z.object({ name: providerName }),
+        querystring: providerStart,
+        response: REDIRECT,
+      },
+    },
+    async (request, reply) => {
+      const { params, query } = request;
+      const url = await urlAfterStart(services, params.name, query, clientAddress(request));
+      return reply.redirect(url, 303);
+    },
   );
 
-  app.post(CALLBACK_PATH, { schema: { body: callbackForm } }, ({ body }, reply) =>
-    reply.redirect(urlAfterCallback(services.settings, body), 303),
+  app.post(
+    CALLBACK_PATH,
+    {
+      schema: {
+        summary: "Pass a provider's answer on to the app",
+        consumes: ['application/x-www-form-urlencoded'],
+        body: callbackForm,
+        response: REDIRECT,
+      },
+    },
+    ({ body }, reply) => reply.redirect(urlAfterCallback(services.settings, body), 303),
   );
   done();
 };

@@ -1,4 +1,6 @@
-import { expect, test } from './fixtures';
+// The twelve acceptance checks, against the production build.
+import { expect, test } from './builtFixtures';
+import { printedPages } from './paper';
 
 test('1: a new account sees the empty pet list and Add pet', async ({ newPhone }) => {
   const phone = await newPhone();
@@ -162,35 +164,70 @@ test('9: a second member on the free tier meets the paywall', async ({ ann, sam,
   await expect(sams.button('Invite someone')).toHaveCount(0);
 });
 
-test('12: when Pro ends, extra pets are read-only, adjustment stops and data is kept', async ({
-  ann,
-  addPet,
-  server,
-  time,
-  phoneOf,
-}) => {
-  await server.grantPro(ann.user.householdId, '2027-03-20T00:00:00.000Z');
-  await addPet('Rex');
-  time.passHours(7 * 24);
-  const phone = await phoneOf(ann);
-  await phone.logWeight('20');
-  await phone.sees('144 g → 136 g');
+test.describe('after four weeks', () => {
+  test.use({ daysAgo: 28 });
 
-  time.passHours(7 * 24);
-  await phone.page.reload();
-  await phone.tap('Choose a pet');
-  await phone.answer(/^Rex/);
-  await phone.logWeight('20.2');
-  await expect.poll(() => ann.stored('weights')).toHaveLength(4);
-  await phone.sees('0 of 560 kcal');
-  expect((await ann.stored('plans')).filter(({ review }) => review)).toHaveLength(1);
+  test('10: a free card has a watermark, and a Pro card has none', async ({
+    ann,
+    phoneOf,
+    server,
+  }) => {
+    await ann.weighEvery(14, ann.petId, 19.6, 19.2);
+    const phone = await phoneOf(ann);
+    await phone.page.goto(`/pet/${ann.petId}/card`);
+    await phone.sees('Made with Tuckwell');
+    await server.grantPro(ann.user.householdId);
+    await phone.seesNo('Made with Tuckwell');
+    const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Share')]);
+    expect(file.suggestedFilename()).toMatch(/^Biscuit Tuckwell .*\.png$/);
+  });
 
-  await phone.tap(/^Biscuit/);
-  await phone.sees('nothing can be logged or changed for Biscuit');
-  await phone.sees('530 kcal a day');
-  await expect(phone.button(/Log weight|Edit details/)).toHaveCount(0);
-  await phone.tap('Open the chart');
-  await expect(phone.entries).toHaveCount(2);
-  await phone.page.goto(`/log?petId=${ann.petId}`);
-  await phone.sees('This pet is read-only');
+  test('11: a report for 3 months lists weights, scores and plan versions', async ({
+    ann,
+    phoneOf,
+    server,
+  }) => {
+    await ann.weighEvery(14, ann.petId, 19.6, 19.2);
+    await server.grantPro(ann.user.householdId);
+    const phone = await phoneOf(ann, 'Pets');
+    await phone.tap(/^Biscuit/);
+    await phone.tap(/^Vet report/);
+    await phone.sees(/^19.2\skg$/);
+    const report = (await printedPages(phone)).join(' ');
+    for (const text of [
+      '19.6 kg −0.4 kg',
+      '19.2 kg −0.4 kg',
+      '8 of 9 · Over ideal',
+      '2 560 kcal',
+    ]) {
+      expect(report).toContain(text);
+    }
+  });
+
+  test('12: when Pro ends, extra pets are read-only, adjustment stops and data is kept', async ({
+    ann,
+    addPet,
+    phoneOf,
+    server,
+  }) => {
+    await server.grantPro(ann.user.householdId);
+    const rex = await addPet('Rex');
+    await ann.weighEvery(28, rex, 20);
+    const steps = async () => (await ann.stored('plans')).filter(({ review }) => review);
+    expect(await steps()).toMatchObject([{ petId: rex, dailyKcal: 530 }]);
+
+    const phone = await phoneOf(ann);
+    await server.endPro(ann.user.householdId);
+    await phone.tap('Choose a pet');
+    await phone.answer(/^Biscuit/);
+    await phone.logWeight('20');
+    await expect.poll(() => ann.stored('weights')).toHaveLength(4);
+    expect(await steps()).toHaveLength(1);
+
+    await phone.tap(/^Rex/);
+    await phone.sees('nothing can be logged or changed for Rex');
+    await phone.sees('530 kcal a day');
+    await phone.tap('Open the chart');
+    await expect(phone.entries).toHaveCount(2);
+  });
 });

@@ -33,7 +33,7 @@ const NEWS = [0, 130, 1080, 690];
 const PET = [680, 430, 980, 690];
 const CURVE = [150, 770, 930, 1050];
 
-test('10: a free card has a watermark, and a Pro card has none', async ({
+test('the picture of a free card has a watermark, and that of a Pro card none', async ({
   ann,
   newPhone,
   server,

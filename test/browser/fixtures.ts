@@ -62,8 +62,8 @@ export const test = base.extend({
   },
 
   /** Someone who acts through the API, to set a scene or to be the other end of one. */
-  async person({ server, time }, provide) {
-    await provide(async (displayName, preferences = { timeZone: 'Europe/London' }) => {
+  async person({ server, time, timezoneId }, provide) {
+    await provide(async (displayName, preferences = { timeZone: timezoneId }) => {
       const email = `${displayName.toLowerCase()}@example.com`;
       const { token, user } = await server.signIn(email, preferences);
       const api = createHttpBackend(server.url).as(token);

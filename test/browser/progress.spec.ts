@@ -41,3 +41,36 @@ test('each person sees a celebration once, on any device, and it leads to the ca
   await annsOther.sees(/^First 5%6 Apr 2027$/);
   await expect(annsOther.page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('when Pro runs out, extra pets are read-only, adjustment stops and data is kept', async ({
+  ann,
+  addPet,
+  server,
+  time,
+  phoneOf,
+}) => {
+  await server.grantPro(ann.user.householdId, '2027-03-20T00:00:00.000Z');
+  await addPet('Rex');
+  time.passHours(7 * 24);
+  const phone = await phoneOf(ann);
+  await phone.logWeight('20');
+  await phone.sees('144 g → 136 g');
+
+  time.passHours(7 * 24);
+  await phone.page.reload();
+  await phone.tap('Choose a pet');
+  await phone.answer(/^Rex/);
+  await phone.logWeight('20.2');
+  await expect.poll(() => ann.stored('weights')).toHaveLength(4);
+  await phone.sees('0 of 560 kcal');
+  expect((await ann.stored('plans')).filter(({ review }) => review)).toHaveLength(1);
+
+  await phone.tap(/^Biscuit/);
+  await phone.sees('nothing can be logged or changed for Biscuit');
+  await phone.sees('530 kcal a day');
+  await expect(phone.button(/Log weight|Edit details/)).toHaveCount(0);
+  await phone.tap('Open the chart');
+  await expect(phone.entries).toHaveCount(2);
+  await phone.page.goto(`/log?petId=${ann.petId}`);
+  await phone.sees('This pet is read-only');
+});

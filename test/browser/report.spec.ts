@@ -23,7 +23,7 @@ async function twelveWeeks({ ann, time, server }) {
   await server.grantPro(ann.user.householdId);
 }
 
-test('11: a report for 3 months is a PDF that lists weights, scores and plan versions', async ({
+test('a report for 3 months is a PDF that lists weights, scores and plan versions', async ({
   ann,
   phoneOf,
   server,

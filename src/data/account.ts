@@ -11,6 +11,7 @@ import type { Cancel } from './ports';
 import { createReplica, type Replica } from './replica';
 import { CREDENTIALS_KEY, parseJson, queuePrefix, remindersKey } from './stored';
 import { startSync, type Sync } from './sync/startSync';
+import { PATIENCE_MS, waitOut } from './sync/waitOut';
 import { oneAtATime } from './tasks';
 import { StorageFailure } from './types';
 
@@ -87,8 +88,10 @@ export function createAccount(context: Context) {
   }
 
   /** With no network the token is only forgotten, and lapses on the server by itself. */
-  const revoke = (signedIn: SignedIn | null) =>
-    void signedIn?.backend.endSession().catch(() => undefined);
+  function revoke(signedIn: SignedIn | null) {
+    if (!signedIn) return;
+    waitOut(context, () => signedIn.backend.endSession(), PATIENCE_MS.job).catch(() => undefined);
+  }
 
   function signedIn() {
     if (!current) throw refusal('unauthenticated', 'Nobody is signed in');

@@ -3,6 +3,7 @@ import { createAccount, type SignedIn } from './account';
 import { createContext } from './context';
 import type { Ports } from './ports';
 import type { Replica } from './replica';
+import { PATIENCE_MS, waitOut } from './sync/waitOut';
 import type { Client } from './types';
 
 export function createClient(ports: Ports): Client {
@@ -14,10 +15,15 @@ export function createClient(ports: Ports): Client {
     await change(replica).finally(sync.sendSoon);
   }
 
-  async function askServer<Result>(ask: (signedIn: SignedIn) => Promise<Result>) {
+  async function askServer<Result>(
+    ask: (signedIn: SignedIn) => Promise<Result>,
+    patienceMs = PATIENCE_MS.job,
+    cancelled: AbortSignal[] = [],
+  ) {
     const signedIn = account.signedIn();
+    const signals = [signedIn.sync.stopped, ...cancelled];
     try {
-      return await ask(signedIn);
+      return await waitOut(context, () => ask(signedIn), patienceMs, signals);
     } catch (error) {
       await account.noteFailure(signedIn.token, error);
       throw error;
@@ -27,10 +33,11 @@ export function createClient(ports: Ports): Client {
   const askAndPull = <Result>(change: (signedIn: SignedIn) => Promise<Result>) =>
     askServer(async (signedIn) => {
       const result = await change(signedIn);
+      const { pullNow, stopped } = signedIn.sync;
       // The change is made, so a pull that fails is no reason to say that it was not.
-      await signedIn.sync.pullNow().catch(() => undefined);
+      await waitOut(context, pullNow, PATIENCE_MS.tap, [stopped]).catch(() => undefined);
       return result;
-    });
+    }, PATIENCE_MS.tap);
 
   /** The queue goes first, since it was written for the household as it is now. */
   const changeHousehold = <Result>(change: (signedIn: SignedIn) => Promise<Result>) =>
@@ -50,7 +57,7 @@ export function createClient(ports: Ports): Client {
     fetchIntake: (petId, period) =>
       askServer(({ sync, backend }) => sync.sendAll().then(() => backend.intake(petId, period))),
     fetchExportPage: (query, signal) =>
-      askServer(({ backend }) => backend.exportPage(query, signal)),
+      askServer(({ backend }) => backend.exportPage(query, signal), PATIENCE_MS.job, [signal]),
     syncNow: () => askServer(({ sync }) => sync.sendAll().then(sync.pullNow)),
 
     requestSignInMail: (request) => ports.backend.requestSignInMail(request),

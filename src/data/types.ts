@@ -45,6 +45,8 @@ export interface Client {
   submit(...intents: Intent[]): Promise<void>;
   retry(writeId: string): Promise<void>;
   discard(writeId: string): Promise<void>;
+
+  // These wait out a 429, for up to ten minutes.
   /** Fetches feeding older than the device keeps. */
   loadFeeds(span: FeedSpan): Promise<void>;
   /** Asks the server what a pet ate, once the queue has been sent. Needs Pro. */

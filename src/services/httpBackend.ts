@@ -1,7 +1,7 @@
-// The backend over HTTP. A reply counts only if it has the shape that our server gives it.
+// The backend over HTTP. But for a proxy's limits, a reply counts only in our server's own shape.
 import type { z } from 'zod';
 import { session } from '@core/api/auth';
-import { errorReply, Refusal, STATUS_BY_CODE } from '@core/api/errors';
+import { errorReply, refusal, Refusal, STATUS_BY_CODE } from '@core/api/errors';
 import { exportPage } from '@core/api/export';
 import { intake } from '@core/api/intake';
 import { newInvite } from '@core/api/invites';
@@ -14,6 +14,9 @@ import { callFor } from './writeCalls';
 const TIMEOUT_MS = 15_000;
 /** For calls that may carry hundreds of records over a poor connection, or wait on a mail server. */
 const SLOW_TIMEOUT_MS = 45_000;
+
+/** A proxy that is set up wrongly must not silence the app for days. */
+const MAX_RETRY_AFTER_SECONDS = 3600;
 
 export interface Call {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -44,7 +47,7 @@ async function exchange(apiUrl: string, token: string | undefined, call: Call) {
       cache: 'no-store',
       signal: controller.signal,
     });
-    return { status: response.status, text: await response.text() };
+    return { status: response.status, headers: response.headers, text: await response.text() };
   }
 
   const timer = setTimeout(abort, timeoutMs);
@@ -61,11 +64,26 @@ async function exchange(apiUrl: string, token: string | undefined, call: Call) {
   }
 }
 
-function failureOf(status: number, text: string) {
+/** `Retry-After` holds seconds or a date, which is read against the sender's own clock. */
+function secondsToWait(headers: Headers) {
+  const asked = headers.get('Retry-After') ?? '';
+  const nowMs = Date.parse(headers.get('Date') ?? '') || Date.now();
+  const seconds = /^\d+$/.test(asked) ? Number(asked) : (Date.parse(asked) - nowMs) / 1000;
+  return seconds > 0 ? Math.min(Math.ceil(seconds), MAX_RETRY_AFTER_SECONDS) : undefined;
+}
+
+function failureOf(status: number, headers: Headers, text: string) {
   const problem = parseJson(errorReply, text)?.error;
-  return problem && problem.code !== 'server_error' && STATUS_BY_CODE[problem.code] === status
-    ? new Refusal(problem)
-    : new Unreachable({ status });
+  if (problem && problem.code !== 'server_error' && STATUS_BY_CODE[problem.code] === status) {
+    return new Refusal(problem);
+  }
+  // A proxy in front has limits of its own, and words them in its own way.
+  if (status === STATUS_BY_CODE.throttled) {
+    const retryAfterSeconds = secondsToWait(headers);
+    return new Refusal({ code: 'throttled', message: 'Too many requests', retryAfterSeconds });
+  }
+  if (status === STATUS_BY_CODE.too_large) return refusal('too_large', 'The body is too large');
+  return new Unreachable({ status });
 }
 
 /** Makes a function that calls the server. With no `reply` schema, it expects a 204. */
@@ -73,8 +91,8 @@ export function createRequest(apiUrl: string, token?: string) {
   function request(call: Call): Promise<void>;
   function request<Reply>(call: Call, reply: z.ZodType<Reply>): Promise<Reply>;
   async function request(call: Call, reply?: z.ZodType): Promise<unknown> {
-    const { status, text } = await exchange(apiUrl, token, call);
-    if (status !== (reply ? 200 : 204)) throw failureOf(status, text);
+    const { status, headers, text } = await exchange(apiUrl, token, call);
+    if (status !== (reply ? 200 : 204)) throw failureOf(status, headers, text);
     try {
       return reply?.parse(JSON.parse(text));
     } catch (cause) {

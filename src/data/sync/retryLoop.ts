@@ -1,10 +1,8 @@
 // Repeats a step until it is stopped, backing off with jitter while the step fails.
-import { Refusal } from '@core/api/errors';
+import { Refusal, type Problem } from '@core/api/errors';
 import { Unreachable } from '@/services/backend';
 import type { Ports } from '../ports';
-
-const FIRST_BACKOFF_MS = 1000;
-const MAX_BACKOFF_MS = 30_000;
+import { delayAfter, isThrottle, pause } from './waitOut';
 
 export interface Turn {
   /** The last turn left nothing to do, and nobody has asked for another. */
@@ -22,23 +20,25 @@ export const untilAborted = (signal: AbortSignal) =>
     else signal.addEventListener('abort', () => resolve());
   });
 
+export type RetryLoop = ReturnType<typeof createRetryLoop>;
+
 export function createRetryLoop(ports: Ports, step: Step, onFailure: (error: unknown) => void) {
   const waiters: { resolve: () => void; reject: (error: unknown) => void }[] = [];
   let alarm = new AbortController();
-  let throttle: Refusal | null = null;
+  let throttle: { problem: Problem; untilMs: number } | null = null;
   let isStopped = false;
 
   async function backOff(failures: number, error: unknown) {
     if (isStopped) return;
-    // The server asked for this wait, so nothing but stopping cuts it short.
-    throttle = error instanceof Refusal && error.problem.code === 'throttled' ? error : null;
-    if (throttle) alarm = new AbortController();
-    const askedMs = (throttle?.problem.retryAfterSeconds ?? 0) * 1000;
-    const ceilingMs = Math.min(MAX_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** (failures - 1));
-    const jitteredMs = (ceilingMs * (1 + ports.random())) / 2;
-    const cancel = ports.clock.after(askedMs + jitteredMs, () => alarm.abort());
-    await untilAborted(alarm.signal);
-    cancel();
+    const delayMs = delayAfter(error, failures, ports.random);
+    if (isThrottle(error)) {
+      // The server asked for this wait, so nothing but stopping cuts it short.
+      const askedMs = (error.problem.retryAfterSeconds ?? 0) * 1000;
+      throttle = { problem: error.problem, untilMs: ports.clock.nowMs() + askedMs };
+      alarm = new AbortController();
+    }
+    await pause(ports, delayMs, [alarm.signal]);
+    alarm.abort();
     throttle = null;
   }
 
@@ -72,7 +72,12 @@ export function createRetryLoop(ports: Ports, step: Step, onFailure: (error: unk
 
     /** Resolves once a turn begun after this call has caught up, and rejects if one fails. */
     catchUp() {
-      if (isStopped || throttle) return Promise.reject(throttle ?? new Unreachable());
+      if (isStopped) return Promise.reject(new Unreachable());
+      if (throttle) {
+        const leftMs = throttle.untilMs - ports.clock.nowMs();
+        const retryAfterSeconds = Math.max(1, Math.ceil(leftMs / 1000));
+        return Promise.reject(new Refusal({ ...throttle.problem, retryAfterSeconds }));
+      }
       return new Promise<void>((resolve, reject) => {
         waiters.push({ resolve, reject });
         wake();

@@ -11,8 +11,9 @@ import { queuePrefix } from '../stored';
 import { oneAtATime } from '../tasks';
 import { reportingFailures } from './failures';
 import { createPullStep } from './pullStep';
-import { createRetryLoop } from './retryLoop';
+import { createRetryLoop, type RetryLoop } from './retryLoop';
 import { createSendStep } from './sendStep';
+import { isThrottle } from './waitOut';
 
 export type Sync = ReturnType<typeof startSync>;
 
@@ -25,17 +26,19 @@ export function startSync(
   const { store, show, serverClock, reportError } = context;
   const backend = reportingFailures(server, context.reportSyncFailure);
   const inTurn = oneAtATime();
-  let isStopped = false;
+  const stopping = new AbortController();
+  const stopped = stopping.signal;
 
   /** The first answer after a silence ends the other loop's back-off too. */
   function noteAnswer(otherLoop: { wake: () => void }) {
-    if (isStopped || store.getState().online) return;
+    if (stopped.aborted || store.getState().online) return;
     show({ online: true });
     otherLoop.wake();
   }
 
-  function onFailure(error: unknown) {
-    if (isStopped) return;
+  function onFailure(error: unknown, otherLoop: { wake: () => void }) {
+    if (stopped.aborted) return;
+    if (isThrottle(error)) noteAnswer(otherLoop);
     if (error instanceof Unreachable) show({ online: false });
     else if (error instanceof Refusal) onRefusal(error);
     else reportError(error);
@@ -56,8 +59,16 @@ export function startSync(
     if (confirmed && hasReached(confirmed, receipt)) puller.wake();
   }
 
-  const sender = createRetryLoop(context, createSendStep(backend, replica, onReceipt), onFailure);
-  const puller = createRetryLoop(context, createPullStep(pull, replica, sender.wake), onFailure);
+  const sender: RetryLoop = createRetryLoop(
+    context,
+    createSendStep(backend, replica, onReceipt),
+    (error) => onFailure(error, puller),
+  );
+  const puller: RetryLoop = createRetryLoop(
+    context,
+    createPullStep(pull, replica, sender.wake),
+    (error) => onFailure(error, sender),
+  );
 
   const sendWhatIsOnDisk = () => void replica.queue.load().catch(reportError).then(sender.wake);
   const watches = [
@@ -72,7 +83,7 @@ export function startSync(
 
   async function loadFeeds(span: FeedSpan): Promise<void> {
     const confirmed = replica.confirmed();
-    if (!confirmed || isStopped) throw new Unreachable();
+    if (!confirmed || stopped.aborted) throw new Unreachable();
     const gap = firstGap(confirmed.feedSpans, span);
     if (!gap) return;
     const { feeds } = await backend.feedHistory(gap);
@@ -81,12 +92,13 @@ export function startSync(
   }
 
   return {
+    stopped,
     sendSoon: sender.wake,
     sendAll: () => sender.catchUp(),
     pullNow: () => puller.catchUp(),
     loadFeeds: (span: FeedSpan) => inTurn(() => loadFeeds(span)),
     stop() {
-      isStopped = true;
+      stopping.abort();
       for (const cancel of watches) cancel?.();
       puller.stop();
       sender.stop();

@@ -12,8 +12,10 @@ async function serve(listener: RequestListener) {
   return `http://127.0.0.1:${server.address().port}`;
 }
 
-const answering = async (status: number, body: string) =>
-  createHttpBackend(await serve((_, reply) => reply.writeHead(status).end(body))).as('token');
+const answering = async (status: number, body: string, headers = {}) =>
+  createHttpBackend(await serve((_, reply) => reply.writeHead(status, headers).end(body))).as(
+    'token',
+  );
 
 const problem = (code: string) => JSON.stringify({ error: { code, message: 'No' } });
 
@@ -37,6 +39,25 @@ it.each([
 ])('passes on the reason in a %d of ours', async (status, error) => {
   const backend = await answering(status, JSON.stringify({ error }));
   await expect(backend.createInvite()).rejects.toMatchObject({ name: 'Refusal', problem: error });
+});
+
+it.each([
+  [{ 'Retry-After': '42' }, 42],
+  [{ 'Retry-After': 'Fri, 01 Jan 2021 00:02:00 GMT', Date: 'Fri, 01 Jan 2021 00:00:30 GMT' }, 90],
+  [{ 'Retry-After': 'Fri, 01 Jan 2021 00:02:00 GMT' }, undefined],
+  [{ 'Retry-After': '31536000' }, 3600],
+  [{ 'Retry-After': 'soon' }, undefined],
+  [{}, undefined],
+])("heeds a proxy's 429 with %j", async (headers, retryAfterSeconds) => {
+  const backend = await answering(429, '<html>Too Many Requests</html>', headers);
+  await expect(backend.createInvite()).rejects.toMatchObject({
+    problem: { code: 'throttled', retryAfterSeconds },
+  });
+});
+
+it("takes a proxy's 413 as ours, so that a batch is halved and the queue goes on", async () => {
+  const backend = await answering(413, '<html>Request Entity Too Large</html>');
+  await expect(backend.writeEntries([])).rejects.toHaveProperty('problem.code', 'too_large');
 });
 
 it.each([

@@ -60,8 +60,12 @@ export function withFaults(inner: Backend) {
     createSession: faulty('createSession', inner.createSession),
     as(token: string): SignedInBackend {
       const signedIn = inner.as(token);
-      const calls = Object.entries({ ...signedIn, pull: cuttable(signedIn) });
-      return Object.fromEntries(calls.map(([name, call]) => [name, faulty(name, call)]));
+      const whole = { ...signedIn, pull: cuttable(signedIn) };
+      const calls = Object.entries(whole) as [CallName, (...args: never[]) => Promise<unknown>][];
+      return {
+        ...whole,
+        ...Object.fromEntries(calls.map(([name, call]) => [name, faulty(name, call)])),
+      };
     },
 
     /** Every call so far, failed ones included. */

@@ -3,7 +3,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { randomLcg } from 'd3-random';
 import { Client } from 'pg';
 import { createHttpBackend } from '@/services/httpBackend';
@@ -101,9 +101,8 @@ async function play(scenario: Scenario, setUp: RealServer, afterwards: Undo[]) {
   async function strike(kind: Fault['kind']): Promise<Fault> {
     await sleep(500 + 500 * random());
     const giveUpAtMs = performance.now() + GIVE_UP_MS;
-    while (traffic.inFlight.writes === 0 && performance.now() < giveUpAtMs) await nextTurn();
-    // Long enough for the write to be anywhere between the phone and its commit.
-    await sleep(4 * random());
+    // Looking every few milliseconds catches a write anywhere between its phone and its answer.
+    while (traffic.inFlight.writes === 0 && performance.now() < giveUpAtMs) await sleep(2);
     const [inFlight, struckAtMs] = [{ ...traffic.inFlight }, performance.now()];
     await (kind === 'kill' ? server.stop('SIGKILL') : db.query(CUT_CONNECTIONS));
     const resumed = showAMealInEach(households, struckAtMs);

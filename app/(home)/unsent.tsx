@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyBowl } from '@/components/drawings/EmptyBowl';
 import { Page } from '@/components/shell/Page';
 import { FailedWriteCard } from '@/components/sync/FailedWriteCard';
+import { UnreadableWriteCard } from '@/components/sync/UnreadableWriteCard';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
 import { Empty } from '@/components/ui/Placeholder';
@@ -11,9 +12,10 @@ import { links } from '@/links';
 export default function Unsent() {
   const { t } = useTranslation();
   const failed = useClientState((state) => state.failed);
+  const unreadable = useClientState((state) => state.unreadable);
   return (
     <Page title={t('sync.unsentTitle')} back={links.today}>
-      {failed.length === 0 ? (
+      {failed.length + unreadable.length === 0 ? (
         <Empty
           picture={<EmptyBowl width={120} />}
           title={t('sync.noneTitle')}
@@ -21,7 +23,10 @@ export default function Unsent() {
         />
       ) : (
         <Column gap="md">
-          <AppText>{t('sync.unsentIntro')}</AppText>
+          {unreadable.map((item) => (
+            <UnreadableWriteCard key={item.writeId} {...item} />
+          ))}
+          {failed.length > 0 && <AppText>{t('sync.unsentIntro')}</AppText>}
           {failed.map((item) => (
             <FailedWriteCard key={item.write.writeId} {...item} />
           ))}

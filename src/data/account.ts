@@ -1,22 +1,17 @@
 // Who is signed in on this device. A token is stored and used only together with its user's id,
 // so a queue can never be sent as someone else's.
-import { z } from 'zod';
 import type { Session } from '@core/api/auth';
 import { refusal, Refusal } from '@core/api/errors';
-import { id } from '@core/model/fields';
 import type { SignedInBackend } from '@/services/backend';
 import { clearOtherCaches } from './cache/diskCache';
 import { NO_RECORDS, type Context } from './context';
+import { createCredentialsKeeper, type Credentials } from './credentials';
 import type { Cancel } from './ports';
 import { createReplica, type Replica } from './replica';
-import { CREDENTIALS_KEY, parseJson, queuePrefix, remindersKey } from './stored';
+import { CREDENTIALS_KEY, queuePrefix, remindersKey } from './stored';
 import { startSync, type Sync } from './sync/startSync';
 import { PATIENCE_MS, waitOut } from './sync/waitOut';
 import { oneAtATime } from './tasks';
-import { StorageFailure } from './types';
-
-const credentials = z.object({ token: z.string(), userId: id });
-type Credentials = z.infer<typeof credentials>;
 
 export interface SignedIn extends Credentials {
   backend: SignedInBackend;
@@ -25,14 +20,13 @@ export interface SignedIn extends Credentials {
 }
 
 export function createAccount(context: Context) {
-  const { storage, tokenVault, store, show, reportError } = context;
+  const { storage, unstored, store, show, reportError } = context;
+  const credentials = createCredentialsKeeper(context);
   const inTurn = oneAtATime();
   let current: SignedIn | null = null;
   let isRunning = false;
   let isDeleting = false;
   let stopWatching: Cancel | undefined;
-
-  const readVault = async () => parseJson(credentials, await tokenVault.read());
 
   async function open({ token, userId }: Credentials) {
     const backend = context.backend.as(token);
@@ -63,7 +57,7 @@ export function createAccount(context: Context) {
   async function followVault() {
     try {
       await become(
-        await readVault(),
+        await credentials.read(),
         store.getState().session === 'expired' ? 'expired' : 'signedOut',
       );
     } catch (error) {
@@ -75,9 +69,9 @@ export function createAccount(context: Context) {
 
   /** Another tab may have signed in since, and then its token stays and this tab follows it. */
   async function leave(token: string, session: 'signedOut' | 'expired') {
-    const stored = await readVault().catch(reportError);
+    const stored = await credentials.read().catch(reportError);
     const newer = stored && stored.token !== token ? stored : null;
-    if (!newer) await tokenVault.clear().catch(reportError);
+    if (!newer) await credentials.clear();
     await become(newer, session);
   }
 
@@ -91,6 +85,12 @@ export function createAccount(context: Context) {
   function revoke(signedIn: SignedIn | null) {
     if (!signedIn) return;
     waitOut(context, () => signedIn.backend.endSession(), PATIENCE_MS.job).catch(() => undefined);
+  }
+
+  async function forgetUser(userId: string) {
+    const prefix = queuePrefix(userId);
+    for (const key of unstored.keys()) if (key.startsWith(prefix)) unstored.delete(key);
+    await storage.remove([...(await storage.keys(prefix)), remindersKey(userId)]);
   }
 
   function signedIn() {
@@ -123,9 +123,7 @@ export function createAccount(context: Context) {
       await inTurn(async () => {
         const previous = current;
         const stored = { token, userId: user.id };
-        await tokenVault.write(JSON.stringify(stored)).catch((cause: unknown) => {
-          throw new StorageFailure({ cause });
-        });
+        await credentials.write(stored);
         await become(stored, 'signedOut');
         revoke(previous);
       });
@@ -145,8 +143,7 @@ export function createAccount(context: Context) {
       try {
         await backend.deleteAccount();
         await inTurn(() => leave(token, 'signedOut'));
-        const queued = await storage.keys(queuePrefix(userId));
-        await storage.remove([...queued, remindersKey(userId)]).catch(reportError);
+        await forgetUser(userId).catch(reportError);
       } finally {
         isDeleting = false;
       }

@@ -3,16 +3,25 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Ports } from './ports';
 import { createServerClock } from './serverClock';
+import { createStorageNews } from './storageNews';
 import type { ClientState } from './types';
 
 export type Context = ReturnType<typeof createContext>;
 
-export const NO_RECORDS = { ledger: null, pending: [], failed: [], feedSpans: [] };
+export const NO_RECORDS = {
+  ledger: null,
+  pending: [],
+  failed: [],
+  unreadable: [],
+  unstoredCount: 0,
+  feedSpans: [],
+};
 
 export function createContext(ports: Ports) {
   const store = createStore<ClientState>(() => ({
     session: 'starting',
     online: true,
+    storageNews: [],
     ...NO_RECORDS,
   }));
 
@@ -22,5 +31,13 @@ export function createContext(ports: Ports) {
     if (!shallow(state, { ...state, ...changes })) store.setState(changes);
   }
 
-  return { ...ports, store, show, serverClock: createServerClock(ports) };
+  return {
+    ...ports,
+    store,
+    show,
+    serverClock: createServerClock(ports),
+    storageNews: createStorageNews(store),
+    /** Queued writes that the disk would not take, by key. Like the queue, they outlast a sign-out. */
+    unstored: new Map<string, string>(),
+  };
 }

@@ -53,6 +53,7 @@ export function createClient(ports: Ports): Client {
     submit: (...intents) => changeQueue((replica) => replica.submit(intents)),
     retry: (writeId) => changeQueue((replica) => replica.retry(writeId)),
     discard: (writeId) => changeQueue((replica) => replica.discard(writeId)),
+    dismiss: context.storageNews.dismiss,
     loadFeeds: (span) => askServer(({ sync }) => sync.loadFeeds(span)),
     fetchIntake: (petId, period) =>
       askServer(({ sync, backend }) => sync.sendAll().then(() => backend.intake(petId, period))),

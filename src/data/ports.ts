@@ -7,7 +7,7 @@ export type Cancel = () => void;
 
 export interface KeyValueStorage {
   keys(prefix: string): Promise<string[]>;
-  /** In the order of `keys`, with null for one that is not there. */
+  /** In the order of `keys`, with null for one that is not there and '' for one that is damaged. */
   read(keys: string[]): Promise<(string | null)[]>;
   /** Not atomic: a failure or a crash may leave some of the pairs written. */
   write(pairs: [key: string, value: string][]): Promise<void>;

@@ -6,7 +6,7 @@ import type { FeedEntry } from '@core/model/entry';
 import { refKey } from '@core/model/ledger';
 import { recordsNamedBy } from '@core/rules/scope';
 import { Unreachable } from '@/services/backend';
-import { createDiskCache } from './cache/diskCache';
+import { createCacheKeeper } from './cache/cacheKeeper';
 import type { Context } from './context';
 import { hasReached, withHistory, withNews, type Confirmed } from './ledger/confirmed';
 import { keepIfEqual } from './ledger/keepUnchanged';
@@ -20,11 +20,10 @@ export type Replica = ReturnType<typeof createReplica>;
 
 export function createReplica(context: Context, userId: string) {
   const { serverClock, newId, reportError } = context;
-  const cache = createDiskCache(context.storage, userId);
-  const queue = createWriteQueue(context, userId, publish);
+  const cache = createCacheKeeper(context, userId);
+  const queue = createWriteQueue(context, userId, cache.makeRoomFor, publish);
   let isOpen = false;
   let confirmed: Confirmed | null = null;
-  let saved: Confirmed | null = null;
   let view: View | null = null;
   /** What `view` was made from, so that it is played again only when that changes. */
   let basis: { confirmed: Confirmed | null; writes: Write[] } = { confirmed, writes: [] };
@@ -47,6 +46,8 @@ export function createReplica(context: Context, userId: string) {
       ledger: view?.ledger ?? null,
       pending: keepIfEqual(shown.pending, pending),
       failed: keepIfEqual(shown.failed, failed),
+      unreadable: keepIfEqual(shown.unreadable, queue.unreadable()),
+      unstoredCount: queue.at('waiting').filter(queue.isOnlyInMemory).length,
       feedSpans: keepIfEqual(shown.feedSpans, confirmed?.feedSpans ?? []),
     });
   }
@@ -58,13 +59,12 @@ export function createReplica(context: Context, userId: string) {
     return { ...records, tombstones: records.tombstones.filter((key) => named.has(key)) };
   }
 
-  /** A write leaves the disk only after a cache that holds its effects has reached it. */
+  /** A write leaves the disk only once no cache there lacks its effects. */
   const persist = coalesced(async () => {
     const records = confirmed;
     const pulled = new Set(queue.at('pulled'));
     if (!isOpen || !records) return;
-    if (records !== saved) await cache.save(withNeededTombstones(records), serverClock.now());
-    saved = records;
+    if (!(await cache.save(records, withNeededTombstones))) return;
     await queue.remove(queue.at('pulled').filter((item) => pulled.has(item)));
   });
 
@@ -72,7 +72,7 @@ export function createReplica(context: Context, userId: string) {
   async function receive(news: SyncPage) {
     if (!isOpen) return;
     if (confirmed && confirmed.ledger.household.id !== news.household.id) {
-      confirmed = saved = null;
+      confirmed = null;
       cache.clear().catch(reportError);
     }
     if (!news.more) {
@@ -93,7 +93,8 @@ export function createReplica(context: Context, userId: string) {
     const outcome = withIntents(view, intents, serverClock.now(), newId);
     view = outcome.view;
     basis = { ...basis, writes: [...basis.writes, ...outcome.writes] };
-    await queue.append(outcome.writes);
+    // The cache may have been given up to make room, and may fit again in what is left.
+    await queue.append(outcome.writes).finally(() => void persist().catch(reportError));
   }
 
   function failedWithDependents(writeId: string) {
@@ -109,7 +110,10 @@ export function createReplica(context: Context, userId: string) {
     receive,
     submit,
     retry: (writeId: string) => queue.retry(failedWithDependents(writeId)),
-    discard: (writeId: string) => queue.remove(failedWithDependents(writeId)),
+    discard: (writeId: string) =>
+      queue.unreadable().some((write) => write.writeId === writeId)
+        ? queue.discardUnreadable(writeId)
+        : queue.remove(failedWithDependents(writeId)),
 
     addHistory(span: FeedSpan, feeds: FeedEntry[]) {
       confirmed &&= withHistory(confirmed, span, feeds);
@@ -119,7 +123,7 @@ export function createReplica(context: Context, userId: string) {
     async load() {
       // The queue first: a write that another tab takes from it meanwhile is then in the cache.
       await queue.load().catch(reportError);
-      confirmed = saved = (await cache.load().catch(reportError)) ?? null;
+      confirmed = (await cache.load().catch(reportError)) ?? null;
     },
 
     open() {
@@ -130,8 +134,9 @@ export function createReplica(context: Context, userId: string) {
     /** Resolves once what was on its way to the disk has arrived. */
     async close() {
       isOpen = false;
-      await cache.idle();
       await queue.idle();
+      await cache.idle();
+      context.storageNews.withdraw('nearlyFull', 'full', 'cacheUnreadable');
     },
   };
 }

@@ -1,9 +1,14 @@
 // The device's clock, corrected by the server's, so that edits from two phones compare fairly.
 import { z } from 'zod';
+import { DAY_MS } from '@core/days';
 import type { Instant } from '@core/model/fields';
 import { within } from '@core/model/limits';
 import type { Ports } from './ports';
 import { CLOCK_OFFSET_KEY, parseJson } from './stored';
+
+const CENTURY_MS = 36_525 * DAY_MS;
+/** A clock may be reset to 1970. Past that, the figure is damaged, and may make no date at all. */
+const storedOffset = z.int().min(-CENTURY_MS).max(CENTURY_MS);
 
 export type ServerClock = ReturnType<typeof createServerClock>;
 
@@ -15,7 +20,7 @@ export function createServerClock({ clock, storage, reportError }: Ports) {
 
     async load() {
       const [text] = await storage.read([CLOCK_OFFSET_KEY]);
-      offsetMs = parseJson(z.int(), text) ?? offsetMs;
+      offsetMs = parseJson(storedOffset, text) ?? offsetMs;
     },
 
     /**

@@ -16,6 +16,21 @@ export interface FailedWrite {
   problem: Problem;
 }
 
+export interface UnreadableWrite {
+  writeId: string;
+  madeAt: Instant | null;
+}
+
+export type StorageNews =
+  /** Room was made by keeping less of the cache. */
+  | 'nearlyFull'
+  /** The cache cannot be saved. */
+  | 'full'
+  /** Not even the sign-in can be stored. */
+  | 'blocked'
+  | 'cacheUnreadable'
+  | 'signInUnreadable';
+
 export interface ClientState {
   /** `expired` is signed out by the server, with the queue kept for the same user's return. */
   session: 'starting' | 'signedOut' | 'expired' | 'signedIn';
@@ -24,6 +39,12 @@ export interface ClientState {
   /** Writes that the server has not yet acknowledged, oldest first. */
   pending: Write[];
   failed: FailedWrite[];
+  /** Queued writes that are damaged, or are from a later version of the app. */
+  unreadable: UnreadableWrite[];
+  /** How many of `pending` are only in memory, and would be lost if the app were closed. */
+  unstoredCount: number;
+  /** What the person has yet to dismiss, newest first. */
+  storageNews: StorageNews[];
   online: boolean;
   /** The days whose feeding is all in `ledger`. The span that reaches today ends far in the future. */
   feedSpans: FeedSpan[];
@@ -39,12 +60,15 @@ export interface Client {
   newId(): string;
 
   /**
-   * Shows the writes in `ledger` at once and resolves when they are on disk. Rejects, changing
-   * nothing, with a `Refusal` if a rule forbids any of them or a `StorageFailure` if the disk does.
+   * Shows the writes in `ledger` at once and resolves when they are queued. Rejects, changing
+   * nothing, with a `Refusal` if a rule forbids any of them, or a `StorageFailure` if there is
+   * neither room on the disk nor a connection.
    */
   submit(...intents: Intent[]): Promise<void>;
   retry(writeId: string): Promise<void>;
+  /** Takes a failed or an unreadable write. */
   discard(writeId: string): Promise<void>;
+  dismiss(news: StorageNews): void;
 
   // These wait out a 429, for up to ten minutes.
   /** Fetches feeding older than the device keeps. */

@@ -4,6 +4,7 @@ import type { User } from '@core/model/household';
 import { ALL_OFF, reminderChoices, type ReminderChoices } from '@core/reminders/choices';
 import { parseJson, remindersKey } from '@/data/stored';
 import { StorageFailure } from '@/data/types';
+import { useLostReminders } from './lostReminders';
 import { storage } from './storage';
 
 export type Chooser = Pick<User, 'id' | 'householdId'>;
@@ -17,8 +18,10 @@ const stored = z.object({
 });
 
 export async function loadChoices({ id, householdId }: Chooser) {
-  const [text] = await storage.read([remindersKey(id)]);
+  const key = remindersKey(id);
+  const [text = null] = await storage.read([key]);
   const found = parseJson(stored, text);
+  useLostReminders.setState({ key: text !== null && !found ? key : null });
   return found?.householdId === householdId ? found.choices : ALL_OFF;
 }
 
@@ -27,4 +30,5 @@ export async function saveChoices({ id, householdId }: Chooser, choices: Reminde
   await storage.write([[remindersKey(id), text]]).catch((cause: unknown) => {
     throw new StorageFailure({ cause });
   });
+  useLostReminders.setState({ key: null });
 }

@@ -15,13 +15,26 @@ export class Disk {
   readonly values = new Map<string, string>();
   readonly watchers = new Set<(key: string, writer: KeyValueStorage) => void>();
   usedBytes = 0;
+  totalBytes = ANDROID_LIMITS.totalBytes;
+  /** While set, every access throws, as in some private windows. */
+  isBlocked = false;
   /** Replace it to make some or all changes fail. A removal has no value. */
   allows = (key: string, value?: string) => true;
 
+  private open() {
+    if (this.isBlocked) throw new Error('Access is denied');
+    return this.values;
+  }
+
+  read(key: string) {
+    return this.open().get(key) ?? null;
+  }
+
   change(key: string, value?: string) {
-    const usedBytes = this.usedBytes + sizeOf(key, value) - sizeOf(key, this.values.get(key));
+    const usedBytes = this.usedBytes + sizeOf(key, value) - sizeOf(key, this.open().get(key));
     const fits =
-      usedBytes <= ANDROID_LIMITS.totalBytes && sizeOf(key, value) <= ANDROID_LIMITS.valueBytes;
+      usedBytes <= Math.max(this.totalBytes, this.usedBytes) &&
+      sizeOf(key, value) <= ANDROID_LIMITS.valueBytes;
     if (!fits || !this.allows(key, value)) throw new Error('The disk is full');
     if (value === undefined) this.values.delete(key);
     else this.values.set(key, value);
@@ -30,7 +43,7 @@ export class Disk {
 
   /** Sorted, since a real store does not keep the order of writing. */
   keys(prefix: string) {
-    return [...this.values.keys()].filter((key) => key.startsWith(prefix)).sort();
+    return [...this.open().keys()].filter((key) => key.startsWith(prefix)).sort();
   }
 }
 
@@ -46,7 +59,7 @@ function storageOn(disk: Disk, process: { isAlive: boolean }) {
   }
   const storage: KeyValueStorage = {
     keys: async (prefix) => disk.keys(prefix),
-    read: async (keys) => keys.map((key) => disk.values.get(key) ?? null),
+    read: async (keys) => keys.map((key) => disk.read(key)),
     write: change,
     remove: (keys) => change(keys.map((key) => [key])),
     watch(prefix, listener) {
@@ -90,7 +103,7 @@ export function createDevice(backend: Backend, options: DeviceOptions = {}) {
       backend: network,
       storage,
       tokenVault: {
-        read: async () => disk.values.get(CREDENTIALS_KEY) ?? null,
+        read: async () => disk.read(CREDENTIALS_KEY),
         write: (secret) => storage.write([[CREDENTIALS_KEY, secret]]),
         clear: () => storage.remove([CREDENTIALS_KEY]),
       },
@@ -103,7 +116,7 @@ export function createDevice(backend: Backend, options: DeviceOptions = {}) {
       clock: { ...clock, nowMs: () => clock.nowMs() + clockErrorMs },
       newId,
       random,
-      reportError: (error) => errors.push(error),
+      reportError: (error) => void errors.push(error),
       reportSyncFailure: (failure) => syncFailures.push(failure),
     });
     return { process, client };

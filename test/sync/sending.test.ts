@@ -117,11 +117,14 @@ it('changes nothing when a rule or a schema refuses one of several writes', asyn
   expect(ana.state).toBe(before);
 });
 
-it('takes back, and never sends, writes that the disk took only some of', async () => {
+it('takes back, and never sends, writes that the disk took only some of offline', async () => {
   const { ana, petId, feedsOn } = await createHome();
+  ana.goOffline();
+  await pass();
   let room = 1;
   ana.disk.allows = (_, value) => !value || room-- > 0;
   await expect(ana.client.submit(logMeal(petId), logMeal(petId))).rejects.toThrow(StorageFailure);
+  ana.goOnline();
   await pass();
   expect([...feedsOn(ana), ...queueKeys(ana), ...callsTo(ana, ...WRITES)]).toEqual([]);
 });

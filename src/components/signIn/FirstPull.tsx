@@ -10,6 +10,9 @@ export function FirstPull() {
   const { t } = useTranslation();
   const client = useClient();
   const isOnline = useClientState(({ online }) => online);
+  const wasDamaged = useClientState(({ storageNews }) => storageNews.includes('cacheUnreadable'));
+  const waiting = useClientState(({ pending }) => pending.length);
+  const why = t(wasDamaged ? 'sync.waitingAgainText' : 'sync.waitingText');
   return (
     <Page
       footer={
@@ -28,7 +31,7 @@ export function FirstPull() {
         <Empty
           picture={<EmptyBowl width={120} />}
           title={t('sync.waitingTitle')}
-          text={t('sync.waitingText')}
+          text={waiting > 0 ? `${why} ${t('sync.keptToSend', { count: waiting })}` : why}
         />
       )}
     </Page>

@@ -1,5 +1,4 @@
 // Says that a pet's totals hold writes that the rest of the household cannot see yet.
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { petIdOf } from '@core/rules/scope';
 import { useClientState } from '@/hooks/useClient';
@@ -7,18 +6,14 @@ import { space } from '@/theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
+import { useHasLasted } from './useHasLasted';
 
-/** A write that goes straight through should not make the tag flicker. */
 const PATIENCE_MS = 800;
 
 function Tag() {
   const { t } = useTranslation();
   const isOnline = useClientState(({ online }) => online);
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useHasLasted(PATIENCE_MS);
 
   if (isOnline && !isSlow) return null;
   return (

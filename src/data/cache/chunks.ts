@@ -1,5 +1,4 @@
 // Cuts pets' records into chunks named by their content, and reads them back.
-import { str as crc32 } from 'crc-32';
 import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 import { feedEntry, weightEntry } from '@core/model/entry';
@@ -9,6 +8,7 @@ import type { PetFile, PetFiles } from '@core/model/ledger';
 import { milestone } from '@core/model/milestone';
 import { assessment } from '@core/model/pet';
 import { plan } from '@core/model/plan';
+import { checksum } from '../checksum';
 import { parseJson } from '../stored';
 import { columns, firstRowOf, fromColumns, toColumns } from './columns';
 
@@ -36,17 +36,17 @@ export interface Chunk {
   bytes: number;
 }
 
-const checksum = (text: string) => `${(crc32(text) >>> 0).toString(36)}.${text.length}`;
-
 /** Never under the size in UTF-8, where a code unit takes three bytes at most. */
 export const bytesOf = (text: string) => text.length + 2 * (text.match(/[^ -~]/g)?.length ?? 0);
 
-const chunksByFirstRecord = new WeakMap<ListItem, Chunk>();
+const chunksByFirstRecord = new WeakMap<object, Omit<Chunk, 'bytes'> & { bytes?: number }>();
 
 function chunkOf(list: ListName, records: [ListItem, ...ListItem[]]): Chunk {
   const [first] = records;
   const known = chunksByFirstRecord.get(first);
-  if (known && dequal(known.records, records)) return known;
+  if (known && dequal(known.records, records)) {
+    return { ...known, bytes: (known.bytes ??= bytesOf(known.text)) };
+  }
   const text = JSON.stringify(toColumns(records));
   const name = `${first.petId}/${list}/${checksum(text)}`;
   const chunk = { name, list, records, text, bytes: bytesOf(text) };
@@ -89,7 +89,7 @@ export function readChunkInto(files: PetFiles, name: string, text: string | null
   const file = files[petId];
   const list = listName.safeParse(listText).data;
   const packed = text && checksum(text) === sum ? parseJson(columns, text) : null;
-  if (!file || !list || !packed) return false;
+  if (!file || !list || !text || !packed) return false;
 
   const first = SCHEMAS[list].safeParse(firstRowOf(packed)).data;
   // A field that the model has gained since the chunk was stored takes its default.
@@ -97,5 +97,8 @@ export function readChunkInto(files: PetFiles, name: string, text: string | null
   if (!first || !dequal(first, records[0])) return false;
   const held: unknown[] = file[list];
   held.push(...records);
+  // Saving these records again then writes nothing, which a full disk relies on.
+  const chunk = { name, list, text, records: file[list].slice(-records.length) };
+  if (records[0]) chunksByFirstRecord.set(records[0], chunk);
   return true;
 }

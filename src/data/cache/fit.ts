@@ -16,7 +16,8 @@ function newestIn({ records }: Chunk): Instant {
 export const sizeOf = (chunks: Chunk[]) =>
   chunks.reduce((sum, { bytes }) => sum + bytes + CHUNK_OVERHEAD_BYTES, 0);
 
-export function fit(lists: Chunk[][], maxBytes: number) {
+/** Chunks of feeding that end before `feedsNeededFrom` are left out even if there is room. */
+export function fit(lists: Chunk[][], maxBytes: number, feedsNeededFrom: Instant | null) {
   const all = lists.flat();
   // However old they are, a pet's latest weights and its current plan are needed today.
   const latest = new Set(lists.map((chunks) => chunks.at(-1)));
@@ -29,7 +30,8 @@ export function fit(lists: Chunk[][], maxBytes: number) {
   for (const chunk of [...all].sort(
     (a, b) => Number(rank(a) > rank(b)) - Number(rank(a) < rank(b)),
   )) {
-    if (excess <= 0) break;
+    const isSpare = feedsNeededFrom && chunk.list === 'feeds' && newestIn(chunk) < feedsNeededFrom;
+    if (excess <= 0 && !isSpare) continue;
     leftOut.add(chunk);
     excess -= sizeOf([chunk]);
     if (chunk.list === 'feeds') newestFeedLeftOut = newestIn(chunk);

@@ -13,6 +13,7 @@ import { fit } from './fit';
 const CACHE_VERSION = 1;
 /** Half of the 6 MB that AsyncStorage holds on Android. */
 export const MAX_CACHE_BYTES = 3_000_000;
+const LEAN_FEED_DAYS = 7;
 
 export const cacheHead = z.object({
   version: z.literal(CACHE_VERSION),
@@ -29,7 +30,13 @@ export const cacheHead = z.object({
 });
 export type CacheHead = z.infer<typeof cacheHead>;
 
-export function toStored({ ledger, feedSpans, ...position }: Confirmed, now: Instant) {
+export interface Sizing {
+  /** For a device that is short of room. It keeps all but the older feeding. */
+  isLean?: boolean;
+}
+
+export function toStored(confirmed: Confirmed, now: Instant, { isLean }: Sizing = {}) {
+  const { ledger, feedSpans, ...position } = confirmed;
   const { files, ...people } = ledger;
   const { timeZone } = people.household;
   const from = later(heldSince(feedSpans), firstRecentDay(now, timeZone));
@@ -37,6 +44,7 @@ export function toStored({ ledger, feedSpans, ...position }: Confirmed, now: Ins
   const { chunks, isWhole, newestFeedLeftOut } = fit(
     toChunks(files, dayBounds(from, timeZone).start),
     MAX_CACHE_BYTES - bytesOf(JSON.stringify(fixed)),
+    isLean ? dayBounds(addDays(dayOf(now, timeZone), -LEAN_FEED_DAYS), timeZone).start : null,
   );
   const head: CacheHead = {
     version: CACHE_VERSION,

@@ -1,10 +1,11 @@
 // One user's writes, in order, from the tap until the cache holds their effects.
 import type { Problem } from '@core/api/errors';
 import type { Receipt, Write } from '@core/api/writes';
-import type { Ports } from '../ports';
+import type { Context } from '../context';
 import { coalesced } from '../tasks';
+import type { UnreadableWrite } from '../types';
 import { deletesSubjectOf, idOf, type Item, type Progress } from './item';
-import { createQueueDisk } from './queueDisk';
+import { createQueueDisk, type MakeRoomFor } from './queueDisk';
 
 export type WriteQueue = ReturnType<typeof createWriteQueue>;
 
@@ -13,9 +14,15 @@ const inOrder = (items: Item[]) => items.sort((a, b) => a.order - b.order);
 const movedTo = (progress: Progress, items: Item[]): Item[] =>
   items.map(({ write, order }) => ({ write, order, ...progress }));
 
-export function createWriteQueue(ports: Ports, userId: string, onChange: () => void) {
-  const disk = createQueueDisk(ports.storage, userId);
+export function createWriteQueue(
+  context: Context,
+  userId: string,
+  makeRoomFor: MakeRoomFor,
+  onChange: () => void,
+) {
+  const disk = createQueueDisk(context, userId, makeRoomFor);
   let items: Item[] = [];
+  let unreadable: UnreadableWrite[] = [];
 
   const at = <Stage extends Item['stage']>(...stages: Stage[]) =>
     items.filter((item): item is Item & { stage: Stage } => stages.includes(item.stage as Stage));
@@ -38,11 +45,11 @@ export function createWriteQueue(ports: Ports, userId: string, onChange: () => v
 
   async function remove(gone: Item[]) {
     if (gone.length === 0) return;
-    await disk.remove(gone);
+    await disk.remove(gone.map(idOf));
     forget(gone);
   }
 
-  /** In the queue at once, and out of it again if the disk will not take them all. */
+  /** In the queue at once, and out of it again if they cannot all be kept. */
   async function add(writes: Write[], firstOrder: number) {
     const added = writes.map((write, index): Item => ({
       write,
@@ -51,9 +58,8 @@ export function createWriteQueue(ports: Ports, userId: string, onChange: () => v
     }));
     set(inOrder([...items, ...added]));
     try {
-      await disk.write(added);
+      await disk.add(added);
     } catch (error) {
-      await disk.remove(added).catch(ports.reportError);
       forget(added);
       throw error;
     }
@@ -63,8 +69,11 @@ export function createWriteQueue(ports: Ports, userId: string, onChange: () => v
   /** Takes in what is on disk, where another tab may have added, retried or discarded writes. */
   async function load() {
     const before = byId(items);
-    const stored = byId(await disk.read());
+    const found = await disk.read();
+    const stored = byId(found.items);
     const held = byId(items);
+    // One that this run still holds will be sent all the same.
+    unreadable = found.unreadable.filter(({ writeId }) => !held.has(writeId));
     const kept = items.flatMap((item) => {
       const onDisk = stored.get(idOf(item));
       const changedMeanwhile = before.get(idOf(item)) !== item;
@@ -81,10 +90,18 @@ export function createWriteQueue(ports: Ports, userId: string, onChange: () => v
     remove,
     load: coalesced(load),
     idle: disk.idle,
+    isOnlyInMemory: disk.isOnlyInMemory,
+    unreadable: () => unreadable,
+
+    async discardUnreadable(writeId: string) {
+      await disk.remove([writeId]);
+      unreadable = unreadable.filter((write) => write.writeId !== writeId);
+      onChange();
+    },
 
     // Counting from the time puts the writes of two tabs in the order that they were made.
     append: (writes: Write[]) =>
-      add(writes, Math.max(ports.clock.nowMs(), (items.at(-1)?.order ?? 0) + 1)),
+      add(writes, Math.max(context.clock.nowMs(), (items.at(-1)?.order ?? 0) + 1)),
     prepend: (writes: Write[]) => add(writes, (items[0]?.order ?? 0) - writes.length),
 
     async acknowledge(sent: Item[], receipt: Receipt) {
@@ -93,7 +110,7 @@ export function createWriteQueue(ports: Ports, userId: string, onChange: () => v
         sent.some(({ write }) => deletesSubjectOf(write, failed.write)),
       );
       update(movedTo({ stage: 'acknowledged', receipt }, sent));
-      await remove(moot).catch(ports.reportError);
+      await remove(moot).catch(context.reportError);
     },
 
     /** A write that was retried while it was on its way is not failed, and so goes again. */
@@ -103,13 +120,13 @@ export function createWriteQueue(ports: Ports, userId: string, onChange: () => v
         return problem ? movedTo({ stage: 'failed', problem }, [item]) : [];
       });
       update(failed);
-      if (failed.length > 0) await disk.write(failed).catch(ports.reportError);
+      if (failed.length > 0) await disk.rewrite(failed).catch(context.reportError);
     },
 
     async retry(failed: Item[]) {
       const waiting = movedTo({ stage: 'waiting' }, failed);
       update(waiting);
-      await disk.write(waiting).catch(ports.reportError);
+      await disk.rewrite(waiting).catch(context.reportError);
     },
 
     markPulled: (isPulled: (receipt: Receipt) => boolean) =>

@@ -88,6 +88,42 @@ export const problems = {
     mail_unavailable: 'We could not send the mail just now. Try again in a few minutes.',
     provider_unavailable: 'That way of signing in is not answering. Try again, or use your e-mail.',
   },
+  storage: {
+    dismiss: 'Got it',
+    nearlyFull: {
+      title: 'This device is nearly full',
+      text: 'Tuckwell made room by keeping less here. Nothing is lost, but older days may need a connection. Free some space when you can.',
+    },
+    full: {
+      title: 'This device is full',
+      text: 'What you log still goes to your household. Until you free some space, Tuckwell may need a connection to open and to log.',
+    },
+    blocked: {
+      title: 'Nothing can be kept on this device',
+      text: 'It is full, or this is a private window. Tuckwell still works while you are online, but you will need to sign in each time.',
+    },
+    cacheUnreadable: {
+      title: 'Your records were fetched again',
+      text: 'This device could not read its own copy. Everything saved to your household is back.',
+    },
+    signInUnreadable: {
+      title: 'Please sign in again',
+      text: 'This device could not read your sign-in. Your records are safe, and anything waiting here will be sent.',
+    },
+    unstored: {
+      title: 'Keep Tuckwell open',
+      text_one:
+        'This device could not store 1 change, which is still waiting to be sent. If you close Tuckwell now, you will need to log it again.',
+      text_other:
+        'This device could not store {{count}} changes, which are still waiting to be sent. If you close Tuckwell now, you will need to log them again.',
+    },
+    reminders: {
+      title: 'Your reminders are off',
+      text: 'This device could not read which ones you chose, so none will ring.',
+      set: 'Set them again',
+      leave: 'Leave them off',
+    },
+  },
   sync: {
     offline: 'Offline',
     pending: 'Pending sync',
@@ -95,10 +131,20 @@ export const problems = {
     fetching: 'Fetching your household…',
     waitingTitle: 'Waiting for a connection',
     waitingText: 'This device needs to fetch your household once. After that it works offline.',
+    waitingAgainText:
+      'This device could not read its copy of your household, and will fetch it again. The records themselves are safe.',
+    keptToSend_one: 'The 1 change you made here is kept, and will be sent.',
+    keptToSend_other: 'The {{count}} changes you made here are kept, and will be sent.',
     onlyHere_one: '1 change is on this device only.',
     onlyHere_other: '{{count}} changes are on this device only.',
     unsent_one: '1 change was not saved',
     unsent_other: '{{count}} changes were not saved',
+    unreadable_one: '1 change could not be read',
+    unreadable_other: '{{count}} changes could not be read',
+    unreadableTag: 'Could not be read',
+    unreadableTitle: 'A change made on this device',
+    unreadableText:
+      'It may not have reached your household. Check your latest meals and weights, and log any that is missing. Then you can discard this.',
     unsentTitle: 'Not saved',
     unsentIntro:
       'These were turned down. They are kept on this device, and do not count in any total.',

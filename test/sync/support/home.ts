@@ -19,6 +19,12 @@ export const queueKeys = ({ disk, state }: Device, userId = state.ledger.user.id
 export const cacheKeys = ({ disk }: Device) => disk.keys(ALL_CACHES_PREFIX);
 export const allStored = ({ disk }: Device) => [...disk.values].join();
 
+export async function restartOffline(device: Device) {
+  device.goOffline();
+  await device.restart();
+  await pass();
+}
+
 /** Ana owns a cat, and Ben is a member. Each has a phone that is up to date. */
 export async function createHome(options: { pageSize?: number } = {}) {
   vi.useFakeTimers({ now: new Date('2027-01-08T12:00:00Z') });

@@ -4,6 +4,7 @@ import { PetCard } from '@/components/pets/PetCard';
 import { PetLinks } from '@/components/pets/PetLinks';
 import { ActivePetChoice } from '@/components/pro/ActivePetChoice';
 import { Page } from '@/components/shell/Page';
+import { StorageNotice } from '@/components/sync/StorageNotice';
 import { UnsentNotice } from '@/components/sync/UnsentNotice';
 import { Column } from '@/components/ui/Layout';
 import { useIsOwner, usePetFiles } from '@/hooks/useClient';
@@ -20,6 +21,7 @@ export default function Pets() {
       footer={useIsOwner() && <AddPetButton isFirst={files.length === 0} />}
     >
       <UnsentNotice />
+      <StorageNotice />
       <ActivePetChoice />
       {files.length === 0 ? (
         <NoPets />

@@ -6,6 +6,7 @@ import { PetLinks } from '@/components/pets/PetLinks';
 import { ActivePetChoice } from '@/components/pro/ActivePetChoice';
 import { ReadOnlyMember } from '@/components/pro/ReadOnly';
 import { Page } from '@/components/shell/Page';
+import { StorageNotice } from '@/components/sync/StorageNotice';
 import { UnsentNotice } from '@/components/sync/UnsentNotice';
 import { DayArrows, WeekDays } from '@/components/today/DayPicker';
 import { FeedAllButton } from '@/components/today/FeedAllButton';
@@ -32,6 +33,7 @@ export default function Today() {
     return (
       <Page kind="tab" title={t('tabs.today')} footer={isOwner && <AddPetButton isFirst />}>
         <UnsentNotice />
+        <StorageNotice />
         <NoPets />
       </Page>
     );
@@ -55,6 +57,7 @@ export default function Today() {
       <WeekDays {...shown} />
       {day === today && <HouseholdAlerts />}
       <UnsentNotice />
+      <StorageNotice />
       <ActivePetChoice />
       <ReadOnlyMember />
       <FeedsGate day={day}>

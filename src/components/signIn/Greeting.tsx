@@ -15,6 +15,7 @@ import { Mark } from '../drawings/Mark';
 import { PetPair } from '../drawings/PetPair';
 import { TextField } from '../fields/TextField';
 import { Page } from '../shell/Page';
+import { StorageNotice } from '../sync/StorageNotice';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
 import { Disclaimer } from '../ui/Disclaimer';
@@ -65,6 +66,7 @@ export function Greeting({ email, onSent }: { email: string; onSent: (email: str
         <AppText>{t('signIn.pitch')}</AppText>
       </Column>
       <Picture minHeight={SignInExtras ? HEIGHT_WITH_EXTRAS : 0} />
+      <StorageNotice />
       {hasExpired && <Notice text={t('signIn.expired')} />}
       {isInvited && <Notice icon="invite" text={t('signIn.invited')} />}
       <Column gap="md">

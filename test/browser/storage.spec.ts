@@ -2,7 +2,6 @@
 import { expect, test } from './fixtures';
 
 const SMALL = { viewport: { width: 360, height: 640 } };
-const shot = (phone, name) => phone.page.waitForTimeout(500);
 
 /** Takes every character that is left, as another app on the same origin might. */
 const fillStorage = ({ page }) =>

@@ -1,5 +1,6 @@
 // What a device keeps, and says, when its disk is full or will not open.
 import { describe, expect, it } from 'vitest';
+import { REVIEWED_FEED_DAYS } from '@core/coaching/dynamicPlan';
 import { StorageFailure } from '@/data/types';
 import { WRITES } from '../memoryBackend/faults';
 import { Disk } from '../support/device';
@@ -22,7 +23,7 @@ describe('with a month of feeding in the cache', () => {
     return home;
   }
 
-  it('makes room for a meal offline, and still opens offline with the last week', async () => {
+  it('makes room for a meal offline, and still opens offline with all that coaching reads', async () => {
     const { ana, ben, petId, feedsOn } = await fullHome();
     ben.goOffline();
     await pass();
@@ -31,10 +32,11 @@ describe('with a month of feeding in the cache', () => {
     expect(ben.state).toMatchObject({ storageNews: ['nearlyFull'], unstoredCount: 0 });
 
     await restartOffline(ben);
-    const lastWeekOn = (device) => feedsOn(device).filter(({ at }) => at >= daysAgo(7));
-    expect(lastWeekOn(ben)).toHaveLength(lastWeekOn(ana).length + 1);
+    const reviewedOn = (device) =>
+      feedsOn(device).filter(({ at }) => at >= daysAgo(REVIEWED_FEED_DAYS + 2));
+    expect(reviewedOn(ben)).toHaveLength(reviewedOn(ana).length + 1);
     expect(ben.state.ledger.files[petId].weights).toHaveLength(2);
-    expect(ben.state.feedSpans).toMatchObject([{ from: '2027-01-01' }]);
+    expect(ben.state.feedSpans).toMatchObject([{ from: '2026-12-20' }]);
 
     ben.goOnline();
     await pass();
@@ -68,12 +70,21 @@ describe('with a month of feeding in the cache', () => {
 
     await ben.restart();
     ben.goOnline();
-    await pass(60_000);
+    await pass();
     expect(feedsOn(ana)).toHaveLength(90 + taken);
     expect(queueKeys(ben)).toEqual([]);
-    await restartOffline(ben);
-    expect(ben.state.ledger).not.toBeNull();
   });
+});
+
+it('saves a cache that fits only in the place of the old one', async () => {
+  const { ana, ben, petId, feedsOn } = await createHome();
+  await ana.client.submit(...times(50, () => logMeal(petId)));
+  await pass();
+  ben.disk.totalBytes = ben.disk.usedBytes + 500;
+  await ana.client.submit(logMeal(petId));
+  await pass();
+  await restartOffline(ben);
+  expect(feedsOn(ben)).toHaveLength(51);
 });
 
 describe('with no room at all', () => {

@@ -34,10 +34,18 @@ export function createCacheKeeper(context: Context, userId: string) {
     await disk.clear();
   }
 
+  async function saveSomehow(records: Confirmed) {
+    const write = () => succeeds(disk.save(records, serverClock.now(), { isLean }));
+    if (await write()) return true;
+    // On a disk that takes no write at all, an old cache is better than none.
+    if (!(await succeeds(trim()))) return false;
+    // New chunks that do not fit beside the old ones may fit in their place.
+    return (await write()) || ((await succeeds(clear())) && write());
+  }
+
   async function save(records: Confirmed, toStore: (records: Confirmed) => Confirmed) {
     if (records === saved) return true;
-    const write = () => succeeds(disk.save(toStore(records), serverClock.now(), { isLean }));
-    if ((await write()) || (!isLean && (await succeeds(trim())) && (await write()))) {
+    if (await saveSomehow(toStore(records))) {
       saved = records;
       storageNews.withdraw('full');
       return true;

@@ -1,5 +1,6 @@
 // The cache's form on disk: a head that holds the cursor and names the chunks that go with it.
 import { z } from 'zod';
+import { REVIEWED_FEED_DAYS } from '@core/coaching/dynamicPlan';
 import { addDays, dayBounds, dayOf } from '@core/days';
 import { day, type Instant } from '@core/model/fields';
 import { household, user } from '@core/model/household';
@@ -13,7 +14,8 @@ import { fit } from './fit';
 const CACHE_VERSION = 1;
 /** Half of the 6 MB that AsyncStorage holds on Android. */
 export const MAX_CACHE_BYTES = 3_000_000;
-const LEAN_FEED_DAYS = 7;
+/** A weigh-in made offline must be reviewed on the same feeding as the server will read. */
+const LEAN_FEED_DAYS = REVIEWED_FEED_DAYS + 2;
 
 export const cacheHead = z.object({
   version: z.literal(CACHE_VERSION),

@@ -14,6 +14,7 @@ it(
     });
     expect(Object.entries(run.problems).filter(([, count]) => count !== 0)).toEqual([]);
     expect(run.faults.map(({ kind }) => kind)).toEqual(['kill', 'cut', 'kill', 'cut']);
+    expect(run.storedUnanswered).toBeGreaterThan(0);
     expect(run.deletes).toBeGreaterThan(0);
   },
 );

@@ -11,12 +11,13 @@ import { bundleServer } from '../../release/server';
 import { startRealServer, type RealServer } from '../support/realServer';
 import { startServerProcess } from '../support/serverProcess';
 import { audit, noteEveryChange } from './audit';
+import { letCommitsBeHeld } from './heldCommits';
 import { openHousehold, signUpFamily, type Household } from './household';
 import { watchTraffic, type Traffic } from './traffic';
 
 export interface Scenario {
   households: number;
-  /** Kills and cuts take turns, this many of each. */
+  /** Kills and cuts take turns, this many of each. Every other one lands in a commit. */
   faultsOfEachKind: number;
   /** The mean time between one household's writes. */
   writeEveryMs: number;
@@ -36,6 +37,11 @@ const GIVE_UP_MS = 60_000;
 
 const CUT_CONNECTIONS = `select pg_terminate_backend(pid) from pg_stat_activity
   where datname = current_database() and pid <> pg_backend_pid() and usename = current_user`;
+
+async function until(isSo: () => boolean | Promise<boolean>) {
+  const giveUpAtMs = performance.now() + GIVE_UP_MS;
+  while (!(await isSo()) && performance.now() < giveUpAtMs) await sleep(2);
+}
 
 /** How long each household took, leaving out any that never showed the meal. */
 async function showAMealInEach(households: Household[], sinceMs = performance.now()) {
@@ -77,6 +83,7 @@ async function play(scenario: Scenario, setUp: RealServer, afterwards: Undo[]) {
   await db.connect();
   afterwards.push(() => db.end());
   await noteEveryChange(db);
+  const commits = await letCommitsBeHeld(db);
 
   const release = await mkdtemp(join(tmpdir(), 'tuckwell-faults-'));
   afterwards.push(() => rm(release, { recursive: true }));
@@ -98,13 +105,13 @@ async function play(scenario: Scenario, setUp: RealServer, afterwards: Undo[]) {
   const stopLogging = () => stops.forEach((stop) => stop());
   afterwards.push(stopLogging);
 
-  async function strike(kind: Fault['kind']): Promise<Fault> {
+  async function strike(kind: Fault['kind'], isMidCommit: boolean): Promise<Fault> {
     await sleep(500 + 500 * random());
-    const giveUpAtMs = performance.now() + GIVE_UP_MS;
-    // Looking every few milliseconds catches a write anywhere between its phone and its answer.
-    while (traffic.inFlight.writes === 0 && performance.now() < giveUpAtMs) await sleep(2);
+    if (isMidCommit) await commits.hold();
+    await until(isMidCommit ? commits.isOneWaiting : () => traffic.inFlight.writes > 0);
     const [inFlight, struckAtMs] = [{ ...traffic.inFlight }, performance.now()];
     await (kind === 'kill' ? server.stop('SIGKILL') : db.query(CUT_CONNECTIONS));
+    if (isMidCommit) await commits.release();
     const resumed = showAMealInEach(households, struckAtMs);
     if (kind === 'kill') server = await startServerProcess({ ...options, port: server.port });
     return { kind, inFlight, resumedMs: await resumed };
@@ -113,7 +120,7 @@ async function play(scenario: Scenario, setUp: RealServer, afterwards: Undo[]) {
   const faults: Fault[] = [];
   let householdsNotResumed = 0;
   while (faults.length < 2 * scenario.faultsOfEachKind && householdsNotResumed === 0) {
-    const fault = await strike(faults.length % 2 === 0 ? 'kill' : 'cut');
+    const fault = await strike(faults.length % 2 === 0 ? 'kill' : 'cut', faults.length % 4 < 2);
     faults.push(fault);
     scenario.onFault?.(fault);
     householdsNotResumed = households.length - fault.resumedMs.length;
@@ -122,9 +129,7 @@ async function play(scenario: Scenario, setUp: RealServer, afterwards: Undo[]) {
   // The queue is sent in order, so when a last meal has come round, all before it has.
   stopLogging();
   householdsNotResumed ||= households.length - (await showAMealInEach(households)).length;
-  const isSending = () => households.some(({ phones }) => phones[0]?.state.pending.length);
-  const giveUpAtMs = performance.now() + GIVE_UP_MS;
-  while (isSending() && performance.now() < giveUpAtMs) await sleep(50);
+  await until(() => households.every(({ phones }) => phones[0]?.state.pending.length === 0));
 
   const { problems, ...totals } = await audit(db, households, traffic);
   return { faults, ...totals, problems: { ...problems, householdsNotResumed, ...traffic.counts } };

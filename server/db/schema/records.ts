@@ -1,4 +1,5 @@
 // Pets and what is recorded about them. Each row carries the revision that last changed it.
+import { isNotNull } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -58,13 +59,22 @@ const petRecord = () => ({
   revision: revision(),
 });
 
+/**
+ * The condition holds for every row, but only a query that names `by` can use the index.
+ * Otherwise PostgreSQL may pick it to find one record, and walk all of that record's household.
+ */
+const rangeIndex = (within: [ExtraConfigColumn, ...ExtraConfigColumn[]], by: ExtraConfigColumn) =>
+  index()
+    .on(...within, by)
+    .where(isNotNull(by));
+
 const petRecordKeys = (table: Record<keyof ReturnType<typeof petRecord>, ExtraConfigColumn>) => [
   primaryKey({ columns: [table.householdId, table.petId, table.id] }),
   foreignKey({
     columns: [table.householdId, table.petId],
     foreignColumns: [pets.householdId, pets.id],
   }).onDelete('cascade'),
-  index().on(table.householdId, table.revision),
+  rangeIndex([table.householdId], table.revision),
 ];
 
 // Not `on delete set null`: that would change rows without giving them a new revision.
@@ -164,7 +174,7 @@ export const weights = pgTable(
   (table) => [
     ...petRecordKeys(table),
     index().on(table.userId),
-    index().on(table.householdId, table.petId, table.at),
+    rangeIndex([table.householdId, table.petId], table.at),
   ],
 );
 
@@ -184,7 +194,7 @@ export const feeds = pgTable(
   (table) => [
     ...petRecordKeys(table),
     index().on(table.userId),
-    index().on(table.householdId, table.at),
+    rangeIndex([table.householdId], table.at),
   ],
 );
 
@@ -197,7 +207,7 @@ export const tombstones = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.householdId, table.petId, table.id, table.collection] }),
-    index().on(table.householdId, table.revision),
+    rangeIndex([table.householdId], table.revision),
   ],
 );
 

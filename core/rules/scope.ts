@@ -4,7 +4,7 @@ import { REVIEWED_FEED_DAYS } from '../coaching/dynamicPlan';
 import { DAY_MS } from '../days';
 import { NEARBY_DAYS } from '../import/alreadyHeld';
 import type { Instant } from '../model/fields';
-import { petRef, type RecordRef } from '../model/ledger';
+import { petRef, refKey, type RecordRef } from '../model/ledger';
 import { entryRef } from './entries';
 import { isFreshWeighIn } from './weighIns';
 
@@ -57,7 +57,7 @@ export function scopeOf(write: Write): WriteScope {
       return { ...scopeOfRecord({ collection: 'foods', petId, id }), fedFoodId };
     }
     case 'saveEntry':
-      return { ...scopeOfRecord(entryRef(write.entry)), feedsFrom: reviewedFeedsFrom(write) };
+      return { feedsFrom: reviewedFeedsFrom(write), ...scopeOfRecord(entryRef(write.entry)) };
     case 'remove':
       return scopeOfRecord(write.ref);
     case 'assess':
@@ -79,6 +79,14 @@ export function scopeOf(write: Write): WriteScope {
     case 'setActivePet':
       return { target: null, plannedPetId: null };
   }
+}
+
+/** Whether each write is to a feed of its own, so that none reads what another changes. */
+export function areIndependent(scopes: WriteScope[]) {
+  const feeds = scopes.flatMap(({ target }) =>
+    target?.collection === 'feeds' ? refKey(target) : [],
+  );
+  return new Set(feeds).size === scopes.length;
 }
 
 /** Those whose tombstones bear on the write. */

@@ -1,11 +1,13 @@
 // Who holds a token, and their household as it stands: all that a pull with no news needs.
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { refusal } from '@core/api/errors';
 import type { Instant } from '@core/model/fields';
 import type { Household, User } from '@core/model/household';
-import { inSnapshot, prepared, type Database } from '../db/database';
+import { listOf, selectValues } from '../db/bulk';
+import { inSnapshot, onlyRow, prepared, type Database } from '../db/database';
+import { gathered } from '../db/gathered';
 import { sessions } from '../db/schema/auth';
-import { households, users } from '../db/schema/households';
+import { users } from '../db/schema/households';
 import { householdSeenBy, householdWithPeople } from '../households/view';
 import type { Services } from '../services';
 import { epoch } from '../sync/epoch';
@@ -19,31 +21,36 @@ export interface Caller {
   epoch: string;
 }
 
-const selectCaller = prepared((db) =>
-  db
-    .select({ ...householdWithPeople, user: users, expiresAt: sessions.expiresAt, epoch })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .innerJoin(households, eq(households.id, users.householdId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.expiresAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare('select_caller'),
-);
+const selectSessions = prepared((db) => {
+  const isAskedFor = sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`;
+  const household = householdWithPeople(
+    sql`(select ${users.householdId} from ${users} where ${users.id} = ${sessions.userId})`,
+  );
+  const statement = selectValues(db, {
+    found: listOf(sessions, isAskedFor, { extras: { household } }),
+    epoch,
+  }).prepare('select_sessions');
+
+  return gathered(async (tokenHashes: string[]) => {
+    const { found, epoch } = await statement.execute({ tokenHashes }).then(onlyRow);
+    const byHash = new Map(found.map((session) => [session.tokenHash, session]));
+    return tokenHashes.map((tokenHash) => ({ session: byHash.get(tokenHash), epoch }));
+  });
+});
 
 export async function readCaller(db: Database, tokenHash: string, now: Instant): Promise<Caller> {
-  const [row] = await selectCaller(db).execute({ tokenHash, now });
-  if (!row) throw refusal('unauthenticated', 'The token is unknown, revoked or too old');
-  const { joinedAt, ...user } = row.user;
+  const { session, epoch } = await selectSessions(db)(tokenHash);
+  if (!session || session.expiresAt <= now) {
+    throw refusal('unauthenticated', 'The token is unknown, revoked or too old');
+  }
+  const { household, userId, expiresAt } = session;
+  const { joinedAt, ...user } = onlyRow(household.people.filter(({ id }) => id === userId));
   return {
-    session: { tokenHash, expiresAt: row.expiresAt },
+    session: { tokenHash, expiresAt },
     user,
-    household: householdSeenBy(user, row, now),
-    revision: row.household.revision,
-    epoch: row.epoch,
+    household: householdSeenBy(user, household, now),
+    revision: household.revision,
+    epoch,
   };
 }
 

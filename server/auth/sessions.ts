@@ -22,10 +22,11 @@ export async function startSession(db: Database, userId: string, now: Instant): 
 
 export async function resumeSession({ db, now }: Services, token: string): Promise<Caller> {
   const tokenHash = hashOf(token);
-  const caller = await readCaller(db, tokenHash, now());
-  const expiresAt = later(now(), SESSION_MS);
+  const usedAt = now();
+  const caller = await readCaller(db, tokenHash, usedAt);
   // At most once an hour, so that reads do not become writes.
-  if (expiresAt > later(caller.session.expiresAt, HOUR_MS)) {
+  if (Date.parse(caller.session.expiresAt) - Date.parse(usedAt) < SESSION_MS - HOUR_MS) {
+    const expiresAt = later(usedAt, SESSION_MS);
     await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
   }
   return caller;

@@ -1,4 +1,4 @@
-// Every change to a household happens here: in one transaction, under the lock on its row.
+// Makes a change to a household in one transaction, under the lock on its row.
 import { eq, sql } from 'drizzle-orm';
 import type { Instant } from '@core/model/fields';
 import { readCaller, type Caller } from '../auth/caller';

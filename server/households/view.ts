@@ -1,39 +1,32 @@
 // A household as one person is shown it, with its tier's limits as they are now.
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Instant } from '@core/model/fields';
 import type { Household, User } from '@core/model/household';
 import { isOwner, pendingInvites } from '@core/rules/access';
 import { standingOf } from '@core/tiers';
-import { listOf } from '../db/bulk';
+import { listOf, rowOf } from '../db/bulk';
 import type { Database } from '../db/database';
 import { households, invites, users } from '../db/schema/households';
 
-/** What to select, from `households`, to build a `Household`. */
-export const householdWithPeople = {
-  household: households,
-  people: listOf(
-    users,
-    eq(users.householdId, households.id),
-    sql`order by ${users.id} <> ${households.ownerId}, ${users.joinedAt}, ${users.id}`,
-  ),
-  unanswered: listOf(
-    invites,
-    and(eq(invites.householdId, households.id), eq(invites.status, 'pending')),
-    sql`order by ${invites.createdAt}, ${invites.id}`,
-  ),
-};
+const people = listOf(users, eq(users.householdId, households.id), {
+  orderBy: sql`${users.id} <> ${households.ownerId}, ${users.joinedAt}, ${users.id}`,
+});
 
-interface HouseholdRows {
-  household: typeof households.$inferSelect;
-  people: (typeof users.$inferSelect)[];
-  unanswered: (typeof invites.$inferSelect)[];
-}
+const unanswered = listOf(
+  invites,
+  and(eq(invites.householdId, households.id), eq(invites.status, 'pending')),
+  { orderBy: sql`${invites.createdAt}, ${invites.id}` },
+);
 
-function householdOf({ household, people, unanswered }: HouseholdRows, now: Instant): Household {
-  const { revision, purchasedUntil, ...stored } = household;
+/** What to select to build a `Household`. */
+export const householdWithPeople = (id: SQL) =>
+  rowOf(households, eq(households.id, id), { people, unanswered });
+
+type HouseholdRows = ReturnType<typeof householdWithPeople>['_']['type'];
+
+function householdOf(rows: HouseholdRows, now: Instant): Household {
+  const { revision, purchasedUntil, people, unanswered, ...stored } = rows;
   const whole: Household = {
-    ...stored,
-    ...standingOf(stored, purchasedUntil, now),
     members: people.map(({ id, displayName, joinedAt }) => ({
       userId: id,
       displayName,
@@ -41,6 +34,8 @@ function householdOf({ household, people, unanswered }: HouseholdRows, now: Inst
       joinedAt,
     })),
     invites: unanswered.map(({ householdId, codeHash, ...invite }) => invite),
+    ...stored,
+    ...standingOf(stored, purchasedUntil, now),
   };
   return { ...whole, invites: pendingInvites(whole, now) };
 }
@@ -52,6 +47,9 @@ export function householdSeenBy(user: User, rows: HouseholdRows, now: Instant): 
 
 /** With its pending invites, so it is for rules to read and not for a reply. */
 export async function readHousehold(db: Database, id: string, now: Instant) {
-  const [rows] = await db.select(householdWithPeople).from(households).where(eq(households.id, id));
-  return rows ? householdOf(rows, now) : null;
+  const [found] = await db
+    .select({ rows: householdWithPeople(sql`${id}`) })
+    .from(households)
+    .where(eq(households.id, id));
+  return found ? householdOf(found.rows, now) : null;
 }

@@ -3,8 +3,6 @@ import type { InferSelectModel } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { PortionUnit } from '@core/model/food';
 import type { Change } from '@core/model/ledger';
-import { upsertInto } from '../db/bulk';
-import type { Database } from '../db/database';
 import {
   assessments,
   feeds,
@@ -33,9 +31,9 @@ function collection<In extends Name, Table extends PgTable>(
   toRecord: (columns: Columns<Table>) => RecordOf<In>,
 ) {
   type Row = InferSelectModel<Table> & { householdId: string; revision: number };
-  const upsert = upsertInto(table);
   const recordOf = ({ householdId, revision, ...columns }: Row) => toRecord(columns);
   return {
+    table,
     recordOf,
 
     read: (rows: Row[]): Revised[] =>
@@ -44,16 +42,7 @@ function collection<In extends Name, Table extends PgTable>(
         revision: row.revision,
       })),
 
-    /** Stores those of `revised` that belong to this collection. */
-    async store(db: Database, householdId: string, revised: Revised[]) {
-      const rows = revised
-        .filter(({ change }) => change.collection === name)
-        .map(({ change, revision }) => {
-          const columns = toColumns(change.record as RecordOf<In>);
-          return { ...columns, householdId, revision } as InferSelectModel<Table>;
-        });
-      if (rows.length > 0) await upsert(db, rows);
-    },
+    columnsOf: (record: Change['record']) => toColumns(record as RecordOf<In>),
   };
 }
 
@@ -62,7 +51,6 @@ const asIs = <Value>(value: Value) => value;
 const portionOf = (amount: number | null, unit: PortionUnit | null) =>
   amount === null || unit === null ? null : { amount, unit };
 
-/** Pets come first, since the other rows refer to them. */
 export const collections = {
   pets: collection('pets', pets, asIs, asIs),
   assessments: collection('assessments', assessments, asIs, asIs),
@@ -109,23 +97,24 @@ export const collections = {
     }),
   ),
   milestones: collection('milestones', milestones, asIs, asIs),
+  // Entries come in thousands, and V8 builds an object far faster if its spread comes last.
   weights: collection(
     'weights',
     weights,
     ({ kind, ...weight }) => weight,
-    (weight) => ({ ...weight, kind: 'weight' as const }),
+    (weight) => ({ kind: 'weight' as const, ...weight }),
   ),
   feeds: collection(
     'feeds',
     feeds,
     ({ portion, ...feed }) => ({
-      ...feed,
       portionAmount: portion?.amount ?? null,
       portionUnit: portion?.unit ?? null,
+      ...feed,
     }),
     ({ portionAmount, portionUnit, ...feed }) => ({
-      ...feed,
       portion: portionOf(portionAmount, portionUnit),
+      ...feed,
     }),
   ),
   tombstones: collection('tombstones', tombstones, asIs, asIs),
@@ -144,5 +133,15 @@ export const petRecordsIn = (lists: Lists): Revised[] => [
   ...collections.weights.read(lists.weights),
   ...collections.feeds.read(lists.feeds),
 ];
+
+export const rowOfChange = (
+  { collection: name, record }: Change,
+  householdId: string,
+  revision: number,
+) => ({
+  householdId,
+  revision,
+  ...collections[name].columnsOf(record),
+});
 
 export const changesOf = (revised: Revised[]) => revised.map(({ change }) => change);

@@ -1,16 +1,15 @@
-// Loads, in one statement, as much of a household's ledger as some rules will read.
-import { and, eq, gte, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+// Loads as much of a household's ledger as some rules will read.
+import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
 import { applyChanges } from '@core/model/applyChanges';
 import type { Instant } from '@core/model/fields';
 import { refKey, type Ledger, type RecordRef } from '@core/model/ledger';
 import type { ImportScope } from '@core/rules/scope';
 import type { Caller } from '../auth/caller';
-import { listOf } from '../db/bulk';
+import { listOf, selectValues } from '../db/bulk';
 import { onlyRow, prepared, type Database } from '../db/database';
-import { households } from '../db/schema/households';
+import { gathered } from '../db/gathered';
 import * as tables from '../db/schema/records';
-import { byKeys, type PetTable } from './byKeys';
+import { byKeys, inHousehold, matching, type PetTable } from './byKeys';
 import { changesOf, collections, petRecordsIn } from './collections';
 import { loadForImport } from './loadForImport';
 
@@ -28,46 +27,64 @@ interface Wanted {
   writeIds?: string[];
 }
 
-/** Binds a prepared statement's rows to its `householdId` parameter. */
-export const inHousehold = (table: { householdId: PgColumn }) =>
-  eq(table.householdId, sql.placeholder('householdId'));
-
-const ofPlannedPets = (table: PetTable) =>
-  and(inHousehold(table), sql`${table.petId} = any(${sql.placeholder('plannedPetIds')})`);
-
-const targeted = (table: PetTable) =>
-  byKeys(
+const ofPlannedPets = (table: PetTable, filter?: SQL) =>
+  matching(
     table,
-    sql.placeholder('targetHouseholdIds'),
-    sql.placeholder('targetPetIds'),
-    sql.placeholder('targetIds'),
+    sql.placeholder('plannedPets'),
+    { householdId: table.householdId, petId: table.petId },
+    filter,
   );
 
-const selectLedger = prepared((db) => {
-  const { pets, assessments, foods, plans, milestones, weights, feeds } = tables;
-  const { tombstones, appliedWrites } = tables;
-  const isRecent = gte(feeds.at, sql.placeholder('feedsFrom'));
-  const foodIds = sql`${sql.placeholder('fedFoodIds')}::uuid[]`;
-  // The first test is made once, and spares every other write a walk through years of feeds.
-  const isOfFood = sql`cardinality(${foodIds}) > 0 and ${feeds.foodId} = any(${foodIds})`;
-  const isAskedFor = sql`${appliedWrites.writeId} = any(${sql.placeholder('writeIds')})`;
-  return db
+interface Asked {
+  householdId: string;
+  targets: (RecordRef & { householdId: string })[];
+  writes: (typeof tables.appliedWrites.$inferSelect)[];
+}
+
+/** What every write reads, and all that a meal does. */
+const selectBasics = prepared((db) => {
+  const { pets, feeds, tombstones, appliedWrites } = tables;
+  const { householdId, writeId } = appliedWrites;
+  const targets = sql`asked.targets`;
+  const statement = db
     .select({
-      pets: listOf(pets, inHousehold(pets), sql`order by ${pets.createdAt}, ${pets.id}`),
-      assessments: listOf(assessments, ofPlannedPets(assessments)),
-      foods: listOf(foods, ofPlannedPets(foods)),
-      plans: listOf(plans, ofPlannedPets(plans)),
-      milestones: listOf(milestones, ofPlannedPets(milestones)),
-      weights: listOf(weights, ofPlannedPets(weights)),
-      feeds: listOf(feeds, targeted(feeds)),
-      recentFeeds: listOf(feeds, and(ofPlannedPets(feeds), isRecent)),
-      feedsOfFoods: listOf(feeds, and(ofPlannedPets(feeds), isOfFood)),
-      tombstones: listOf(tombstones, targeted(tombstones)),
-      applied: listOf(appliedWrites, and(inHousehold(appliedWrites), isAskedFor)),
+      pets: listOf(pets, eq(pets.householdId, sql`asked."householdId"`), {
+        orderBy: sql`${pets.createdAt}, ${pets.id}`,
+      }),
+      feeds: listOf(feeds, byKeys(feeds, targets)),
+      tombstones: listOf(tombstones, byKeys(tombstones, targets)),
+      applied: listOf(
+        appliedWrites,
+        matching(appliedWrites, sql`asked.writes`, { householdId, writeId }),
+      ),
     })
-    .from(households)
-    .where(eq(households.id, sql.placeholder('householdId')))
-    .prepare('select_ledger');
+    .from(
+      sql`rows from (
+        json_to_recordset(${sql.placeholder('asked')}) as ("householdId" uuid, targets json, writes json)
+      ) with ordinality as asked`,
+    )
+    .orderBy(sql`asked.ordinality`)
+    .prepare('select_basics');
+  return gathered((asked: Asked[]) => statement.execute({ asked: JSON.stringify(asked) }));
+});
+
+const selectFiles = prepared((db) => {
+  const { assessments, foods, plans, milestones, weights, feeds } = tables;
+  const isRecent = and(inHousehold(feeds), gte(feeds.at, sql.placeholder('feedsFrom')));
+  // The `is true` hides this from the primary key, so that the feeds are found by their time.
+  const isOfPets = sql`(${feeds.petId} = any(${sql.placeholder('plannedPetIds')})) is true`;
+  const foodIds = sql`${sql.placeholder('fedFoodIds')}::uuid[]`;
+  // This spares every other write a walk through years of feeds.
+  const fedPets = ofPlannedPets(feeds, sql`cardinality(${foodIds}) > 0`);
+  return selectValues(db, {
+    assessments: listOf(assessments, ofPlannedPets(assessments)),
+    foods: listOf(foods, ofPlannedPets(foods)),
+    plans: listOf(plans, ofPlannedPets(plans)),
+    milestones: listOf(milestones, ofPlannedPets(milestones)),
+    weights: listOf(weights, ofPlannedPets(weights)),
+    feeds: listOf(feeds, and(isRecent, isOfPets), { orderBy: sql`${feeds.at}` }),
+    feedsOfFoods: listOf(feeds, and(fedPets, sql`${feeds.foodId} = any(${foodIds})`)),
+  }).prepare('select_files');
 });
 
 /** The ledger always holds every pet. */
@@ -83,33 +100,31 @@ export async function loadLedger(
     writeIds = [],
   }: Wanted = {},
 ) {
-  const lists = await selectLedger(db)
-    .execute({
-      householdId: household.id,
-      targetHouseholdIds: targets.map(() => household.id),
-      targetPetIds: targets.map(({ petId }) => petId),
-      targetIds: targets.map(({ id }) => id),
-      plannedPetIds,
-      feedsFrom,
-      fedFoodIds,
-      writeIds,
-    })
-    .then(onlyRow);
-  for (const scope of imports) {
-    const { named, near, deleted } = await loadForImport(db, household.id, scope);
-    lists.weights = lists.weights.concat(named, near);
-    lists.tombstones = lists.tombstones.concat(deleted);
+  const householdId = household.id;
+  const asked = {
+    householdId,
+    targets: targets.map((target) => ({ householdId, ...target })),
+    writes: writeIds.map((writeId) => ({ householdId, writeId })),
+  };
+  const basics = await selectBasics(db)(asked, writeIds.length);
+  let { tombstones } = basics;
+  let records = [...collections.pets.read(basics.pets), ...collections.feeds.read(basics.feeds)];
+  if (plannedPetIds.length > 0) {
+    const plannedPets = JSON.stringify(plannedPetIds.map((petId) => ({ householdId, petId })));
+    const files = await selectFiles(db)
+      .execute({ householdId, plannedPets, plannedPetIds, feedsFrom, fedFoodIds })
+      .then(onlyRow);
+    records = records.concat(petRecordsIn(files), collections.feeds.read(files.feedsOfFoods));
   }
-  const records = [
-    ...collections.pets.read(lists.pets),
-    ...petRecordsIn(lists),
-    ...collections.feeds.read(lists.recentFeeds),
-    ...collections.feeds.read(lists.feedsOfFoods),
-  ];
+  for (const scope of imports) {
+    const { named, near, deleted } = await loadForImport(db, householdId, scope);
+    records = records.concat(collections.weights.read(named), collections.weights.read(near));
+    tombstones = tombstones.concat(deleted);
+  }
   const ledger: Ledger = { user, household, files: applyChanges({}, changesOf(records)) };
   return {
     ledger,
-    tombstones: new Set(lists.tombstones.map(refKey)),
-    appliedWriteIds: new Set(lists.applied.map(({ writeId }) => writeId)),
+    tombstones: new Set(tombstones.map(refKey)),
+    appliedWriteIds: new Set(basics.applied.map(({ writeId }) => writeId)),
   };
 }

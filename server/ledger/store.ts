@@ -1,83 +1,61 @@
 // Stores what the rules decided, giving each changed record the household's next revision.
-import { and, eq, ne, sql } from 'drizzle-orm';
-import { refKey, type Change, type RecordRef } from '@core/model/ledger';
+import { refKey, type Change } from '@core/model/ledger';
 import type { Outcome } from '@core/rules/applyWrite';
-import { prepared, type Database } from '../db/database';
-import { households, users } from '../db/schema/households';
-import { appliedWrites, feeds, foods, pets, tombstones, weights } from '../db/schema/records';
-import type { Locked } from '../households/lock';
-import { collections } from './collections';
+import type { Caller } from '../auth/caller';
+import type { Database } from '../db/database';
+import { rowOfChange } from './collections';
+import { storeIfClaimed, type HouseholdRow, type Step, type Storing } from './storeStatement';
 
-function keyOf({ collection, record }: Change) {
-  if (collection === 'tombstones') return `${collection}/${refKey(record)}`;
-  return `${collection}/${collection === 'pets' ? '' : record.petId}/${record.id}`;
+const petIdOf = ({ collection, record }: Change) =>
+  collection === 'pets' ? record.id : record.petId;
+
+/** A tombstone has the key of the record that it ends. */
+function keyOf(change: Change) {
+  if (change.collection === 'tombstones') return refKey(change.record);
+  return `${change.collection}/${petIdOf(change)}/${change.record.id}`;
 }
 
-const lastFormOfEach = (changes: Change[]) => [
-  ...new Map(changes.map((change) => [keyOf(change), change])).values(),
-];
+const endsPet = ({ collection, record }: Change) =>
+  collection === 'tombstones' && record.collection === 'pets';
 
-/** One statement for each of a pet's lists, since undoing an import deletes thousands. */
-async function deleteRecords(db: Database, householdId: string, refs: RecordRef[]) {
-  for (const [name, table] of Object.entries({ foods, weights, feeds })) {
-    const own = refs.filter(({ collection }) => collection === name);
-    for (const petId of new Set(own.map((ref) => ref.petId))) {
-      const ids = own.filter((ref) => ref.petId === petId).map(({ id }) => id);
-      const ofPet = and(eq(table.householdId, householdId), eq(table.petId, petId));
-      await db.delete(table).where(and(ofPet, sql`${table.id} = any(${sql.param(ids)})`));
-    }
-  }
-  for (const ref of refs) if (ref.collection === 'pets') await deletePet(db, householdId, ref);
+/** One statement can change a row only once, and can give no record to a pet that it deletes. */
+function lastFormOfEach(changes: Change[]) {
+  const endedPetIds = new Set(changes.filter(endsPet).map(petIdOf));
+  const lasting = changes.filter((change) => endsPet(change) || !endedPetIds.has(petIdOf(change)));
+  return new Map(lasting.map((change) => [keyOf(change), change])).values();
 }
 
-async function deletePet(db: Database, householdId: string, ref: RecordRef) {
-  // The pet's records go with its row, and its own tombstone stands for all of theirs.
-  const ofPet = and(eq(tombstones.householdId, householdId), eq(tombstones.petId, ref.petId));
-  await db.delete(pets).where(and(eq(pets.householdId, householdId), eq(pets.id, ref.petId)));
-  await db.delete(tombstones).where(and(ofPet, ne(tombstones.collection, 'pets')));
-}
-
-const updateHouseholdAndRecordWrites = prepared((db) => {
-  const value = (name: string) => sql`${sql.placeholder(name)}`;
-  const recorded = db
-    .insert(appliedWrites)
-    .select(sql`select ${value('id')}::uuid, unnest(${value('writeIds')}::uuid[])`);
-  return db
-    .with(db.$with('recorded').as(recorded))
-    .update(households)
-    .set({
-      revision: value('revision'),
-      timeZone: value('timeZone'),
-      assessmentsUsed: value('assessmentsUsed'),
-      activePetId: value('activePetId'),
-    })
-    .where(eq(households.id, value('id')))
-    .prepare('update_household_and_record_writes');
-});
-
-/** Returns the household's revision afterwards. */
+/**
+ * Returns the household's revision afterwards. If the household is no longer as `caller` saw it,
+ * it stores nothing and returns null.
+ */
 export async function storeOutcome(
-  { db, caller }: Locked,
+  db: Database,
+  caller: Caller,
   { ledger: { user, household }, changes }: Outcome,
   writeIds: string[],
-): Promise<number> {
+): Promise<number | null> {
+  const { id, timeZone, assessmentsUsed, activePetId } = household;
   let { revision } = caller;
-  const revised = lastFormOfEach(changes).map((change) => ({ change, revision: ++revision }));
+  const rows: Storing['rows'] = {};
+  const add = (step: Step, row: HouseholdRow) => (rows[step] ??= []).push(row);
+
+  for (const change of lastFormOfEach(changes)) {
+    const row = rowOfChange(change, id, ++revision);
+    add(change.collection, row);
+    if (change.collection === 'tombstones') add(`${change.record.collection}Deleted`, row);
+  }
+  for (const writeId of writeIds) add('appliedWrites', { householdId: id, writeId });
+  if (user !== caller.user) add('users', user);
   if (user !== caller.user || household !== caller.household) revision += 1;
 
-  for (const collection of Object.values(collections)) {
-    await collection.store(db, household.id, revised);
-  }
-  const deleted = changes.flatMap(({ collection, record }) =>
-    collection === 'tombstones' ? record : [],
-  );
-  await deleteRecords(db, household.id, deleted);
-  if (user !== caller.user) {
-    const { displayName, units } = user;
-    await db.update(users).set({ displayName, units }).where(eq(users.id, user.id));
-  }
-  if (revision > caller.revision || writeIds.length > 0) {
-    await updateHouseholdAndRecordWrites(db).execute({ ...household, revision, writeIds });
-  }
-  return revision;
+  const claim = {
+    id,
+    timeZone,
+    assessmentsUsed,
+    activePetId,
+    revision,
+    seenRevision: caller.revision,
+  };
+  return (await storeIfClaimed(db, { claim, rows })) ? revision : null;
 }

@@ -44,6 +44,7 @@ export async function pull(
   }
   return readAs(services, latest, async (db, caller) => {
     const start = startFrom(since, caller, now());
-    return pageFor(caller, start, await readChanges(db, caller, start, settings.syncPageSize));
+    const page = await readChanges(db, caller, start, { pageSize: settings.syncPageSize });
+    return pageFor(caller, start, page);
   });
 }

@@ -14,7 +14,7 @@ async function roundTripsOf(request) {
   await request();
   const statements = query.mock.calls.map(([statement]) => statement.text ?? statement);
   query.mockRestore();
-  return statements.filter((text) => !text.includes('pg_notify')).length;
+  return statements.filter((text) => !/pg_notify|^set /.test(text)).length;
 }
 
 it('applies a batch in order, once, around the entries that it refuses', async () => {
@@ -48,8 +48,8 @@ it('takes the largest batch in as few round trips as one entry', async () => {
   };
   const writes = times(MAX_BATCH_ENTRIES, () => feedBody(petId, longest));
 
-  expect(await roundTripsOf(() => owner.ok('POST /entries', feedBody(petId)))).toBe(7);
-  expect(await roundTripsOf(() => owner.ok('POST /entries/batch', { writes }))).toBe(7);
+  expect(await roundTripsOf(() => owner.ok('POST /entries', feedBody(petId)))).toBe(3);
+  expect(await roundTripsOf(() => owner.ok('POST /entries/batch', { writes }))).toBe(3);
   expect((await owner.catchUp()).files[petId].feeds).toHaveLength(MAX_BATCH_ENTRIES + 1);
 });
 

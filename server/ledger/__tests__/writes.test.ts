@@ -176,4 +176,17 @@ describe('a delete', () => {
     expect((await owner.catchUp(device)).files).toEqual({});
     expect(await rowsHolding(petId)).toEqual([expect.stringMatching(/^tombstones/)]);
   });
+
+  it('of a pet that has just grown up leaves no adult plan behind', async () => {
+    const owner = await person();
+    const kitten = petBody({ birthDate: fromNow({ days: -355 }).slice(0, 10) });
+    const petId = kitten.pet.id;
+    await owner.ok('POST /pets', kitten);
+    await owner.ok('POST /entries', weightBody(petId, { kg: 4 }));
+    advance({ days: 20 });
+
+    await owner.ok(`DELETE /pets/${petId}`);
+
+    expect(await rowsHolding(petId)).toEqual([expect.stringMatching(/^tombstones/)]);
+  });
 });

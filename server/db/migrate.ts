@@ -9,6 +9,8 @@ export async function migrate(pool: Pool): Promise<void> {
   try {
     // Processes that start together take turns. Closing the connection frees the lock.
     await client.query("select pg_advisory_lock(hashtext('tuckwell migrations'))");
+    // The pool's planner settings suit requests, and a migration may rewrite whole tables.
+    await client.query('reset all');
     await runMigrations(databaseOn(client), { migrationsFolder: join(__dirname, 'migrations') });
   } finally {
     client.release(true);

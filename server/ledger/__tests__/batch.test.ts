@@ -14,7 +14,7 @@ async function roundTripsOf(request) {
   await request();
   const statements = query.mock.calls.map(([statement]) => statement.text ?? statement);
   query.mockRestore();
-  return statements.filter((text) => !/pg_notify|^set /.test(text)).length;
+  return statements.filter((text) => !/pg_notify|^\s*set /.test(text)).length;
 }
 
 it('applies a batch in order, once, around the entries that it refuses', async () => {

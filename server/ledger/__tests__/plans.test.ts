@@ -12,7 +12,7 @@ import { pull } from '../../sync/pull';
 import { commitWrite } from '../commit';
 import { readFeedHistory } from '../reads';
 
-const ROWS = Number(process.env.PLAN_ROWS ?? 5000);
+const ROWS = 5000;
 
 const OTHER_HOUSEHOLDS = `
   insert into households (id, owner_id, time_zone)
@@ -106,5 +106,5 @@ it.each(situations.map((situation, index) => ({ ...situation, ...servers[index] 
       .filter(({ count }) => count > 500);
     expect(walked).toEqual([]);
   },
-  ROWS * 12,
+  60_000,
 );

@@ -1,5 +1,5 @@
 // The time for screens. It moves on by itself, so that an app left open overnight shows the new day.
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { dayOf } from '@core/days';
 import type { Instant } from '@core/model/fields';
@@ -23,8 +23,14 @@ export function useNow(): Instant {
   return useSyncExternalStore(onTick, () => `${client.now().slice(0, 16)}:00.000Z`);
 }
 
-export function useToday() {
-  const now = useNow();
-  const timeZone = useTimeZone();
-  return useMemo(() => dayOf(now, timeZone), [now, timeZone]);
+// Asking a time zone is slow, and most of a screen's components ask about the same minute.
+let known = { now: '', timeZone: '', today: '' };
+
+function todayAt(now: Instant, timeZone: string) {
+  if (known.now !== now || known.timeZone !== timeZone) {
+    known = { now, timeZone, today: dayOf(now, timeZone) };
+  }
+  return known.today;
 }
+
+export const useToday = () => todayAt(useNow(), useTimeZone());

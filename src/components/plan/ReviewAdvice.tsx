@@ -1,9 +1,6 @@
 // Why the plan that adapts has left the budget alone, or cannot mend the pace by itself.
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reviewAdvice } from '@core/coaching/dynamicPlan';
-import { useTimeZone } from '@/hooks/useClient';
-import { useHasLossAlert } from '@/hooks/useCoaching';
+import { useHasLossAlert, useReviewAdvice } from '@/hooks/useCoaching';
 import { useTierAllows } from '@/hooks/useTier';
 import { describePace } from '@/text/describePlan';
 import * as format from '@/text/format';
@@ -14,8 +11,8 @@ const ICONS = { overfed: 'meal', atFloor: 'info', stalled: 'vet', raisesFutile: 
 
 export function ReviewAdvice({ file, vetOnly }: PetProps & { vetOnly?: boolean }) {
   const { t } = useTranslation();
-  const [timeZone, adapts] = [useTimeZone(), useTierAllows('dynamicPlans')];
-  const advice = useMemo(() => reviewAdvice(file, timeZone), [file, timeZone]);
+  const adapts = useTierAllows('dynamicPlans');
+  const advice = useReviewAdvice(file);
   const plan = file.plans.at(-1);
   if (useHasLossAlert(file) || !advice || !plan || file.pet.archived) return null;
   // A call for the vet is for every tier.

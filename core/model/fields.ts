@@ -1,12 +1,16 @@
 // The small value types that records are made of.
+import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 export const id = z.uuid().toLowerCase();
 
+// Most instants arrive like this, and a first pull reads tens of thousands of them.
+const IN_UTC_WITH_MS = /:\d\d\.\d{3}Z$/;
+
 /** Always UTC with milliseconds once parsed, so that two instants compare as plain strings. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((text) => new Date(text).toISOString())
+  .overwrite((text) => (IN_UTC_WITH_MS.test(text) ? text : new Date(text).toISOString()))
   .refine((text) => text >= '1980' && text < '2200', 'Must be between 1980 and 2200');
 export type Instant = string;
 
@@ -19,14 +23,7 @@ export type Day = string;
 export const timeZone = z
   .string()
   .max(64)
-  .refine((zone) => {
-    try {
-      new Intl.DateTimeFormat('en', { timeZone: zone });
-      return true;
-    } catch {
-      return false;
-    }
-  }, 'Must be an IANA time zone, such as Europe/Berlin');
+  .refine((zone) => IANAZone.isValidZone(zone), 'Must be an IANA time zone, such as Europe/Berlin');
 
 /** Counts code points, so that an emoji is one character and not two. */
 export const characterCount = (text: string) => Array.from(text).length;

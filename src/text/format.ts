@@ -81,8 +81,12 @@ export const typedAmount = ({ amount, unit }: Portion) =>
 
 /** A day has no time zone, so it is read and written in UTC. */
 function dayFormat(options: Intl.DateTimeFormatOptions) {
-  const formatter = new Intl.DateTimeFormat(locale.tag, { ...options, timeZone: 'UTC' });
-  return (value: Day) => formatter.format(new Date(value));
+  // Each is slow to make, and the first screen uses few of them.
+  let formatter: Intl.DateTimeFormat | undefined;
+  return (value: Day) => {
+    formatter ??= new Intl.DateTimeFormat(locale.tag, { ...options, timeZone: 'UTC' });
+    return formatter.format(new Date(value));
+  };
 }
 
 export const date = dayFormat({ day: 'numeric', month: 'short', year: 'numeric' });

@@ -8,10 +8,13 @@ import { createBrowserSignIn } from '@/services/browserSignIn';
 import { createDeviceClient } from '@/services/deviceClient';
 import { startWebApp } from '@/services/startWebApp';
 
+// A module runs when it is first used, and this one must hear of errors in the others.
+const { reportError, noteRoute } = crashReporter;
+
 startWebApp();
 startApp({
   client: createDeviceClient(apiUrl(), crashReporter),
-  reportError: crashReporter.reportError,
-  noteRoute: crashReporter.noteRoute,
+  reportError,
+  noteRoute,
   providerSignIn: createBrowserSignIn(apiUrl()),
 });

@@ -2,14 +2,19 @@
 const { createHash } = require('node:crypto');
 const { readdirSync, readFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 const root = dirname(require.resolve('./package.json'));
-const config = getSentryExpoConfig(root, {
-  includeWebReplay: false,
-  injectReleaseForWeb: false,
-  enableSourceContextInDevelopment: false,
-});
+// A debug id reads a stack as the script starts, for which Chromium parses all of it again. So only
+// a build that reports crashes has one.
+const config = process.env.EXPO_PUBLIC_SENTRY_DSN
+  ? getSentryExpoConfig(root, {
+      includeWebReplay: false,
+      injectReleaseForWeb: false,
+      enableSourceContextInDevelopment: false,
+    })
+  : getDefaultConfig(root);
 
 // Expo writes each EXPO_PUBLIC_ setting into the file that reads it, and Metro caches the result
 // under a key that ends in the source's SHA-1. Those few files skip the cache, as a `cacheVersion`
@@ -26,5 +31,10 @@ config.cacheStores = config.cacheStores.map((store) => ({
   set: (key, value) => (readsSetting(key) ? undefined : store.set(key, value)),
   clear: () => store.clear(),
 }));
+
+// A module then runs when it is first used, and not when it is first imported.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -7,15 +6,17 @@ import { BrokenScreen } from '@/components/shell/BrokenScreen';
 import { Providers } from '@/components/shell/Providers';
 import { RouteTrail } from '@/components/shell/RouteTrail';
 import { useClient, useClientState } from '@/hooks/useClient';
-import { fontFiles } from '@/theme/fonts';
+import { useLoadParts } from '@/later/useLoadParts';
+import { useFontsReady } from '@/theme/useFontsReady';
 
 export const unstable_settings = { screenErrorBoundary: BrokenScreen };
 
 export default function RootLayout() {
   const client = useClient();
-  const [hasFonts, fontError] = useFonts(fontFiles);
+  const hasFonts = useFontsReady();
   const hasStarted = useClientState(({ session }) => session !== 'starting');
-  const isReady = hasStarted && (hasFonts || fontError !== null);
+  const isReady = hasStarted && hasFonts;
+  useLoadParts(isReady);
 
   useEffect(() => {
     void client.start();

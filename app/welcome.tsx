@@ -1,16 +1,3 @@
-import { Redirect } from 'expo-router';
-import { useState } from 'react';
-import { CheckMail } from '@/components/signIn/CheckMail';
-import { Greeting } from '@/components/signIn/Greeting';
-import { useIsSignedIn } from '@/hooks/useClient';
-import { links } from '@/links';
+import { laterScreen } from '@/later/laterScreen';
 
-export default function Welcome() {
-  const [{ email, isSent }, setMail] = useState({ email: '', isSent: false });
-  if (useIsSignedIn()) return <Redirect href={links.pets} />;
-  return isSent ? (
-    <CheckMail email={email} onBack={() => setMail({ email, isSent: false })} />
-  ) : (
-    <Greeting email={email} onSent={(to) => setMail({ email: to, isSent: true })} />
-  );
-}
+export default laterScreen((parts) => parts.WelcomeScreen);

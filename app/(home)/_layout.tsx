@@ -1,15 +1,19 @@
 // Everything behind sign-in. Its screens render only once the household is known.
 import { Redirect, Stack } from 'expo-router';
 import { usePreloadCapture } from '@/components/card/usePreloadCapture';
-import { Celebration } from '@/components/milestones/Celebration';
 import { FirstPull } from '@/components/signIn/FirstPull';
-import { NamePrompt } from '@/components/signIn/NamePrompt';
 import { useClientState, useIsSignedIn } from '@/hooks/useClient';
 import { useHoldInviteLink, useResumeInvite } from '@/hooks/useHeldInvite';
 import { useMovedOutMessage } from '@/hooks/useMovedOutMessage';
 import { ReminderContext, useKeepReminders, useReminderTaps } from '@/hooks/useReminders';
 import { useSubscriptionWatch } from '@/hooks/useSubscriptionWatch';
+import { laterPart } from '@/later/laterPart';
+import { laterScreen } from '@/later/laterScreen';
 import { links } from '@/links';
+
+const Celebration = laterPart((parts) => parts.Celebration);
+const GestureWarmUp = laterPart((parts) => parts.GestureWarmUp);
+const NamePrompt = laterScreen((parts) => parts.NamePrompt);
 
 function SignedOut() {
   useHoldInviteLink();
@@ -31,6 +35,7 @@ function SignedIn() {
         <Stack.Screen name="pro" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <Celebration />
+      <GestureWarmUp />
     </>
   );
 }

@@ -9,12 +9,15 @@ import { DevPanel } from './DevPanel';
 import { createStoreBilling } from './storeBilling';
 import { StorePanel } from './StorePanel';
 
+// A module runs when it is first used, and this one must hear of errors in the others.
+const { reportError, noteRoute } = crashReporter;
+
 const client = createDeviceClient(apiUrl(), crashReporter);
 
 startApp({
   client,
-  reportError: crashReporter.reportError,
-  noteRoute: crashReporter.noteRoute,
+  reportError,
+  noteRoute,
   providerSignIn: createBrowserSignIn(apiUrl()),
   SignInExtras: DevPanel,
   billing: createStoreBilling(client),

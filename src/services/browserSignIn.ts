@@ -1,6 +1,6 @@
 // Apple and Google in the system's browser, by way of our server. The PKCE verifier is the
 // device's secret: only its hash goes through the browser.
-import { loadAsync, type AuthSessionResult } from 'expo-auth-session';
+import type { AuthSessionResult } from 'expo-auth-session';
 import { Platform } from 'react-native';
 import {
   PHONE_RETURN_URL,
@@ -15,7 +15,8 @@ import { WindowNotOpened, type ProviderOffer, type ProviderSignIn } from './prov
 
 const PROVIDERS_PATH = '/auth/providers';
 
-function prepareRequest(authorizationEndpoint: string) {
+async function prepareRequest(authorizationEndpoint: string) {
+  const { loadAsync } = await import('expo-auth-session');
   const redirectUri =
     Platform.OS === 'web' ? window.location.origin + RETURN_PATH : PHONE_RETURN_URL;
   return loadAsync({ clientId: 'tuckwell', redirectUri }, { authorizationEndpoint });

@@ -1,17 +1,23 @@
 // Our tokens, in the shapes that Paper and the router expect.
 import { DarkTheme, type Theme } from 'expo-router';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 import { corner, faces, type Palette } from './tokens';
 
-export const paperTheme = (palette: Palette, reducedMotion: boolean): MD3Theme => ({
-  ...MD3DarkTheme,
+/** Not on `MD3DarkTheme`: Paper's Babel plugin does not know it, and would bundle all of Paper. */
+export const paperTheme = (
+  defaults: MD3Theme,
+  palette: Palette,
+  reducedMotion: boolean,
+): MD3Theme => ({
+  ...defaults,
+  dark: true,
   roundness: corner.medium,
   animation: { scale: reducedMotion ? 0 : 1 },
   fonts: configureFonts({
     config: { fontFamily: faces.prose, fontWeight: '400', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...defaults.colors,
     primary: palette.ink,
     onPrimary: palette.page,
     background: palette.page,
@@ -19,6 +25,8 @@ export const paperTheme = (palette: Palette, reducedMotion: boolean): MD3Theme =
     surfaceVariant: 'transparent',
     onSurface: palette.ink,
     onSurfaceVariant: palette.inkQuiet,
+    onSurfaceDisabled: palette.inkQuiet,
+    surfaceDisabled: palette.hairline,
     outline: palette.outline,
     error: palette.alert,
     backdrop: palette.scrim,

@@ -1,13 +1,3 @@
-import { PetForm } from '@/components/petForm/PetForm';
-import { ProGate } from '@/components/pro/ProGate';
-import { DeadEnd } from '@/components/shell/DeadEnd';
-import { useIsOwner } from '@/hooks/useClient';
+import { laterScreen } from '@/later/laterScreen';
 
-export default function NewPet() {
-  if (!useIsOwner()) return <DeadEnd why="ownerOnly" />;
-  return (
-    <ProGate perk="pets">
-      <PetForm />
-    </ProGate>
-  );
-}
+export default laterScreen((parts) => parts.NewPetScreen);

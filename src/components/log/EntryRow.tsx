@@ -9,6 +9,7 @@ import { useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
 import { useEntryActions } from '@/hooks/useEntryActions';
 import { useNames } from '@/hooks/useNames';
 import { useReadOnlyReason } from '@/hooks/useTier';
+import { laterPart } from '@/later/laterPart';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { dataTones, space } from '@/theme/tokens';
@@ -16,7 +17,12 @@ import { themedStyles } from '@/theme/usePalette';
 import { AppText } from '../ui/AppText';
 import { Dot } from '../ui/Figures';
 import { Column, Row } from '../ui/Layout';
-import { SwipeRow } from '../ui/SwipeRow';
+import { Tappable } from '../ui/Tappable';
+
+const SwipeRow = laterPart(
+  (parts) => parts.SwipeRow,
+  ({ onPress, children }) => <Tappable onPress={onPress}>{children}</Tappable>,
+);
 
 interface Props {
   entry: Entry;

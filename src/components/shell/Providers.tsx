@@ -4,25 +4,29 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
+import { PaperProvider, useTheme } from 'react-native-paper';
+import { useReducedMotion } from '@/services/reducedMotion';
 import { i18n } from '@/text/i18n';
 import { paperTheme, routerTheme } from '@/theme/libraryThemes';
 import { size } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { ConfirmOutlet } from '../ui/Confirm';
+import { GestureRoot } from './GestureRoot';
 
 export function Providers({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const palette = usePalette();
   const reducedMotion = useReducedMotion();
+  const paperDefaults = useTheme();
   const themes = useMemo(
-    () => ({ paper: paperTheme(palette, reducedMotion), router: routerTheme(palette) }),
-    [palette, reducedMotion],
+    () => ({
+      paper: paperTheme(paperDefaults, palette, reducedMotion),
+      router: routerTheme(palette),
+    }),
+    [paperDefaults, palette, reducedMotion],
   );
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <GestureRoot style={styles.window}>
       <I18nextProvider i18n={i18n}>
         <PaperProvider theme={themes.paper}>
           <ThemeProvider value={themes.router}>
@@ -32,7 +36,7 @@ export function Providers({ children }: { children: ReactNode }) {
           </ThemeProvider>
         </PaperProvider>
       </I18nextProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,4 +1,4 @@
-// This build's crash reporter. It starts on import, to hear of errors in the imports that follow.
+// This build's crash reporter. It starts as it loads, to hear of errors in the modules that follow.
 import { systemClock } from '@/data/ports';
 import { errorFacts } from './errorFacts';
 import { createCrashReporter, type CrashReporter } from './reporter';

@@ -1,4 +1,3 @@
-import { PetForm } from '@/components/petForm/PetForm';
-import { withPet } from '@/components/shell/withPet';
+import { laterScreen } from '@/later/laterScreen';
 
-export default withPet(PetForm, { ownerOnly: true });
+export default laterScreen((parts) => parts.EditPetScreen);

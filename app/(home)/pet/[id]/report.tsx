@@ -1,13 +1,3 @@
-import { ProGate } from '@/components/pro/ProGate';
-import { ReportPage } from '@/components/report/ReportPage';
-import { withPet } from '@/components/shell/withPet';
-import { useTierName } from '@/hooks/useTier';
+import { laterScreen } from '@/later/laterScreen';
 
-export default withPet(function Report({ file }) {
-  // There is no form to lose here, so the gate closes again when Pro ends.
-  return (
-    <ProGate key={useTierName()} perk="reports">
-      <ReportPage file={file} />
-    </ProGate>
-  );
-});
+export default laterScreen((parts) => parts.ReportScreen);

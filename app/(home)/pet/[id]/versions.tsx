@@ -1,20 +1,3 @@
-import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { VersionCard } from '@/components/plan/PlanVersions';
-import { Page, usePageStyles } from '@/components/shell/Page';
-import { withPet } from '@/components/shell/withPet';
-import { links } from '@/links';
+import { laterScreen } from '@/later/laterScreen';
 
-export default withPet(function Versions({ file }) {
-  const { t } = useTranslation();
-  const { content, cards } = usePageStyles();
-  return (
-    <Page isList title={t('versions.title')} back={links.plan(file.pet.id)}>
-      <FlatList
-        data={[...file.plans].reverse()}
-        renderItem={({ item }) => <VersionCard file={file} plan={item} />}
-        contentContainerStyle={[content, cards]}
-      />
-    </Page>
-  );
-});
+export default laterScreen((parts) => parts.VersionsScreen);

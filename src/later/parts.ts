@@ -1,0 +1,30 @@
+// All that Today can do without. A browser fetches it as one script, once the first screen shows.
+// One, because Expo puts what any two scripts share into a third, which loads at the start.
+export { Celebration } from '@/components/milestones/Celebration';
+export { NamePrompt } from '@/components/signIn/NamePrompt';
+export { SwipeRow } from '@/components/ui/SwipeRow';
+export { ExportScreen } from '@/screens/ExportScreen';
+export { FeedingSheetScreen } from '@/screens/FeedingSheetScreen';
+export { HouseholdScreen } from '@/screens/HouseholdScreen';
+export { ImportScreen } from '@/screens/ImportScreen';
+export { JoinScreen } from '@/screens/JoinScreen';
+export { LogScreen } from '@/screens/LogScreen';
+export { AssessScreen } from '@/screens/pet/AssessScreen';
+export { CardScreen } from '@/screens/pet/CardScreen';
+export { ChartScreen } from '@/screens/pet/ChartScreen';
+export { EditPetScreen } from '@/screens/pet/EditPetScreen';
+export { FoodScreen } from '@/screens/pet/FoodScreen';
+export { FoodsScreen } from '@/screens/pet/FoodsScreen';
+export { HealthScreen } from '@/screens/pet/HealthScreen';
+export { HistoryScreen } from '@/screens/pet/HistoryScreen';
+export { NewPetScreen } from '@/screens/pet/NewPetScreen';
+export { PetScreen } from '@/screens/pet/PetScreen';
+export { PlanScreen } from '@/screens/pet/PlanScreen';
+export { ReportScreen } from '@/screens/pet/ReportScreen';
+export { ScoresScreen } from '@/screens/pet/ScoresScreen';
+export { VersionsScreen } from '@/screens/pet/VersionsScreen';
+export { ProScreen } from '@/screens/ProScreen';
+export { RemindersScreen } from '@/screens/RemindersScreen';
+export { SettingsScreen } from '@/screens/SettingsScreen';
+export { WelcomeScreen } from '@/screens/WelcomeScreen';
+export { GestureWarmUp } from './GestureWarmUp';

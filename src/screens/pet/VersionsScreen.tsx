@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { VersionCard } from '@/components/plan/PlanVersions';
+import { Page, usePageStyles } from '@/components/shell/Page';
+import { withPet } from '@/components/shell/withPet';
+import { links } from '@/links';
+
+export const VersionsScreen = withPet(function Versions({ file }) {
+  const { t } = useTranslation();
+  const { content, cards } = usePageStyles();
+  return (
+    <Page isList title={t('versions.title')} back={links.plan(file.pet.id)}>
+      <FlatList
+        data={[...file.plans].reverse()}
+        renderItem={({ item }) => <VersionCard file={file} plan={item} />}
+        contentContainerStyle={[content, cards]}
+      />
+    </Page>
+  );
+});

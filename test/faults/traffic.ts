@@ -40,7 +40,8 @@ export function watchTraffic(inner: Backend) {
           inFlight.pulls++;
           const page = await signedIn.pull(query, signal).finally(() => inFlight.pulls--);
           // News also comes when a pull's wait runs out, but that is not a live update.
-          if (Date.now() >= deadlineMs && page.changes.length > 0) counts.pullsNeverWoken++;
+          const ranOut = query.wait > 0 && Date.now() >= deadlineMs;
+          if (ranOut && page.changes.length > 0) counts.pullsNeverWoken++;
           return page;
         },
       };

@@ -42,4 +42,5 @@ export const text = (maxCharacters: number) =>
       (value) => characterCount(value) <= maxCharacters,
       `Must be ${maxCharacters} characters or fewer`,
     )
-    .refine((value) => !UNSTORABLE.test(value), 'Holds a character that cannot be stored');
+    .refine((value) => !UNSTORABLE.test(value), 'Holds a character that cannot be stored')
+    .meta({ maxLength: maxCharacters });

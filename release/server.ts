@@ -15,8 +15,6 @@ export async function bundleServer(release: string) {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    // The log names an error by its class.
-    keepNames: true,
     // `pg` loads this only when asked for its native binding.
     external: ['pg-native'],
   });

@@ -7,6 +7,7 @@ import { Providers } from '@/components/shell/Providers';
 import { RouteTrail } from '@/components/shell/RouteTrail';
 import { useClient, useClientState } from '@/hooks/useClient';
 import { useLoadParts } from '@/later/useLoadParts';
+import { loadAppearance, useAppearance } from '@/theme/appearance';
 import { useFontsReady } from '@/theme/useFontsReady';
 
 export const unstable_settings = { screenErrorBoundary: BrokenScreen };
@@ -15,10 +16,12 @@ export default function RootLayout() {
   const client = useClient();
   const hasFonts = useFontsReady();
   const hasStarted = useClientState(({ session }) => session !== 'starting');
-  const isReady = hasStarted && hasFonts;
+  const hasAppearance = useAppearance() !== null;
+  const isReady = hasStarted && hasAppearance && hasFonts;
   useLoadParts(isReady);
 
   useEffect(() => {
+    void loadAppearance();
     void client.start();
     return () => client.stop();
   }, [client]);

@@ -1,5 +1,5 @@
 // Where a mailed link lands. It waits for a tap, because mail scanners open links too.
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { PetPair } from '@/components/drawings/PetPair';
 import { Page } from '@/components/shell/Page';
@@ -9,13 +9,21 @@ import { Notice } from '@/components/ui/Notice';
 import { Empty } from '@/components/ui/Placeholder';
 import { useIsSignedIn } from '@/hooks/useClient';
 import { useSignIn } from '@/hooks/useSignIn';
-import { links } from '@/links';
+import { goBack, links } from '@/links';
+
+const leave = () => goBack(links.pets);
+
+/** On a phone the link opens over Welcome or the app, which a redirect would leave underneath. */
+function StepAside() {
+  useFocusEffect(leave);
+  return null;
+}
 
 export default function SignInByLink() {
   const { t } = useTranslation();
   const { token } = useLocalSearchParams<{ token?: string }>();
   const { signIn, isBusy, failure } = useSignIn();
-  if (useIsSignedIn()) return <Redirect href={links.pets} />;
+  if (useIsSignedIn()) return <StepAside />;
   if (!token) return <Redirect href={links.welcome} />;
   return (
     <Page
@@ -29,7 +37,7 @@ export default function SignInByLink() {
           <ActionButton
             look="quiet"
             label={t('signIn.newLink')}
-            onPress={() => router.replace(links.welcome)}
+            onPress={() => router.dismissTo(links.welcome)}
           />
         </>
       }

@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      /* Inside the control, where a card's edge cannot cut it off. */
+      :focus-visible {
+        outline-offset: -3px;
+      }
     </style>
   </head>
   <body>

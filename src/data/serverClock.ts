@@ -10,8 +10,6 @@ const CENTURY_MS = 36_525 * DAY_MS;
 /** A clock may be reset to 1970. Past that, the figure is damaged, and may make no date at all. */
 const storedOffset = z.int().min(-CENTURY_MS).max(CENTURY_MS);
 
-export type ServerClock = ReturnType<typeof createServerClock>;
-
 export function createServerClock({ clock, storage, reportError }: Ports) {
   let offsetMs = 0;
 

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 export const CREDENTIALS_KEY = 'tuckwell.credentials';
 export const CLOCK_OFFSET_KEY = 'tuckwell.clockOffsetMs';
+export const APPEARANCE_KEY = 'tuckwell.appearance';
 export const ALL_CACHES_PREFIX = 'tuckwell.cache/';
 export const cachePrefix = (userId: string) => `${ALL_CACHES_PREFIX}${userId}/`;
 export const queuePrefix = (userId: string) => `tuckwell.queue/${userId}/`;

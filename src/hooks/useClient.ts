@@ -26,3 +26,7 @@ export const useIsOwner = () => useLedger(isOwner);
 
 export const usePetFiles = ({ archived = false } = {}) =>
   useLedger(({ files }) => inOrderAdded(files).filter(({ pet }) => pet.archived === archived));
+
+/** Not the pets themselves, or each meal would redraw whatever asks. */
+export const useHasPets = () =>
+  useLedger(({ files }) => Object.values(files).some(({ pet }) => !pet.archived));

@@ -12,7 +12,11 @@ const useStored = create(
   persist<{ code: string | null }>(() => ({ code: null }), {
     name: 'tuckwell/invite',
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => ({
+      ...AsyncStorage,
+      // Where nothing can be stored, the code is still held for as long as the app is open.
+      setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),
+    })),
   }),
 );
 

@@ -1,16 +1,15 @@
-import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { AccountRows } from '@/components/settings/AccountRows';
 import { DataRows } from '@/components/settings/DataRows';
+import { DeviceRows } from '@/components/settings/DeviceRows';
 import { HouseholdRows } from '@/components/settings/HouseholdRows';
-import { InstallRow } from '@/components/settings/InstallRow';
 import { ProfileRows } from '@/components/settings/ProfileRows';
 import { ProRows } from '@/components/settings/ProRows';
 import { Page } from '@/components/shell/Page';
 import { AppText } from '@/components/ui/AppText';
 import { Disclaimer } from '@/components/ui/Disclaimer';
 import { Section } from '@/components/ui/Layout';
+import { appVersion } from '@/services/appVersion';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -18,8 +17,9 @@ export function SettingsScreen() {
     <Page kind="tab" title={t('tabs.settings')}>
       <Section label={t('household.you')}>
         <ProfileRows />
-        <ReminderRow />
-        <InstallRow />
+      </Section>
+      <Section label={t('settings.device')}>
+        <DeviceRows />
       </Section>
       <Section label={t('tabs.household')}>
         <HouseholdRows />
@@ -36,7 +36,7 @@ export function SettingsScreen() {
       <Section label={t('settings.about')}>
         <Disclaimer />
         <AppText kind="caption">
-          {t('settings.version', { version: Constants.expoConfig?.version })}
+          {t('settings.version', { version: appVersion })}
         </AppText>
       </Section>
     </Page>

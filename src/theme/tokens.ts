@@ -41,6 +41,7 @@ const light: Palette = {
 };
 
 export const palettes = { dark, light };
+export type Scheme = keyof typeof palettes;
 
 /** What each hue means. Nothing else in the app is coloured, but for alerts. */
 export const dataTones = {
@@ -90,6 +91,15 @@ export const textStyles = {
 } satisfies Record<string, TextStyle>;
 
 export type TextKind = keyof typeof textStyles;
+
+/** Large type grows less with the text size setting, or a figure would break in two. */
+export const largestScales: Partial<Record<TextKind, number>> = {
+  hero: 1.15,
+  brand: 1.3,
+  title: 1.4,
+  heading: 1.4,
+  figureLarge: 1.4,
+};
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { small: 4, medium: 8, large: 12, round: 999 } as const;

@@ -1,11 +1,11 @@
 // The colours in use, and styles that depend on them.
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { palettes, type Palette } from './tokens';
+import { palettes, type Palette, type Scheme } from './tokens';
 
-const PaletteContext = createContext<Palette>(palettes.dark);
+export const SchemeContext = createContext<Scheme>('dark');
 
-export const usePalette = () => use(PaletteContext);
+export const usePalette = () => palettes[use(SchemeContext)];
 
 /** Makes a hook for a style sheet, which is built once for each palette. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -123,3 +123,23 @@ test('with mail down, sign-in says so and keeps the address', async ({ newPhone,
   await phone.sees('could not send the mail');
   await expect(phone.field('E-mail')).toHaveValue('noor@example.com');
 });
+
+test('a reload while the first records are on their way still leads to the pets', async ({
+  ann,
+  newPhone,
+  server,
+}) => {
+  const phone = await newPhone();
+  await phone.page.route('**/sync?*', (route) => route.abort());
+  await phone.page.goto('/');
+  await phone.askForMail(ann.email);
+  await phone.type('Six-digit code', server.smtp.lastMailTo(ann.email).code);
+  await phone.tap('Sign in');
+  await phone.sees('Waiting for a connection');
+  await phone.page.reload();
+  await phone.sees('Waiting for a connection');
+  await phone.page.unrouteAll();
+  await phone.page.reload();
+  await expect(phone.page).toHaveURL(/today|my-pets/);
+  await phone.sees('Biscuit');
+});

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { write } from '@core/api/writes';
 import { ServicesContext } from '@/services/services';
 import { createStore } from '../../dev/billing/store';
@@ -9,7 +10,7 @@ import { createMemoryBackend } from '../memoryBackend';
 import { biscuitOnADiet } from '../support/biscuit';
 import { createDevice } from '../support/device';
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(400));
+export const settle = () => act(() => jest.advanceTimersByTimeAsync(400));
 
 export async function fire(element, event, ...details) {
   await act(async () => void fireEvent(element, event, ...details));
@@ -18,6 +19,7 @@ export async function fire(element, event, ...details) {
 
 export const tap = (name, role = 'button') => fire(screen.getByRole(role, { name }), 'press');
 export const choose = (name) => tap(name, 'radio');
+export const openTab = (name) => tap(name, Platform.OS === 'ios' ? 'button' : 'tab');
 export const type = (label, text) => fire(screen.getByLabelText(label), 'changeText', text);
 export const sees = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { Celebration } from '@/components/milestones/Celebration';
 import { PetCard } from '@/components/pets/PetCard';
 import { PlanView } from '@/components/plan/PlanView';
-import { createWorld, sees, tap } from './app';
+import { createWorld, openTab, sees, tap } from './app';
 
 jest.mock('@/components/milestones/Celebration', () => ({ Celebration: jest.fn() }));
 jest.mock('@/components/pets/PetCard', () => ({ PetCard: jest.fn() }));
@@ -43,7 +43,7 @@ test('a broken Pets tab leads to Today, and is tried again on coming back', asyn
   await tap(/^Feed breakfast/);
   expect(world.file.feeds).toHaveLength(1);
   mend(PetCard);
-  await tap('Pets', 'tab');
+  await openTab('Pets');
   expect(screen.queryByText(REASSURANCE)).toBeNull();
   sees('Add pet');
 });

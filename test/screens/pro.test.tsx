@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { choose, createWorld, sees, tap } from './app';
+import { choose, createWorld, openTab, sees, tap } from './app';
 
 let world;
 const userId = () => world.device.state.ledger.user.id;
@@ -67,6 +67,6 @@ test('a renewal reaches the server when the old date passes', async () => {
   jest.setSystemTime(Date.parse('2027-04-09T09:00:00Z'));
   await world.store.billingFor(userId()).purchase('monthly');
   await act(() => world.device.client.syncNow());
-  await tap('Settings', 'tab');
+  await openTab('Settings');
   sees(/^Runs until May 9, 2027/);
 });

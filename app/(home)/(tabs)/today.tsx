@@ -14,7 +14,7 @@ import { FeedsGate } from '@/components/today/FeedsGate';
 import { PetDays } from '@/components/today/PetDays';
 import { ActionButton } from '@/components/ui/Buttons';
 import { Column, Row } from '@/components/ui/Layout';
-import { useIsOwner, useLedger } from '@/hooks/useClient';
+import { useHasPets, useIsOwner } from '@/hooks/useClient';
 import { useShownDay } from '@/hooks/useShownDay';
 import { useIsReadOnlyMember, usePetsWithPlace } from '@/hooks/useTier';
 import { links } from '@/links';
@@ -22,8 +22,7 @@ import * as describe from '@/text/describe';
 
 export default function Today() {
   const { t } = useTranslation();
-  // Not the pets themselves, or each meal would redraw the whole screen.
-  const hasPets = useLedger(({ files }) => Object.values(files).some(({ pet }) => !pet.archived));
+  const hasPets = useHasPets();
   const readOnlyFiles = usePetsWithPlace(false);
   const [isOwner, mayLog] = [useIsOwner(), !useIsReadOnlyMember()];
   const shown = useShownDay();

@@ -44,7 +44,7 @@ export function ScoreScale({ score }: { score: number }) {
                   </View>
                 ))}
               </Row>
-              <AppText kind="tag" centred>
+              <AppText kind="tag" centred maxFontSizeMultiplier={1.3}>
                 {t(`assessment.shortBand.${band}`)}
               </AppText>
             </Column>

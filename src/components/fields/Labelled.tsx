@@ -1,5 +1,6 @@
 // A control with its label above, and its error or a hint beneath.
 import type { ReactNode } from 'react';
+import { useAnnounced } from '@/hooks/useAnnounced';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
 
@@ -10,6 +11,7 @@ export interface Labels {
 }
 
 export function Labelled({ label, hint, error, children }: Labels & { children: ReactNode }) {
+  useAnnounced(error && `${label}: ${error}`);
   return (
     <Column gap="sm">
       <AppText kind="label">{label}</AppText>

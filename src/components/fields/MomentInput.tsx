@@ -34,7 +34,6 @@ export function MomentInput({ label, mode, value, onChange, latest }: MomentProp
       <DateTimePicker
         {...picker}
         display="compact"
-        themeVariant="dark"
         accessibilityLabel={label}
         style={styles.compact}
       />

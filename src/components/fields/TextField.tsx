@@ -2,6 +2,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { TextInput } from 'react-native-paper';
 import { useField, type Bound } from '@/forms/useField';
+import { followingTextSize } from '@/theme/textSize';
 import { size, textStyles } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { AppText } from '../ui/AppText';
@@ -18,6 +19,14 @@ export interface TextProps extends InputProps, Labels {
   isLarge?: boolean;
 }
 
+/** As much as the field's height has room for. */
+const LARGEST_SCALE = 1.5;
+
+const sized = ({ fontSize }: { fontSize: number }) => ({
+  fontSize,
+  ...followingTextSize({ fontSize }, LARGEST_SCALE),
+});
+
 type BareProps = InputProps & Pick<TextProps, 'unit' | 'isLarge'> & { error?: boolean };
 
 /** For a row that is labelled as a whole. */
@@ -28,7 +37,7 @@ export function BareInput({ unit, isLarge, ...input }: BareProps) {
       <TextInput
         dense
         aria-invalid={input.error}
-        keyboardAppearance="dark"
+        maxFontSizeMultiplier={LARGEST_SCALE}
         underlineColor="transparent"
         selectionColor={usePalette().outline}
         style={[styles.frame, isLarge && styles.largeFrame]}
@@ -75,6 +84,6 @@ const useStyles = themedStyles((palette) => ({
     borderBottomColor: palette.outline,
   },
   largeFrame: { height: 60 },
-  text: { minWidth: 0, width: '100%', fontSize: textStyles.input.fontSize },
-  largeText: { fontFamily: textStyles.brand.fontFamily, fontSize: textStyles.brand.fontSize },
+  text: { minWidth: 0, width: '100%', ...sized(textStyles.input) },
+  largeText: { fontFamily: textStyles.brand.fontFamily, ...sized(textStyles.brand) },
 }));

@@ -19,6 +19,8 @@ export function HoldRows({ file }: PetProps) {
   const [isTyping, setTyping] = useState(false);
   const plan = file.plans.at(-1);
   if (!useMayManage(pet.id) || !plan) return null;
+  // The notice above these rows then asks for the figure, and there is nothing else to do.
+  if (plan.status === 'paused' && needsVet(file)) return null;
   const isVets = isVetsFigure(plan);
 
   async function pause() {

@@ -1,6 +1,7 @@
 // A field for rows copied from a spreadsheet or a note.
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
+import { followingTextSize } from '@/theme/textSize';
 import { corner, size, space, textStyles } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { Labelled } from '../fields/Labelled';
@@ -40,7 +41,6 @@ export function PasteRows({ text, fault, onChange, onRead, onBack }: Props) {
           autoFocus
           autoCorrect={false}
           autoCapitalize="none"
-          keyboardAppearance="dark"
           aria-label={label}
           placeholder={sample.map((cells) => cells.join(', ')).join('\n')}
           placeholderTextColor={palette.inkQuiet}
@@ -57,6 +57,7 @@ export function PasteRows({ text, fault, onChange, onRead, onBack }: Props) {
 const useStyles = themedStyles((palette) => ({
   field: {
     ...textStyles.input,
+    ...followingTextSize(textStyles.input),
     height: size.chart,
     padding: space.md,
     borderRadius: corner.medium,

@@ -16,7 +16,8 @@ import { dataTones, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { AppText } from '../ui/AppText';
 import { Dot } from '../ui/Figures';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
+import { WordsAndFigure } from '../ui/Rows';
 import { Tappable } from '../ui/Tappable';
 
 const SwipeRow = laterPart(
@@ -43,22 +44,23 @@ export const EntryRow = memo(function EntryRow({ entry, showsDay, petName }: Pro
 
   const row = (
     <Row gap="md" testID="entry" style={styles.row}>
-      <AppText kind="figureSmall" style={styles.time}>
+      <AppText kind="figureSmall" maxFontSizeMultiplier={1.3} style={styles.time}>
         {format.time(entry.at, timeZone)}
       </AppText>
       <View style={styles.stop}>
         <View style={styles.rail} />
         <Dot tone={dataTones[entry.kind]} />
       </View>
-      <Column fills style={styles.words}>
-        <AppText kind="rowTitle" numberOfLines={2}>
-          {showsDay ? format.date(dayOf(entry.at, timeZone)) : (petName ?? what)}
-        </AppText>
-        <AppText kind="caption" numberOfLines={3}>
-          {describe.joined(petName && what, portion, nameOf(entry.userId), entry.note)}
-        </AppText>
-      </Column>
-      <AppText kind="figure">{describe.entryFigure(entry, units)}</AppText>
+      <Row fills style={styles.words}>
+        <WordsAndFigure figure={describe.entryFigure(entry, units)}>
+          <AppText kind="rowTitle" numberOfLines={2}>
+            {showsDay ? format.date(dayOf(entry.at, timeZone)) : (petName ?? what)}
+          </AppText>
+          <AppText kind="caption" numberOfLines={3}>
+            {describe.joined(petName && what, portion, nameOf(entry.userId), entry.note)}
+          </AppText>
+        </WordsAndFigure>
+      </Row>
     </Row>
   );
   if (!mayChange || readOnly) return row;

@@ -2,7 +2,7 @@
 import { router, useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cameTooFast, uncelebratedBy } from '@core/coaching/milestones';
 import { dayOf } from '@core/days';
@@ -20,6 +20,7 @@ import type { PetProps } from '../shell/withPet';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
 import { Column } from '../ui/Layout';
+import { Overlay } from '../ui/Overlay';
 import { Rosette } from './Rosette';
 
 function uncelebrated({ user, household, files }: Ledger) {
@@ -94,13 +95,7 @@ export function Celebration() {
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('milestones.one')}
-      onRequestClose={closeFor()}
-    >
+    <Overlay label={t('milestones.one')} onClose={closeFor()}>
       <Column fills centred style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
         <Column key={milestone.id} fills gap="lg" style={styles.column}>
           <ScrollView contentContainerStyle={styles.middle}>
@@ -126,7 +121,7 @@ export function Celebration() {
           </TapShield>
         </Column>
       </Column>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -20,6 +20,7 @@ import { Stat } from '../ui/Figures';
 import { Icon } from '../ui/Icon';
 import { Column, Row, usePanelStyles } from '../ui/Layout';
 import { Tappable } from '../ui/Tappable';
+import { PetName } from './PetName';
 
 export const PetCard = memo(function PetCard({ file }: PetProps) {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export const PetCard = memo(function PetCard({ file }: PetProps) {
         <Row gap="md">
           <PetPortrait species={pet.species} size={52} />
           <Column fills>
-            <AppText kind="heading">{pet.name}</AppText>
+            <PetName name={pet.name} />
             <AppText kind="caption">
               {describe.joined(
                 t(`petForm.${pet.species}`),
@@ -55,7 +56,7 @@ export const PetCard = memo(function PetCard({ file }: PetProps) {
             note={latest && before && format.weightChange(before.kg, latest.kg, units)}
           />
           <Stat
-            label={t('assessment.title')}
+            label={t('pets.condition')}
             figure={score ? t('assessment.score', { score }) : format.number(null)}
             note={score ? t(`assessment.band.${bandOf(score)}`) : t('assessment.none')}
             noteTone={score ? dataTones[bandOf(score)] : undefined}

@@ -1,9 +1,7 @@
 // The goal and the pace towards it, which the owner can move within what is safe.
-import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { isVetsFigure } from '@core/coaching/budget';
-import { directionTo, GOAL_STEP_KG, isBreedSize } from '@core/coaching/goal';
+import { directionTo, isBreedSize } from '@core/coaching/goal';
 import { safeRates } from '@core/coaching/pace';
 import type { PlanTerms } from '@core/coaching/planTerms';
 import { isLargeChange } from '@core/coaching/standing';
@@ -12,15 +10,13 @@ import { useUnits } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 import type { GoalDraft } from '@/hooks/useGoalDraft';
 import * as format from '@/text/format';
-import { size } from '@/theme/tokens';
-import { usePalette } from '@/theme/usePalette';
 import { AppText } from '../ui/AppText';
-import { IconButton } from '../ui/Buttons';
 import { SegmentedSwitch } from '../ui/Choices';
 import { Stat } from '../ui/Figures';
 import { Icon } from '../ui/Icon';
 import { Panel, Row, Section } from '../ui/Layout';
 import { Adapting } from './Adapting';
+import { GoalSlider } from './GoalSlider';
 
 const RATES_PCT = [0.5, 0.75, 1, 1.5, 2];
 
@@ -29,44 +25,6 @@ interface Props {
   terms: PlanTerms;
   goalKg: number;
   draft: GoalDraft | null;
-}
-
-function GoalSlider({ goalKg, draft }: { goalKg: number; draft: GoalDraft }) {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const { min, max } = draft.limitsKg;
-  if (min === max) return null;
-  // Android's slider also reports a value that was set for it, which is no wish of the owner's.
-  const moveTo = (kg: number) =>
-    Math.abs(kg - goalKg) > GOAL_STEP_KG / 2 && draft.change({ goalKg: kg });
-  return (
-    <Row gap="xs">
-      <IconButton
-        icon="subtract"
-        label={t('plan.lowerGoal')}
-        disabled={goalKg <= min}
-        onPress={() => moveTo(goalKg - GOAL_STEP_KG)}
-      />
-      <Slider
-        accessibilityLabel={t('plan.goalWeight')}
-        value={goalKg}
-        minimumValue={Math.min(min, goalKg)}
-        maximumValue={Math.max(max, goalKg)}
-        step={GOAL_STEP_KG}
-        onValueChange={moveTo}
-        minimumTrackTintColor={palette.outline}
-        maximumTrackTintColor={palette.outline}
-        thumbTintColor={palette.ink}
-        style={styles.slider}
-      />
-      <IconButton
-        icon="add"
-        label={t('plan.raiseGoal')}
-        disabled={goalKg >= max}
-        onPress={() => moveTo(goalKg + GOAL_STEP_KG)}
-      />
-    </Row>
-  );
 }
 
 function Pace({ pet, terms, draft }: Omit<Props, 'goalKg'>) {
@@ -152,5 +110,3 @@ export function GoalPanel({ pet, terms, goalKg, draft }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ slider: { flex: 1, height: size.touch } });

@@ -19,14 +19,14 @@ function Cell({ tier, perk }: { tier: TierName; perk: Perk }) {
         accessible
         role="img"
         aria-label={t(value ? 'common.yes' : 'common.no')}
-        style={styles.cell}
+        style={styles[tier]}
       >
         <Icon name={value ? 'check' : 'subtract'} tone={tone} />
       </View>
     );
   }
   return (
-    <AppText kind="rowTitle" tone={tone} centred style={styles.cell}>
+    <AppText kind="rowTitle" tone={tone} centred style={styles[tier]}>
       {Number.isFinite(value) ? format.number(value) : t('pro.unlimited')}
     </AppText>
   );
@@ -39,7 +39,7 @@ export function TierTable({ marked }: { marked: Perk | undefined }) {
       <Row gap="xs">
         <Column fills />
         {TIER_NAMES.map((tier) => (
-          <AppText key={tier} kind="label" centred style={styles.cell}>
+          <AppText key={tier} kind="label" centred maxFontSizeMultiplier={1.4} style={styles[tier]}>
             {t(`pro.tier.${tier}`)}
           </AppText>
         ))}
@@ -58,4 +58,7 @@ export function TierTable({ marked }: { marked: Perk | undefined }) {
   );
 }
 
-const styles = StyleSheet.create({ cell: { width: '22%', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  free: { width: '20%', alignItems: 'center' },
+  pro: { width: '26%', alignItems: 'center' },
+});

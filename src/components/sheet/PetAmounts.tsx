@@ -7,6 +7,7 @@ import { joined } from '@/text/describe';
 import type { DayInWords } from '@/text/describeSheet';
 import { size } from '@/theme/tokens';
 import { PetPortrait } from '../drawings/PetPortrait';
+import { PetName } from '../pets/PetName';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
 import { Column, Panel, Row } from '../ui/Layout';
@@ -19,7 +20,7 @@ export function PetAmounts({ pet, budget, meals, foods, remarks, missing }: DayI
       <Row gap="md">
         <PetPortrait species={pet.species} size={size.touch} />
         <Column fills>
-          <AppText kind="heading">{pet.name}</AppText>
+          <PetName name={pet.name} />
           {budget ? <AppText kind="caption">{budget}</AppText> : null}
         </Column>
       </Row>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useClientState } from '@/hooks/useClient';
 import { goBack } from '@/links';
 import { space } from '@/theme/tokens';
@@ -48,6 +49,7 @@ export function Page({ kind = 'pushed', title, back, headerEnd, footer, isList, 
   const { t } = useTranslation();
   const styles = usePageStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useAndroidBack(typeof back === 'function' ? back : null);
   return (
     <View style={[styles.page, kind !== 'tab' && { paddingBottom: bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>

@@ -1,6 +1,9 @@
 // The four tabs, on the page's colour under a thin line.
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useHasPets } from '@/hooks/useClient';
 import { space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { AppText } from '../ui/AppText';
@@ -20,6 +23,10 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const first = useHasPets() ? 'today' : 'my-pets';
+  useAndroidBack(
+    state.routes[state.index]?.name === first ? null : () => navigation.navigate(first),
+  );
   return (
     <TapShield>
       <UpdateNotice />
@@ -30,7 +37,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Tappable
               key={route}
-              role="tab"
+              // iOS has no trait for a tab, and would not say that it can be pressed.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={isActive}
               onPress={() => navigation.navigate(route)}
               style={[styles.tab, isActive && styles.active]}

@@ -1,7 +1,7 @@
 // The first screen: what Tuckwell is, and the ways in.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { emailAddress } from '@core/api/auth';
 import { matching } from '@/forms/readers';
 import { useTextForm } from '@/forms/useTextForm';
@@ -52,7 +52,11 @@ export function Greeting({ email, onSent }: { email: string; onSent: (email: str
   const { form, submitWith } = useTextForm({ email }, (values, take) =>
     take('email', matching(emailAddress, values.email, t('signIn.badEmail'))),
   );
-  const send = submitWith(async (to) => (await sendMail(to)) && onSent(to));
+  const send = submitWith(async (to) => {
+    // So that the next page hears it open, and makes room.
+    Keyboard.dismiss();
+    if (await sendMail(to)) onSent(to);
+  });
 
   return (
     <Page>

@@ -5,8 +5,9 @@ import { useNames } from '@/hooks/useNames';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { AppText } from '../ui/AppText';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { WordsAndFigure } from '../ui/Rows';
 
 export function OverBudget({ totals }: { totals: DayTotals }) {
   const { t } = useTranslation();
@@ -15,16 +16,15 @@ export function OverBudget({ totals }: { totals: DayTotals }) {
   return (
     <Notice isAlert title={t('today.overBudget', { kcal: format.kcal(-totals.leftKcal) })}>
       {feedsByPerson(totals.feeds).map(({ userId, feeds, kcal }) => (
-        <Row key={userId ?? ''} align="flex-start">
-          <Column fills>
+        <Row key={userId ?? ''}>
+          <WordsAndFigure figure={format.kcal(kcal)}>
             <AppText>
               {t('today.gave', {
                 who: nameOf(userId),
                 what: [...new Set(feeds.map(describe.entryTitle))].join(', '),
               })}
             </AppText>
-          </Column>
-          <AppText kind="figure">{format.kcal(kcal)}</AppText>
+          </WordsAndFigure>
         </Row>
       ))}
     </Notice>

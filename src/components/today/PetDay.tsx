@@ -11,6 +11,7 @@ import { useMayLog } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
 import { AlertTag } from '../alerts/PetAlerts';
+import { PetName } from '../pets/PetName';
 import type { PetProps } from '../shell/withPet';
 import { PendingTag } from '../sync/PendingTag';
 import { AppText } from '../ui/AppText';
@@ -61,9 +62,7 @@ export const PetDay = memo(function PetDay({ file, day, isCompact }: Props) {
               isCompact={isCompact}
             />
             <Column fills gap={isCompact ? undefined : 'xs'}>
-              <AppText kind="heading" numberOfLines={isCompact ? 1 : undefined}>
-                {pet.name}
-              </AppText>
+              <PetName name={pet.name} numberOfLines={isCompact ? 2 : undefined} />
               <AppText kind="figure">
                 {describe.eaten(isKnown ? totals.eatenKcal : null, totals.budgetKcal)}
               </AppText>

@@ -29,7 +29,7 @@ export function UnloggedMeal({ pet, day, meal }: { pet: Pet; day: Day; meal: Pla
 
   return (
     <TapShield key={meal.number}>
-      <Row spread style={styles.row}>
+      <Row spread wraps style={styles.row}>
         <AppText>{t('today.unlogged', { what })}</AppText>
         <ActionButton look="quiet" label={t('today.wasGiven')} onPress={logAsPlanned} />
       </Row>
@@ -37,4 +37,6 @@ export function UnloggedMeal({ pet, day, meal }: { pet: Pet; day: Day; meal: Pla
   );
 }
 
-const styles = StyleSheet.create({ row: { marginVertical: -space.sm, marginRight: -space.md } });
+const styles = StyleSheet.create({
+  row: { rowGap: 0, marginVertical: -space.sm, marginRight: -space.md },
+});

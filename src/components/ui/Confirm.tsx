@@ -1,6 +1,6 @@
 // The app's one confirm dialog. React Native's `Alert` does nothing in a browser.
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { create } from 'zustand';
 import { corner, size, space } from '@/theme/tokens';
@@ -8,6 +8,7 @@ import { themedStyles } from '@/theme/usePalette';
 import { AppText } from './AppText';
 import { ActionButton } from './Buttons';
 import { Column } from './Layout';
+import { Overlay } from './Overlay';
 
 interface Question {
   title: string;
@@ -40,15 +41,8 @@ export function ConfirmOutlet() {
   if (!open) return null;
   const decline = () => open.answer(false);
   return (
-    // The modal holds the focus and takes Escape and Android's back button.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={open.title}
-      onRequestClose={decline}
-    >
-      <Dialog visible dismissable={false} style={styles.dialog}>
+    <Overlay label={open.title} onClose={decline}>
+      <Dialog visible dismissable={false} onDismiss={decline} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <Column gap="sm">
             <AppText kind="heading" role="heading">
@@ -70,7 +64,7 @@ export function ConfirmOutlet() {
           </Column>
         </ScrollView>
       </Dialog>
-    </Modal>
+    </Overlay>
   );
 }
 

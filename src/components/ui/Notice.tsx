@@ -1,5 +1,6 @@
 // Something to know, and what to do about it.
 import type { ReactNode } from 'react';
+import { useAnnounced } from '@/hooks/useAnnounced';
 import { themedStyles } from '@/theme/usePalette';
 import { AppText } from './AppText';
 import { ActionButton, type Action } from './Buttons';
@@ -18,6 +19,8 @@ interface Props {
 
 export function Notice({ title, text, icon, isAlert, action, lesserAction, children }: Props) {
   const styles = useStyles();
+  // One with a title stands on its page, and is not the answer to a tap.
+  useAnnounced(isAlert && !title && text);
   return (
     <Panel role={isAlert ? 'alert' : undefined} style={[styles.notice, isAlert && styles.alert]}>
       <Row gap="md" align="flex-start">

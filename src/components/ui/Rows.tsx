@@ -1,11 +1,12 @@
 // Grouped rows, as in Settings.
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { textLength } from '@/theme/textSize';
 import { space, type Tone } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column, Panel } from './Layout';
+import { Column, Panel, Row } from './Layout';
 import { Tappable } from './Tappable';
 
 export function RowGroup({ children }: { children: ReactNode }) {
@@ -14,6 +15,23 @@ export function RowGroup({ children }: { children: ReactNode }) {
     <Panel style={styles.group}>
       {Children.map(children, (row) => row && <View style={styles.ruled}>{row}</View>)}
     </Panel>
+  );
+}
+
+type FigureProps = { figure?: string | null; tone?: Tone; children: ReactNode };
+
+/** The figure is at the end of the row, or beneath if it would squeeze the words. */
+export function WordsAndFigure({ figure, tone, children }: FigureProps) {
+  const styles = useStyles();
+  return (
+    <Row fills wraps style={styles.both}>
+      <Column style={styles.words}>{children}</Column>
+      {figure ? (
+        <AppText kind="figure" tone={tone}>
+          {figure}
+        </AppText>
+      ) : null}
+    </Row>
   );
 }
 
@@ -34,17 +52,12 @@ export function ListRow({ title, detail, value, icon, tone, leading, trailing, o
   const content = (
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'inkQuiet'} /> : leading}
-      <Column fills>
+      <WordsAndFigure figure={value} tone="inkSoft">
         <AppText kind="rowTitle" tone={tone}>
           {title}
         </AppText>
         {detail ? <AppText kind="caption">{detail}</AppText> : null}
-      </Column>
-      {value ? (
-        <AppText kind="figure" tone="inkSoft" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      </WordsAndFigure>
       {trailing === undefined && onPress ? <Icon name="forward" tone="inkQuiet" /> : trailing}
     </>
   );
@@ -69,5 +82,6 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  both: { rowGap: 0, columnGap: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(96) },
 }));

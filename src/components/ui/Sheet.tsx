@@ -1,7 +1,14 @@
 // A bottom sheet. Render it only while it is open.
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/services/reducedMotion';
 import { corner, size, space } from '@/theme/tokens';
@@ -9,6 +16,7 @@ import { themedStyles } from '@/theme/usePalette';
 import { AppText } from './AppText';
 import { IconButton } from './Buttons';
 import { Column, Row } from './Layout';
+import { Overlay } from './Overlay';
 
 interface Props {
   title: string;
@@ -20,20 +28,34 @@ interface Props {
   children: ReactNode;
 }
 
+/** The avoiding view goes by events, and Android sends none for a keyboard that is already up. */
+function useUnheardKeyboardHeight() {
+  const [height, setHeight] = useState(() =>
+    Platform.OS === 'android' ? (Keyboard.metrics()?.height ?? 0) : 0,
+  );
+  useEffect(() => {
+    const subscriptions = (['keyboardDidShow', 'keyboardDidHide'] as const).map((event) =>
+      Keyboard.addListener(event, () => setHeight(0)),
+    );
+    return () => subscriptions.forEach((each) => each.remove());
+  }, []);
+  return height;
+}
+
 export function Sheet({ title, onClose, isTall, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const marginBottom = useUnheardKeyboardHeight();
+  const reducedMotion = useReducedMotion();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <Overlay label={title} onClose={onClose} fades={!reducedMotion}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The sheet's room for the home bar goes under the keyboard.
+        keyboardVerticalOffset={-bottom}
+        style={styles.scrim}
+      >
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
@@ -42,7 +64,10 @@ export function Sheet({ title, onClose, isTall, footer, children }: Props) {
         <Column
           gap="lg"
           fills={isTall}
-          style={[styles.sheet, { marginTop: top + space.xl, paddingBottom: bottom + space.lg }]}
+          style={[
+            styles.sheet,
+            { marginTop: top + space.xl, marginBottom, paddingBottom: bottom + space.lg },
+          ]}
         >
           <Row spread style={styles.header}>
             <AppText kind="heading" role="heading">
@@ -60,7 +85,7 @@ export function Sheet({ title, onClose, isTall, footer, children }: Props) {
           {footer}
         </Column>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -3,6 +3,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { keysToPress } from '@/services/keys';
 import { opacity, size } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
@@ -23,6 +24,7 @@ export function Tappable({ onPress, role = 'button', style, children, ...rest }:
       underlayColor={pressed}
       onPress={() => onPress()}
       style={[styles.target, style, rest.disabled && styles.disabled]}
+      {...(!rest.disabled && keysToPress(role, onPress))}
       {...rest}
     >
       <>{children}</>

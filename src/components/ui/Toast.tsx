@@ -1,7 +1,9 @@
 // A passing message, with Undo where there is something to undo.
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
+import { announce } from '@/hooks/useAnnounced';
 import { size, space, textStyles } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 
@@ -25,6 +27,8 @@ export function showToast(text: string, undo?: Message['undo']) {
   clearTimeout(timer);
   timer = setTimeout(hideToast, SHOWN_MS);
   useToast.setState({ message: { text, undo } });
+  // The snackbar is a live region, which iOS does not have.
+  if (Platform.OS === 'ios') announce(text);
 }
 
 export function ToastOutlet() {

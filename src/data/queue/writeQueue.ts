@@ -7,8 +7,6 @@ import type { UnreadableWrite } from '../types';
 import { deletesSubjectOf, idOf, type Item, type Progress } from './item';
 import { createQueueDisk, type MakeRoomFor } from './queueDisk';
 
-export type WriteQueue = ReturnType<typeof createWriteQueue>;
-
 const byId = (items: Item[]) => new Map(items.map((item) => [idOf(item), item]));
 const inOrder = (items: Item[]) => items.sort((a, b) => a.order - b.order);
 const movedTo = (progress: Progress, items: Item[]): Item[] =>

@@ -8,7 +8,7 @@ const MAX_VISITS = 10;
 /** After the first screen, but ahead of need: a server that is down cannot serve the script. */
 const OPEN_AFTER_MS = 3000;
 
-export interface Origin {
+interface Origin {
   caughtBy: 'app' | 'boundary' | 'onerror' | 'onunhandledrejection';
   isFatal?: boolean;
   /** The route in view, unless given. */

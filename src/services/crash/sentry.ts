@@ -7,7 +7,7 @@ import {
   type Event,
 } from '@sentry/react-native';
 import { Platform } from 'react-native';
-import app from '../../../app.json';
+import { appVersion } from '../appVersion';
 import type { Fault, Outlet, Report } from './reporter';
 
 const FLUSH_MS = 2000;
@@ -58,8 +58,7 @@ function eventOf({ fault, atMs, visits }: Report): Event {
 export function openSentry(dsn: string): Outlet {
   init({
     dsn,
-    // Not from expo-constants, whose copy on the web is as old as Metro's cache.
-    release: `${app.expo.slug}@${app.expo.version}`,
+    release: `tuckwell@${appVersion ?? ''}`,
     // The native SDKs send messages, breadcrumbs and an install id that no JavaScript gets to see.
     enableNative: false,
     // The defaults record taps, addresses, the console and, in Expo Go, the device's name.

@@ -67,7 +67,7 @@ export const common = {
     update: 'Update',
     install: 'Add to home screen',
     installHint: 'Opens like any app, with or without a connection',
-    installByHand: 'In your browser’s Share or ⋮ menu, choose Add to Home Screen.',
+    installByHand: 'Look for it in your browser’s menu, or under Share',
   },
   deadEnd: {
     food_limit: {

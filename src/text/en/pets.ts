@@ -15,6 +15,7 @@ export const pets = {
         text: 'They will appear here once the household’s owner adds them.',
       },
     },
+    condition: 'Condition',
     lastWeighed: 'Last weighed: {{day}}',
     progress: '{{percent}} of the way',
     start: 'Start {{weight}}',

@@ -1,0 +1,58 @@
+// When the connection, the tier or the pet is not as it should be.
+import { test } from './look';
+
+test('offline and read-only', async ({ ann, sam, addPet, person, server, phoneOf, look }) => {
+  await server.grantPro(ann.user.householdId);
+  const rex = await addPet('Rex');
+  const kit = await person('Kit');
+  await kit.api.acceptInvite((await ann.api.createInvite()).code);
+
+  const sams = await phoneOf(sam);
+  await sams.page.context().setOffline(true);
+  await sams.tap('Feed all');
+  await look(sams, 'Offline', 'Pending sync');
+  await server.endPro(ann.user.householdId);
+  await sams.page.context().setOffline(false);
+  await look(sams, 'Turned down', '1 change was not saved');
+  await sams.tap('1 change was not saved');
+  await look(sams, 'Not saved', 'Discard');
+
+  await look(await phoneOf(kit), 'A read-only member', 'you can look but not log');
+  const anns = await phoneOf(ann);
+  await look(anns, 'Pro has ended', 'Which pet stays active?');
+  await anns.tap('Choose a pet');
+  await look(anns, 'Choosing', 'one pet at a time');
+  await anns.answer(/^Biscuit/);
+  await anns.openTab('Pets');
+  await look(anns, 'Pets', 'Read-only');
+  await anns.tap('Add pet');
+  await look(anns, 'Paywall', 'Free has room for 1 pet');
+  await anns.page.goto(`/pet/${rex}`);
+  await look(anns, 'A read-only pet', 'nothing can be logged');
+});
+
+test('news and alerts', async ({ ann, sam, newPhone, look }) => {
+  const { petId } = ann;
+  await ann.weighEvery(28, petId, 19);
+  const phone = await (await newPhone()).signIn(ann.email);
+  await look(phone, 'A milestone', 'Share the news');
+  await phone.tap('Not now');
+  await phone.openTab('Today');
+  await phone.tap(/^Feed breakfast/);
+  await phone.tap('Left some');
+  await look(phone, 'Left some', 'How much of the last meal');
+  await phone.answer('Close');
+  await sam.log({ petId, kind: 'meal', kcal: 352, mealNumber: 1 });
+  await look(phone, 'Fed twice', 'Fed twice?');
+
+  await ann.weighEvery(7, petId, 18.4, 17.8, 17.2);
+  await look(phone, 'Too fast', 'losing weight too fast');
+  await ann.send({ type: 'setHealth', petId, conditions: ['diabetic'] });
+  await look(phone, 'Paused', 'Plan paused');
+  await phone.page.goto(`/pet/${petId}/health`);
+  await look(phone, 'An ill pet', 'Another illness');
+  await phone.page.goto(`/pet/${petId}/plan`);
+  await look(phone, 'Its plan', 'Ask your vet what to feed');
+  await phone.tap('Enter vet’s figure');
+  await look(phone, 'The vet’s figure', 'Kcal a day');
+});

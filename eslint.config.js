@@ -61,6 +61,16 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ['{app,src,core}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map((property) => ({ property, message: 'Hermes lacks it.' })),
+      ],
+    },
+  },
+  {
     files: ['core/**'],
     ignores: TESTS,
     rules: {

@@ -48,7 +48,7 @@ async function connectedTo(address: string, work?: (client: Client) => Promise<u
 }
 
 /** The address of a database that answers: at DATABASE_URL, or else on the local server. */
-export async function findPostgres(): Promise<string> {
+async function findPostgres(): Promise<string> {
   const reasons = new Set<string>();
   for (const address of addressesToTry().map(withUser)) {
     try {

@@ -3,7 +3,7 @@ import { mean } from '../numbers';
 import { chartGeometry, type ChartInput } from '../weights/chart';
 import type { Story } from './story';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

@@ -19,7 +19,7 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
-export const member = z.object({
+const member = z.object({
   userId: id,
   displayName: displayName.nullable(),
   role: z.enum(['owner', 'member']),

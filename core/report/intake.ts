@@ -64,4 +64,3 @@ export function meanIntake(days: IntakeDay[]) {
     dayCount: days.length,
   };
 }
-export type MeanIntake = NonNullable<ReturnType<typeof meanIntake>>;

@@ -6,7 +6,7 @@ import type { Caller } from '../auth/caller';
 import { MINUTE_MS } from '../clock';
 
 /** The heaviest real use, exporting ten years of 20 pets, takes about 230. */
-export const DEFAULT_REQUESTS_PER_MINUTE = 1200;
+const DEFAULT_REQUESTS_PER_MINUTE = 1200;
 
 /** An IPv6 client can pick any address in its /64, so those count as one. */
 export const clientAddress = (request: FastifyRequest) => normalizeIP(request.ip);

@@ -15,8 +15,6 @@ export interface ReceivedMail {
   token: string;
 }
 
-export type SmtpListener = Awaited<ReturnType<typeof startSmtp>>;
-
 export async function startSmtp() {
   const mails: ReceivedMail[] = [];
   let refusing = false;

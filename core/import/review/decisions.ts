@@ -20,9 +20,9 @@ interface Values {
 
 export const NO_PET = 'none';
 
-export type Topic = keyof Values;
+type Topic = keyof Values;
 
-export interface Matter<Of extends Topic> {
+interface Matter<Of extends Topic> {
   topic: Of;
   /** Which of the file's pets it is about, by the file's own name for it. */
   about?: { key: string; name: string };

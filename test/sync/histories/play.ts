@@ -41,7 +41,7 @@ export const history = fc.array(
   { minLength: 1, maxLength: 60, size: 'max' },
 );
 
-export const entriesIn = ({ ledger }: ClientState) =>
+const entriesIn = ({ ledger }: ClientState) =>
   Object.values(ledger?.files ?? {}).flatMap((file) => [...file.weights, ...file.feeds]);
 
 async function addPerson(world: World, devices: Device[], email: string) {

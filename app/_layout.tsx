@@ -7,6 +7,7 @@ import { Providers } from '@/components/shell/Providers';
 import { RouteTrail } from '@/components/shell/RouteTrail';
 import { useClient, useClientState } from '@/hooks/useClient';
 import { useLoadParts } from '@/later/useLoadParts';
+import { guardBrowserExits } from '@/services/browserExits';
 import { loadAppearance, useAppearance } from '@/theme/appearance';
 import { useFontsReady } from '@/theme/useFontsReady';
 
@@ -25,6 +26,9 @@ export default function RootLayout() {
     void client.start();
     return () => client.stop();
   }, [client]);
+
+  const hasUnstored = useClientState(({ unstoredCount }) => unstoredCount > 0);
+  useEffect(() => (hasUnstored ? guardBrowserExits() : undefined), [hasUnstored]);
 
   useEffect(() => {
     if (isReady) hide();

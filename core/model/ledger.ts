@@ -52,6 +52,9 @@ export const change = z.discriminatedUnion('collection', [
 /** A record in its newest form. A pet's tombstone also ends all that belonged to it. */
 export type Change = z.infer<typeof change>;
 
+export const petIdOfChange = ({ collection, record }: Change) =>
+  collection === 'pets' ? record.id : record.petId;
+
 export const emptyFile = (filePet: Pet): PetFile => ({
   pet: filePet,
   assessments: [],

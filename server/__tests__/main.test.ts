@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres';
-import { bundleServer } from '../../release/server';
+import { bundleServer } from '../../release/bundleServer';
 import { startSmtp } from '../../test/support/smtp';
 import { createPool } from '../db/database';
 import { migrate } from '../db/migrate';

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { refusal } from '@core/api/errors';
 import type { Instant } from '@core/model/fields';
 import type { Household, User } from '@core/model/household';
-import { listOf, selectValues } from '../db/bulk';
+import { listOf, selectValues } from '../db/jsonRows';
 import { inSnapshot, onlyRow, prepared, type Database } from '../db/database';
 import { gathered } from '../db/gathered';
 import { sessions } from '../db/schema/auth';

@@ -4,7 +4,7 @@ import type { Instant } from '@core/model/fields';
 import type { Household, User } from '@core/model/household';
 import { isOwner, pendingInvites } from '@core/rules/access';
 import { standingOf } from '@core/tiers';
-import { listOf, rowOf } from '../db/bulk';
+import { listOf, rowOf } from '../db/jsonRows';
 import type { Database } from '../db/database';
 import { households, invites, users } from '../db/schema/households';
 

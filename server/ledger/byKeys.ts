@@ -1,7 +1,7 @@
 // Picks out a household's records, and records by their keys.
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { givenRows } from '../db/bulk';
+import { givenRows } from '../db/jsonRows';
 
 export type PetTable = PgTable & Record<'householdId' | 'petId' | 'id', PgColumn>;
 

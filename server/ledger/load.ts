@@ -5,7 +5,7 @@ import type { Instant } from '@core/model/fields';
 import { refKey, type Ledger, type RecordRef } from '@core/model/ledger';
 import type { ImportScope } from '@core/rules/scope';
 import type { Caller } from '../auth/caller';
-import { listOf, selectValues } from '../db/bulk';
+import { listOf, selectValues } from '../db/jsonRows';
 import { onlyRow, prepared, type Database } from '../db/database';
 import { gathered } from '../db/gathered';
 import * as tables from '../db/schema/records';

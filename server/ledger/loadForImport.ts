@@ -1,7 +1,7 @@
 // Loads what one batch of an import is checked against, however many weights its pet has.
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { ImportScope } from '@core/rules/scope';
-import { listOf, selectValues } from '../db/bulk';
+import { listOf, selectValues } from '../db/jsonRows';
 import { onlyRow, prepared, type Database } from '../db/database';
 import { tombstones, weights } from '../db/schema/records';
 import { byKeys, inHousehold } from './byKeys';

@@ -1,18 +1,15 @@
 // Stores what the rules decided, giving each changed record the household's next revision.
-import { refKey, type Change } from '@core/model/ledger';
+import { petIdOfChange, refKey, type Change } from '@core/model/ledger';
 import type { Outcome } from '@core/rules/applyWrite';
 import type { Caller } from '../auth/caller';
 import type { Database } from '../db/database';
 import { rowOfChange } from './collections';
 import { storeIfClaimed, type HouseholdRow, type Step, type Storing } from './storeStatement';
 
-const petIdOf = ({ collection, record }: Change) =>
-  collection === 'pets' ? record.id : record.petId;
-
 /** A tombstone has the key of the record that it ends. */
 function keyOf(change: Change) {
   if (change.collection === 'tombstones') return refKey(change.record);
-  return `${change.collection}/${petIdOf(change)}/${change.record.id}`;
+  return `${change.collection}/${petIdOfChange(change)}/${change.record.id}`;
 }
 
 const endsPet = ({ collection, record }: Change) =>
@@ -20,8 +17,10 @@ const endsPet = ({ collection, record }: Change) =>
 
 /** One statement can change a row only once, and can give no record to a pet that it deletes. */
 function lastFormOfEach(changes: Change[]) {
-  const endedPetIds = new Set(changes.filter(endsPet).map(petIdOf));
-  const lasting = changes.filter((change) => endsPet(change) || !endedPetIds.has(petIdOf(change)));
+  const endedPetIds = new Set(changes.filter(endsPet).map(petIdOfChange));
+  const lasting = changes.filter(
+    (change) => endsPet(change) || !endedPetIds.has(petIdOfChange(change)),
+  );
   return new Map(lasting.map((change) => [keyOf(change), change])).values();
 }
 

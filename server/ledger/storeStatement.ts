@@ -3,7 +3,7 @@
 import { and, ne, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Household } from '@core/model/household';
 import type { Change, RecordRef } from '@core/model/ledger';
-import { givenRows, upsertInto } from '../db/bulk';
+import { givenRows, upsertInto } from '../db/jsonRows';
 import { prepared, type Database } from '../db/database';
 import { gathered } from '../db/gathered';
 import { households, users } from '../db/schema/households';

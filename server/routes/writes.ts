@@ -36,7 +36,9 @@ const recordPath = recordRef.extend({ collection: recordRef.shape.collection.exc
 
 /** A write's schema, parted between its route's path and body. */
 function inputOf(fields: z.ZodObject, path: string) {
-  const inPath: object = Object.fromEntries(fieldsInPath(path).map((name) => [name, true as const]));
+  const inPath: object = Object.fromEntries(
+    fieldsInPath(path).map((name) => [name, true as const]),
+  );
   return { params: fields.pick(inPath), body: fields.omit({ ...inPath, type: true }) };
 }
 

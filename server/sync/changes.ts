@@ -4,7 +4,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import { collection, type Collection } from '@core/api/export';
 import type { SyncPage } from '@core/api/sync';
 import type { Caller } from '../auth/caller';
-import { listOf } from '../db/bulk';
+import { listOf } from '../db/jsonRows';
 import { onlyRow, prepared, type Database } from '../db/database';
 import * as tables from '../db/schema/records';
 import { inHousehold } from '../ledger/byKeys';

@@ -2,7 +2,7 @@
 // so a queue can never be sent as someone else's.
 import type { Session } from '@core/api/auth';
 import { refusal, Refusal } from '@core/api/errors';
-import type { SignedInBackend } from '@/services/backend';
+import type { SignedInBackend } from './backend';
 import { clearOtherCaches } from './cache/diskCache';
 import { NO_RECORDS, type Context } from './context';
 import { createCredentialsKeeper, type Credentials } from './credentials';
@@ -10,7 +10,7 @@ import type { Cancel } from './ports';
 import { createReplica, type Replica } from './replica';
 import { CREDENTIALS_KEY, queuePrefix, remindersKey } from './stored';
 import { startSync, type Sync } from './sync/startSync';
-import { PATIENCE_MS, waitOut } from './sync/waitOut';
+import { PATIENCE_MS, waitOut } from './sync/backOff';
 import { oneAtATime } from './tasks';
 
 export interface SignedIn extends Credentials {
@@ -90,6 +90,7 @@ export function createAccount(context: Context) {
   async function forgetUser(userId: string) {
     const prefix = queuePrefix(userId);
     for (const key of unstored.keys()) if (key.startsWith(prefix)) unstored.delete(key);
+    show({ unstoredCount: 0 });
     await storage.remove([...(await storage.keys(prefix)), remindersKey(userId)]);
   }
 

@@ -13,7 +13,6 @@ export const NO_RECORDS = {
   pending: [],
   failed: [],
   unreadable: [],
-  unstoredCount: 0,
   feedSpans: [],
 };
 
@@ -22,6 +21,7 @@ export function createContext(ports: Ports) {
     session: 'starting',
     online: true,
     storageNews: [],
+    unstoredCount: 0,
     ...NO_RECORDS,
   }));
 

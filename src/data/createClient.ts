@@ -3,7 +3,7 @@ import { createAccount, type SignedIn } from './account';
 import { createContext } from './context';
 import type { Ports } from './ports';
 import type { Replica } from './replica';
-import { PATIENCE_MS, waitOut } from './sync/waitOut';
+import { PATIENCE_MS, waitOut } from './sync/backOff';
 import type { Client } from './types';
 
 export function createClient(ports: Ports): Client {

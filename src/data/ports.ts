@@ -1,7 +1,7 @@
 // What the client is handed, so that it runs alike on a phone, in a browser and in a test.
 import type { ErrorCode } from '@core/api/errors';
 import type { Write } from '@core/api/writes';
-import type { Backend } from '@/services/backend';
+import type { Backend } from './backend';
 
 export type Cancel = () => void;
 

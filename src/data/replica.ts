@@ -5,7 +5,7 @@ import type { Intent, Write } from '@core/api/writes';
 import type { FeedEntry } from '@core/model/entry';
 import { refKey } from '@core/model/ledger';
 import { recordsNamedBy } from '@core/rules/scope';
-import { Unreachable } from '@/services/backend';
+import { Unreachable } from './backend';
 import { createCacheKeeper } from './cache/cacheKeeper';
 import type { Context } from './context';
 import { hasReached, withHistory, withNews, type Confirmed } from './ledger/confirmed';
@@ -47,7 +47,7 @@ export function createReplica(context: Context, userId: string) {
       pending: keepIfEqual(shown.pending, pending),
       failed: keepIfEqual(shown.failed, failed),
       unreadable: keepIfEqual(shown.unreadable, queue.unreadable()),
-      unstoredCount: queue.at('waiting').filter(queue.isOnlyInMemory).length,
+      unstoredCount: queue.at('waiting', 'failed').filter(queue.isOnlyInMemory).length,
       feedSpans: keepIfEqual(shown.feedSpans, confirmed?.feedSpans ?? []),
     });
   }

@@ -35,9 +35,7 @@ export function SettingsScreen() {
       </Section>
       <Section label={t('settings.about')}>
         <Disclaimer />
-        <AppText kind="caption">
-          {t('settings.version', { version: appVersion })}
-        </AppText>
+        <AppText kind="caption">{t('settings.version', { version: appVersion })}</AppText>
       </Section>
     </Page>
   );

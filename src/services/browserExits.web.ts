@@ -1,13 +1,13 @@
 import type * as Native from './browserExits';
 
-export const guardBrowserExits: typeof Native.guardBrowserExits = (mayLeave) => {
+export const guardBrowserExits: typeof Native.guardBrowserExits = (mayGoBack) => {
   const guard = new AbortController();
   const { signal } = guard;
 
   async function askThenGo(event: NavigateEvent) {
-    if (event.navigationType !== 'traverse' || !event.cancelable) return;
+    if (!mayGoBack || event.navigationType !== 'traverse' || !event.cancelable) return;
     event.preventDefault();
-    if (!(await mayLeave())) return;
+    if (!(await mayGoBack())) return;
     guard.abort();
     navigation.traverseTo(event.destination.key);
   }

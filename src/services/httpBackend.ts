@@ -8,7 +8,7 @@ import { newInvite } from '@core/api/invites';
 import { feedHistory, syncPage } from '@core/api/sync';
 import { batchReceipt, receipt } from '@core/api/writes';
 import { parseJson } from '@/data/stored';
-import { Unreachable, type Backend, type SignedInBackend } from './backend';
+import { Unreachable, type Backend, type SignedInBackend } from '@/data/backend';
 import { callFor } from './writeCalls';
 
 const TIMEOUT_MS = 15_000;

@@ -12,7 +12,7 @@ import type { Household, WeightUnit } from '@core/model/household';
 import type { Pet } from '@core/model/pet';
 import type { TierName } from '@core/tiers';
 import { StorageFailure } from '@/data/types';
-import { Unreachable } from '@/services/backend';
+import { Unreachable } from '@/data/backend';
 import * as format from './format';
 import { t } from './i18n';
 

@@ -1,6 +1,6 @@
 // What the client relies on when it writes and pulls, held to on both backends.
 import { expect, it } from 'vitest';
-import { Unreachable } from '@/services/backend';
+import { Unreachable } from '@/data/backend';
 import {
   addFood,
   addPet,

@@ -1,6 +1,6 @@
 // The in-memory backend and the real server, each behind the same few controls.
 import type { Session } from '@core/api/auth';
-import type { Backend } from '@/services/backend';
+import type { Backend } from '@/data/backend';
 import { createHttpBackend } from '@/services/httpBackend';
 import { createMemoryBackend } from '../memoryBackend';
 

@@ -4,7 +4,7 @@ import type { Intent, Write } from '@core/api/writes';
 import { entryDetails, type EntryDetails } from '@core/model/entry';
 import { toRemove, toSave } from '@core/rules/entries';
 import { createHttpBackend } from '@/services/httpBackend';
-import type { Backend } from '@/services/backend';
+import type { Backend } from '@/data/backend';
 import { createDevice, type Device } from '../support/device';
 import type { RealServer } from '../support/realServer';
 import { addPet, stamped } from '../sync/support/intents';

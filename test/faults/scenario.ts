@@ -7,7 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { randomLcg } from 'd3-random';
 import { Client } from 'pg';
 import { createHttpBackend } from '@/services/httpBackend';
-import { bundleServer } from '../../release/server';
+import { bundleServer } from '../../release/bundleServer';
 import { startRealServer, type RealServer } from '../support/realServer';
 import { startServerProcess } from '../support/serverProcess';
 import { audit, noteEveryChange } from './audit';

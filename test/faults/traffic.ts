@@ -1,7 +1,7 @@
 // Watches the calls that phones make, without changing any.
 import { MAX_WAIT_SECONDS } from '@core/api/sync';
 import type { Write } from '@core/api/writes';
-import type { Backend } from '@/services/backend';
+import type { Backend } from '@/data/backend';
 
 export type Traffic = ReturnType<typeof watchTraffic>;
 

@@ -1,6 +1,6 @@
 // Puts a slow or failing network in front of any backend.
 import { Refusal, refusal, type Problem } from '@core/api/errors';
-import { Unreachable, type Backend, type SignedInBackend } from '@/services/backend';
+import { Unreachable, type Backend, type SignedInBackend } from '@/data/backend';
 
 /** With `replyLost` the server does the work. A `Problem` is sent as its refusal. */
 export type Failure = 'unreachable' | 'replyLost' | 'unauthenticated' | Problem;

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { refusal } from '@core/api/errors';
 import { systemClock, type Clock } from '@/data/ports';
-import { Unreachable, type SignedInBackend } from '@/services/backend';
+import { Unreachable, type SignedInBackend } from '@/data/backend';
 import type { PurchaseVerifier } from '../../server/pro/purchases';
 import { copyOf, Database } from './database';
 import { withFaults } from './faults';

@@ -4,7 +4,7 @@ import type { Session } from '@core/api/auth';
 import { createClient } from '@/data/createClient';
 import { systemClock, type Clock, type KeyValueStorage, type SyncFailure } from '@/data/ports';
 import { CREDENTIALS_KEY } from '@/data/stored';
-import type { Backend } from '@/services/backend';
+import type { Backend } from '@/data/backend';
 import { withFaults } from '../memoryBackend/faults';
 
 const ANDROID_LIMITS = { totalBytes: 6 * 1024 * 1024, valueBytes: 2 * 1024 * 1024 };

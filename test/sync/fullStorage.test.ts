@@ -143,6 +143,12 @@ describe('with no room at all', () => {
     expect(feedsOn(ana)).toHaveLength(1);
   });
 
+  it('goes on warning of a meal in memory after a sign-out', async () => {
+    const { ben } = await homeWithMealInMemory();
+    await ben.client.signOut();
+    expect(ben.state).toMatchObject({ session: 'signedOut', unstoredCount: 1 });
+  });
+
   it('keeps a meal in memory through a sign-out, for the same person only', async () => {
     const { ana, ben: phone, feedsOn, signIn } = await homeWithMealInMemory();
     const userId = phone.state.ledger.user.id;

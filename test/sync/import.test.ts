@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { pastImports } from '@core/import/pastImports';
 import { restOf } from '@core/import/rounds';
 import { saveImport } from '@/data/saveImport';
-import { Unreachable } from '@/services/backend';
+import { Unreachable } from '@/data/backend';
 import { cacheKeys, callsTo, createHome, pass, queueKeys } from './support/home';
 import { batchOf, history, roundsFor, undo } from './support/imports';
 import { edit, removePet } from './support/intents';

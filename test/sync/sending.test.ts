@@ -1,7 +1,7 @@
 // How a write gets from the tap to the server, whatever the network does.
 import { expect, it } from 'vitest';
 import { StorageFailure } from '@/data/types';
-import { Unreachable } from '@/services/backend';
+import { Unreachable } from '@/data/backend';
 import { WRITES } from '../memoryBackend/faults';
 import { callsTo, createHome, pass, queueKeys } from './support/home';
 import { addFood, addPet, edit, logMeal, removeEntry, times } from './support/intents';

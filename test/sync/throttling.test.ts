@@ -37,6 +37,17 @@ it('holds the queue for as long as it was asked to, whatever else happens meanwh
   expect(sync.status).toBe('done');
 });
 
+it('tells a button that was pressed during the refused call how long to wait', async () => {
+  const { ben, petId } = await createHome();
+  ben.network.setDelay(1000);
+  ben.network.setFailure(waitFor(90), { only: WRITES, times: 1 });
+  await ben.client.submit(logMeal(petId));
+  await pass(100);
+  const leaving = watch(ben.client.removeMember(ben.state.ledger.user.id));
+  await pass(5000);
+  expect(leaving).toMatchObject({ status: 'failed', value: { problem: waitFor(90) } });
+});
+
 it('holds the pull, and then brings the news by itself', async () => {
   const { ana, ben, petId, feedsOn } = await createHome();
   ben.network.setFailure(waitFor(60), { only: ['pull'], times: 1 });

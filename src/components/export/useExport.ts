@@ -5,7 +5,7 @@ import { Refusal } from '@core/api/errors';
 import type { ExportPage } from '@core/api/export';
 import type { ExportKind } from '@core/export/kinds';
 import { useAttempt } from '@/hooks/useAttempt';
-import { Unreachable } from '@/services/backend';
+import { Unreachable } from '@/data/backend';
 import { useServices } from '@/services/services';
 import * as describe from '@/text/describe';
 import { showToast } from '../ui/Toast';

@@ -6,7 +6,7 @@ import { restOf, roundsOf, weightCount } from '@core/import/rounds';
 import { saveImport } from '@/data/saveImport';
 import { useAttemptWithFailure } from '@/hooks/useAttempt';
 import { useClient } from '@/hooks/useClient';
-import { Unreachable } from '@/services/backend';
+import { Unreachable } from '@/data/backend';
 import * as describe from '@/text/describe';
 import { t } from '@/text/i18n';
 import { hideToast, showToast } from '../ui/Toast';

@@ -16,13 +16,7 @@ export function FirstPull() {
   return (
     <Page
       footer={
-        !isOnline && (
-          <ActionButton
-            look="quiet"
-            label={t('settings.signOut')}
-            onPress={() => client.signOut()}
-          />
-        )
+        <ActionButton look="quiet" label={t('settings.signOut')} onPress={() => client.signOut()} />
       }
     >
       {isOnline ? (

@@ -1,7 +1,7 @@
 // Reports the sync calls that fail, once for each run of like failures.
 import { z } from 'zod';
 import { Refusal, type Problem } from '@core/api/errors';
-import { Unreachable, type SignedInBackend } from '@/services/backend';
+import { Unreachable, type SignedInBackend } from '../backend';
 import type { Ports, SyncFailure } from '../ports';
 
 /** A lift, or a trip to another app, cuts off a call or two. */

@@ -1,6 +1,6 @@
 // Fetches one page of news, and hands the pages on once they are whole.
 import { MAX_WAIT_SECONDS, type SyncPage } from '@core/api/sync';
-import type { SignedInBackend } from '@/services/backend';
+import type { SignedInBackend } from '../backend';
 import type { Replica } from '../replica';
 import type { Turn } from './retryLoop';
 

@@ -1,8 +1,8 @@
 // Repeats a step until it is stopped, backing off with jitter while the step fails.
 import { Refusal, type Problem } from '@core/api/errors';
-import { Unreachable } from '@/services/backend';
+import { Unreachable } from '../backend';
 import type { Ports } from '../ports';
-import { delayAfter, isThrottle, pause } from './waitOut';
+import { delayAfter, isThrottle, pause } from './backOff';
 
 export interface Turn {
   /** The last turn left nothing to do, and nobody has asked for another. */
@@ -55,7 +55,10 @@ export function createRetryLoop(ports: Ports, step: Step, onFailure: (error: unk
         if (hasCaughtUp) waiters.splice(0, served).forEach(({ resolve }) => resolve());
       } catch (error) {
         hasCaughtUp = false;
-        waiters.splice(0, served).forEach(({ reject }) => reject(error));
+        // The next turn after a 429 is too far off for anyone to wait for.
+        waiters
+          .splice(0, isThrottle(error) ? waiters.length : served)
+          .forEach(({ reject }) => reject(error));
         onFailure(error);
         await backOff(++failures, error);
       }

@@ -1,7 +1,7 @@
 // Sends the front of the queue: one write, or a run of entries as one batch.
 import { Refusal, STATUS_BY_CODE } from '@core/api/errors';
 import { MAX_BATCH_ENTRIES, type BatchReceipt } from '@core/api/writes';
-import type { SignedInBackend } from '@/services/backend';
+import type { SignedInBackend } from '../backend';
 import { idOf, type Item } from '../queue/item';
 import type { Replica } from '../replica';
 import { untilAborted, type Turn } from './retryLoop';

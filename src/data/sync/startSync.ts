@@ -2,7 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import type { FeedSpan } from '@core/api/sync';
 import type { Receipt } from '@core/api/writes';
-import { Unreachable, type SignedInBackend } from '@/services/backend';
+import { Unreachable, type SignedInBackend } from '../backend';
 import { hasReached } from '../ledger/confirmed';
 import { firstGap } from '../ledger/feedSpans';
 import type { Context } from '../context';
@@ -13,7 +13,7 @@ import { reportingFailures } from './failures';
 import { createPullStep } from './pullStep';
 import { createRetryLoop, type RetryLoop } from './retryLoop';
 import { createSendStep } from './sendStep';
-import { isThrottle } from './waitOut';
+import { isThrottle } from './backOff';
 
 export type Sync = ReturnType<typeof startSync>;
 

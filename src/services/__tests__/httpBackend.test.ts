@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import { expect, it, onTestFinished } from 'vitest';
-import { Unreachable } from '../backend';
+import { Unreachable } from '@/data/backend';
 import { createHttpBackend, createRequest } from '../httpBackend';
 
 async function serve(listener: RequestListener) {

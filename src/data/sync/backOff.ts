@@ -1,4 +1,4 @@
-// Makes a call again once the wait that a 429 asked for is over.
+// How long to wait before trying again, and making a call again once a 429 is waited out.
 import { Refusal } from '@core/api/errors';
 import type { Ports } from '../ports';
 

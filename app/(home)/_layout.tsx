@@ -1,19 +1,17 @@
 // Everything behind sign-in. Its screens render only once the household is known.
 import { router, Stack, useFocusEffect } from 'expo-router';
 import { usePreloadCapture } from '@/components/card/usePreloadCapture';
-import { FirstPull } from '@/components/signIn/FirstPull';
-import { useClientState, useIsSignedIn } from '@/hooks/useClient';
+import { afterFirstSteps, useIsSettledIn } from '@/components/signIn/FirstSteps';
+import { useIsSignedIn } from '@/hooks/useClient';
 import { useHoldInviteLink, useResumeInvite } from '@/hooks/useHeldInvite';
 import { useMovedOutMessage } from '@/hooks/useMovedOutMessage';
 import { ReminderContext, useKeepReminders, useReminderTaps } from '@/hooks/useReminders';
 import { useSubscriptionWatch } from '@/hooks/useSubscriptionWatch';
 import { laterPart } from '@/later/laterPart';
-import { laterScreen } from '@/later/laterScreen';
 import { links } from '@/links';
 
 const Celebration = laterPart((parts) => parts.Celebration);
 const GestureWarmUp = laterPart((parts) => parts.GestureWarmUp);
-const NamePrompt = laterScreen((parts) => parts.NamePrompt);
 
 /** Not a redirect: an invite link opens over Welcome, which would then be there twice. */
 const toWelcome = () => router.dismissTo(links.welcome);
@@ -40,16 +38,14 @@ function Watchers() {
 }
 
 export default function HomeLayout() {
-  const name = useClientState(({ ledger }) => ledger?.user.displayName);
+  const isSettledIn = useIsSettledIn();
   // Here, so that it also clears the reminders of someone who is no longer signed in.
   const reminders = useKeepReminders();
   if (!useIsSignedIn()) return <SignedOut />;
-  const FirstStep = name === undefined ? FirstPull : !name && NamePrompt;
   return (
     <ReminderContext value={reminders}>
       <Stack
-        // In place of a screen and not of the stack, without which the router forgets the address.
-        screenLayout={({ children }) => (FirstStep ? <FirstStep /> : children)}
+        screenLayout={afterFirstSteps}
         // Back is from the edge only: iOS 26 would also take drags on the chart, slider and rows.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >
@@ -58,7 +54,7 @@ export default function HomeLayout() {
         <Stack.Screen name="log" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="pro" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
-      {!FirstStep && <Watchers />}
+      {isSettledIn && <Watchers />}
     </ReminderContext>
   );
 }

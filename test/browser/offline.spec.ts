@@ -124,7 +124,7 @@ test('with mail down, sign-in says so and keeps the address', async ({ newPhone,
   await expect(phone.field('E-mail')).toHaveValue('noor@example.com');
 });
 
-test('a reload while the first records are on their way still leads to the pets', async ({
+test('a reload while the first records are on their way keeps its place', async ({
   ann,
   newPhone,
   server,
@@ -140,6 +140,6 @@ test('a reload while the first records are on their way still leads to the pets'
   await phone.sees('Waiting for a connection');
   await phone.page.unrouteAll();
   await phone.page.reload();
-  await expect(phone.page).toHaveURL(/today|my-pets/);
+  await expect(phone.page).toHaveURL('/my-pets');
   await phone.sees('Biscuit');
 });

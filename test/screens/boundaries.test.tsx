@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { Celebration } from '@/components/milestones/Celebration';
 import { PetCard } from '@/components/pets/PetCard';
 import { PlanView } from '@/components/plan/PlanView';
+import { useClientState } from '@/hooks/useClient';
 import { createWorld, openTab, sees, tap } from './app';
 
 jest.mock('@/components/milestones/Celebration', () => ({ Celebration: jest.fn() }));
@@ -49,10 +50,12 @@ test('a broken Pets tab leads to Today, and is tried again on coming back', asyn
 });
 
 test('behind a broken layout syncing goes on, and signing out gets past it', async () => {
+  Celebration.mockImplementation(function Fragile() {
+    if (useClientState(({ ledger }) => ledger?.user.displayName) === 'Annie') throw new TypeError();
+  });
   await world.openAsAnn('/today');
   world.device.goOffline();
   await tap(/^Feed breakfast/);
-  wreck(Celebration);
   await act(() => world.device.client.submit({ type: 'saveProfile', displayName: 'Annie' }));
   await pass(400);
   await tap('Try again');

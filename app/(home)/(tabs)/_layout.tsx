@@ -1,11 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar } from '@/components/shell/TabBar';
+import { afterFirstSteps, useIsSettledIn } from '@/components/signIn/FirstSteps';
 
 export default function TabsLayout() {
+  const isSettledIn = useIsSettledIn();
   return (
     <Tabs
       backBehavior="none"
-      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={afterFirstSteps}
+      tabBar={(props) => isSettledIn && <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     />
   );

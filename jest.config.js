@@ -1,6 +1,7 @@
 // The screens as iOS and Android run them. Everything else is tested by Vitest or Playwright.
 module.exports = {
   testTimeout: 180_000,
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/screens'],

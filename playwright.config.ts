@@ -15,6 +15,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',
+    // Each would copy the whole app. The tests of the build allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

@@ -16,6 +16,7 @@ function whereItIsMorning() {
 
 export const test = base.extend({
   timezoneId: whereItIsMorning(),
+  serviceWorkers: 'allow',
 
   /** The server's clock cannot be moved, so a scene begins in the past and is sent late. */
   daysAgo: [0, { option: true }],

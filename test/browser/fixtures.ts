@@ -7,12 +7,15 @@ import { write } from '@core/api/writes';
 import { createHttpBackend } from '@/services/httpBackend';
 import { biscuitOnADiet } from '../support/biscuit';
 import { startRealServer } from '../support/realServer';
+import { storageWith } from '../support/signedInPage';
 import { phoneOn } from './phone';
 
 export { expect };
 
 /** Chromium's own note of a refused or cut-off request. */
 const NETWORK_NOTE = /^Failed to load resource/;
+
+const TABS = { Pets: '/my-pets', Today: '/today', Household: '/people', Settings: '/settings' };
 
 export const test = base.extend({
   serverOptions: [{}, { option: true }],
@@ -112,10 +115,13 @@ export const test = base.extend({
     await provide(sam);
   },
 
-  async phoneOf({ newPhone }, provide) {
+  /** A new device that this person has just signed in on. */
+  async phoneOf({ newPhone, server }, provide) {
     await provide(async ({ email }, tab = 'Today', options?) => {
-      const phone = await (await newPhone(options)).signIn(email);
-      await phone.openTab(tab);
+      const storageState = storageWith(server.url, await server.signIn(email));
+      const phone = await newPhone({ storageState, ...options });
+      await phone.page.goto(TABS[tab]);
+      await phone.page.getByRole('tablist').waitFor({ state: 'attached' });
       return phone;
     });
   },

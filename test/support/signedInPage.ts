@@ -5,11 +5,14 @@ import { CREDENTIALS_KEY } from '@/data/stored';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
 
-export function signedInPage(browser: Browser, origin: string, { token, user }: Session) {
+export function storageWith(origin: string, { token, user }: Session) {
   const stored = { name: CREDENTIALS_KEY, value: JSON.stringify({ token, userId: user.id }) };
-  return browser.newPage({
+  return { cookies: [], origins: [{ origin, localStorage: [stored] }] };
+}
+
+export const signedInPage = (browser: Browser, origin: string, session: Session) =>
+  browser.newPage({
     viewport: PHONE_SIZE,
     locale: 'en-GB',
-    storageState: { cookies: [], origins: [{ origin, localStorage: [stored] }] },
+    storageState: storageWith(origin, session),
   });
-}

@@ -1,6 +1,7 @@
 // A pet that is meant to hold its weight and has left it, and the ways back.
+import { bandOf } from '../coaching/bodyCondition';
 import { isVetsFigure, steppedBudget, type Budget } from '../coaching/budget';
-import { directionTo } from '../coaching/goal';
+import { directionTo, ownBandKg } from '../coaching/goal';
 import { goalTerms, type GoalRequest, type PlanTerms } from '../coaching/planTerms';
 import { daysBetween } from '../days';
 import type { PetFile } from '../model/ledger';
@@ -49,10 +50,14 @@ export function driftOf(file: PetFile): Drift | null {
   if (kgs.length < LEAST_READINGS || isStepWorking(plan, goalKg, readings)) return null;
 
   // An ideal score makes one reading the goal, which is then as unsure as any other.
-  const isOneReading = directionTo(goalKg, file.assessments.at(-1)?.weightKg ?? 0) === 'maintain';
+  const check = file.assessments.at(-1);
+  const isOneReading = directionTo(goalKg, check?.weightKg ?? 0) === 'maintain';
   const error = Math.sqrt(noiseVariance * (1 / kgs.length + Number(isOneReading)));
   const trendKg = mean(kgs);
   if (100 * differsBy(trendKg, goalKg) < Math.max(DRIFT_PCT, SURE * error)) return null;
+  // A thin pet's goal is the least that is healthy, and filling out beyond it is no fault.
+  const wasThin = check && bandOf(check.score) === 'under';
+  if (wasThin && trendKg > goalKg && trendKg <= ownBandKg(check).max) return null;
   return { way: trendKg > goalKg ? 'above' : 'below', trendKg, goalKg };
 }
 

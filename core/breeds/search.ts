@@ -25,6 +25,9 @@ const COMMON = [
   'dog-beagle',
 ];
 
+/** These are no typos, though each is a letter or two from some breed. */
+const NO_BREED = /^(mutt|mongrel|mix|mixed|cross|rescue|stray|unknown)$/;
+
 const commonness = ({ id }: Breed) => (COMMON.includes(id) ? COMMON.indexOf(id) : COMMON.length);
 
 export function breedSearch(species: Species): (query: string) => Breed[] {
@@ -44,7 +47,9 @@ export function breedSearch(species: Species): (query: string) => Breed[] {
       ...names.filter(({ name }) => words.every((word) => ` ${name}`.includes(` ${word}`))),
     ];
     const found =
-      spelledRight.length > 0 ? spelledRight : fuzzy.search(wanted).map(({ item }) => item);
+      spelledRight.length > 0 || NO_BREED.test(wanted)
+        ? spelledRight
+        : fuzzy.search(wanted).map(({ item }) => item);
     return [...new Set(found.map(({ breed }) => breed))];
   };
 }

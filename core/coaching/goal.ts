@@ -81,12 +81,16 @@ export function directionTo(goalKg: number, currentKg: number) {
   return goalKg < holdKg ? 'lose' : goalKg > holdKg ? 'gain' : 'maintain';
 }
 
+export function ownBandKg({ weightKg, score }: Pick<Scored, 'weightKg' | 'score'>): Bounds {
+  const idealKg = ownIdealKg(weightKg, score);
+  return { min: idealKg * 0.9, max: idealKg * 1.05 };
+}
+
 /** The breed's range where it fits the pet. It does not if it would call a heavy pet ideal. */
 export function idealBandKg(scored: Scored): Bounds {
   const { weightKg, score, rangeKg } = scored;
   if (rangeKg && isBreedSize(scored) && within(weightKg, rangeKg) === (bandOf(score) === 'ideal')) {
     return rangeKg;
   }
-  const idealKg = ownIdealKg(weightKg, score);
-  return { min: idealKg * 0.9, max: idealKg * 1.05 };
+  return ownBandKg(scored);
 }

@@ -1,6 +1,7 @@
 // The marks on the way to a goal: which a weigh-in passes, and which no longer stand.
 import { dequal } from 'dequal/lite';
 import { rapidLoss } from '../alerts/rapidLoss';
+import { hasUnconfirmedFall } from '../alerts/weighIns';
 import { weightAlerts } from '../alerts/weightAlerts';
 import type { WeightEntry } from '../model/entry';
 import type { Member } from '../model/household';
@@ -129,10 +130,10 @@ export function cameTooFast(file: PetFile) {
   return !pace || pace.verdict === 'fast';
 }
 
-/** Nobody is shown a celebration from before they joined, nor one beside an alert of rapid loss. */
+/** Nobody is shown a celebration from before they joined, nor one for a loss that is in doubt. */
 export function uncelebratedBy(file: PetFile, { userId, joinedAt }: Member) {
   const due = heldMilestones(file).filter(
     ({ seenBy, reachedAt }) => reachedAt >= joinedAt && !seenBy.includes(userId),
   );
-  return due.length > 0 && rapidLoss(file) ? [] : due;
+  return due.length > 0 && (rapidLoss(file) || hasUnconfirmedFall(file)) ? [] : due;
 }

@@ -70,6 +70,8 @@ export const versionBefore = ({ plans }: PetFile, plan: Plan) =>
 
 /** How long Today tells of what a weigh-in led to. */
 export const NEWS_DAYS = 3;
+/** This change comes with a birthday, when nobody is looking for one. */
+const GROWN_UP_NEWS_DAYS = 14;
 
 export const isGrowthSlowing = (before: Plan | undefined, plan: Plan) =>
   before?.reason === 'growth' &&
@@ -85,7 +87,8 @@ export function planNews(file: PetFile, plan: Plan | null, now: Instant): Plan |
     plan.reason === 'grownUp' ||
     plan.review !== null ||
     isGrowthSlowing(before, plan);
-  return isNews && daysBetween(plan.startsAt, now) < NEWS_DAYS ? plan : null;
+  const days = plan.reason === 'grownUp' ? GROWN_UP_NEWS_DAYS : NEWS_DAYS;
+  return isNews && daysBetween(plan.startsAt, now) < days ? plan : null;
 }
 
 export const budgetOf = ({ status, dailyKcal }: PlanTerms) =>

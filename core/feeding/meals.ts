@@ -1,7 +1,7 @@
 // The day's planned meals: their names, and which one comes next.
-import { clockTimeOf } from '../days';
+import { clockTimeOf, wholeMonthsBetween } from '../days';
 import { servedKcal, type FeedEntry } from '../model/entry';
-import type { Instant } from '../model/fields';
+import type { Day, Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import type { Pet } from '../model/pet';
 import { sum } from '../numbers';
@@ -30,6 +30,10 @@ export const USUAL_TIMES: Record<MealName, string> = {
 
 export const mealNames = (mealsPerDay: number) =>
   Object.keys(SCHEDULES[mealsPerDay - 1] ?? {}) as MealName[];
+
+/** A small stomach takes its day's food in more meals. */
+export const firstMealsPerDay = ({ birthDate }: Pick<Pet, 'birthDate'>, today: Day) =>
+  birthDate && wholeMonthsBetween(birthDate, today) < 6 ? 3 : 2;
 
 function mealNumberAt(at: Instant, mealsPerDay: number, timeZone: string) {
   const time = clockTimeOf(at, timeZone);

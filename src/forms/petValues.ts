@@ -1,5 +1,5 @@
 // Between a pet and what its form holds.
-import { addMonths, wholeMonthsBetween } from '@core/days';
+import { addDays, addMonths, wholeMonthsBetween } from '@core/days';
 import { readNumber } from '@core/input/number';
 import { day, type Day } from '@core/model/fields';
 import type { WeightUnit } from '@core/model/household';
@@ -61,13 +61,13 @@ function roughBirthDate({ years, months }: PetValues, { file, today }: PetContex
   const [inYears, inMonths] = [years, months].map((typed) =>
     readNumber(typed.trim() || '0', 'decimal'),
   );
-  const age = Math.round((inYears ?? NaN) * 12 + (inMonths ?? NaN));
+  const age = (inYears ?? NaN) * 12 + (inMonths ?? NaN);
   if (!(age > 0 && age <= MAX_AGE_YEARS * 12))
     return { fault: t('petForm.badAge', { max: MAX_AGE_YEARS }) };
   const stored = file?.pet.birthDate;
-  return {
-    value: stored && wholeMonthsBetween(stored, today) === age ? stored : addMonths(today, -age),
-  };
+  if (stored && wholeMonthsBetween(stored, today) === age) return { value: stored };
+  // Half a month matters to a kitten, whose needs step down by its age.
+  return { value: addDays(addMonths(today, -Math.floor(age)), -Math.round((age % 1) * 30)) };
 }
 
 function birthDateIn(values: PetValues, context: PetContext, take: Take<PetValues>) {

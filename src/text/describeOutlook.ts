@@ -3,17 +3,26 @@ import type { Forecast } from '@core/coaching/forecast';
 import type { Outlook } from '@core/coaching/outlook';
 import { safeRates } from '@core/coaching/pace';
 import { dayOf, daysBetween } from '@core/days';
+import type { Instant } from '@core/model/fields';
 import type { WeightUnit } from '@core/model/household';
 import type { PetFile } from '@core/model/ledger';
 import type { Plan } from '@core/model/plan';
+import { HALF_YEAR_DAYS } from '@core/scale/series';
 import { describeChangeRate, describePace } from './describePlan';
 import * as format from './format';
 import { t } from './i18n';
 
 const LATE_DAYS = 30;
 
-function describeArrival({ goalDate }: Plan, { arrivesAt }: Forecast, timeZone: string) {
-  if (!arrivesAt || !goalDate) return t('outlook.farOff');
+function describeArrival(
+  { goalDate }: Plan,
+  { arrivesAt }: Forecast,
+  weighedAt: Instant,
+  timeZone: string,
+) {
+  if (!goalDate) return null;
+  // At half the planned pace, a nearer goal is still within a year, whatever an old stall suggests.
+  if (!arrivesAt) return daysBetween(weighedAt, goalDate) > HALF_YEAR_DAYS && t('outlook.farOff');
   const month = format.month(dayOf(arrivesAt, timeZone));
   return t(
     daysBetween(goalDate, arrivesAt) > LATE_DAYS ? 'outlook.arrivesLate' : 'outlook.arrives',
@@ -22,7 +31,7 @@ function describeArrival({ goalDate }: Plan, { arrivesAt }: Forecast, timeZone: 
 }
 
 export function describeOutlook(
-  { pet, plans }: PetFile,
+  { pet, plans, weights }: PetFile,
   outlook: Outlook,
   unit: WeightUnit,
   timeZone: string,
@@ -45,5 +54,8 @@ export function describeOutlook(
     from: format.percent((plan.weeklyRatePct ?? 0) / 2),
     to: format.percent(safeRates(pet.species, direction).max),
   });
-  return [healthy, forecast && describeArrival(plan, forecast, timeZone)].filter(Boolean).join(' ');
+  const weighedAt = weights.at(-1)?.at ?? plan.startsAt;
+  return [healthy, forecast && describeArrival(plan, forecast, weighedAt, timeZone)]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -88,6 +88,21 @@ test('an 85 lb Labrador fed by the cup gets cups, then grams once a cup is weigh
   await expect(phone.button(/^Feed breakfast.*1⅛\scups/)).toBeVisible();
 });
 
+test('a kitten of two and a half months is not made older, and gets three meals', async ({
+  person,
+  phoneOf,
+}) => {
+  const noor = await person('Noor');
+  const phone = await phoneOf(noor, 'Pets');
+  await phone.tap('Add pet');
+  const pip = { name: 'Pip', search: 'siamese', breed: 'Siamese', weight: '1', years: '' };
+  await phone.fillPet({ species: 'Cat', ...pip, months: '2.5' });
+  await phone.tap('Save and continue');
+  await expect
+    .poll(() => noor.stored('pets'))
+    .toMatchObject([{ birthDate: '2026-12-25', mealsPerDay: 3 }]);
+});
+
 test('a kitten goes straight to a growth plan, which asks for a new weight as it grows', async ({
   newPhone,
   time,

@@ -62,7 +62,7 @@ export default function Today() {
       <FeedsGate day={day}>
         <PetDays day={day} />
       </FeedsGate>
-      <PetLinks label={t('readOnly.tag')} files={readOnlyFiles} />
+      <PetLinks label={t('readOnly.since')} files={readOnlyFiles} />
     </Page>
   );
 }

@@ -216,6 +216,17 @@ describe('regain after the goal', () => {
     expect(alertsOf(home)).toEqual(NONE);
   });
 
+  test('is not a thin dog filling out to its own ideal', () => {
+    const home = homeWith({ range: [18, 30] }, 14);
+    home.score(2);
+    weighEvery(200, home, 18);
+    expect(home.plan).toMatchObject({ direction: 'maintain', goalWeightKg: 18 });
+    weighEvery(28, home, 19.2, 19.4, 19.6);
+    expect(alertsOf(home)).toEqual(NONE);
+    weighEvery(28, home, 20.5, 21.5, 22, 22.5, 22.5, 22.5);
+    expect(alertsOf(home).drift.way).toBe('above');
+  });
+
   test("is not one step of a small cat's scale", () => {
     const home = homeWith({ species: 'cat', range: [3, 4] }, 3.2);
     home.score(5);

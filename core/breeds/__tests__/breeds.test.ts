@@ -52,3 +52,7 @@ test('a search finds nothing of the other species, or for nonsense', () => {
   expect(search.cat('rottweiler')).toEqual([]);
   expect(search.dog('zzzzqq')).toEqual([]);
 });
+
+test.each(['mutt', 'Rescue'])('%s is taken for no breed', (query) => {
+  expect(search.dog(query)).toEqual([]);
+});

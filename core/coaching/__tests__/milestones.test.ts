@@ -122,6 +122,14 @@ describe('a milestone is withdrawn', () => {
 });
 
 describe('a celebration', () => {
+  test('waits while a sudden fall may be a slip', () => {
+    const home = dogOnADiet();
+    home.pass(3);
+    home.weigh(15);
+    expect(held(home)).toContain('goal');
+    expect(unseenCounts(home)).toEqual([0, 0]);
+  });
+
   test('is seen once by each person, but not by one who joined later', () => {
     const home = dogOnADiet();
     home.weighWeekly(19);

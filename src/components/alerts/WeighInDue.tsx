@@ -11,6 +11,7 @@ import { useMayLog } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
 import type { PetProps } from '../shell/withPet';
+import { Notice } from '../ui/Notice';
 import { ListRow, RowGroup } from '../ui/Rows';
 
 export function WeighInDue({ file }: PetProps) {
@@ -19,7 +20,12 @@ export function WeighInDue({ file }: PetProps) {
   const [now, today, timeZone] = [useNow(), useToday(), useTimeZone()];
   const plan = planOn(file, today, timeZone);
   const { isFallUnconfirmed } = useWeightAlerts(file);
-  if (!useMayLog(pet) || !(isFallUnconfirmed || isWeighInOverdue(file, plan, now))) return null;
+  const isOverdue = isWeighInOverdue(file, plan, now);
+  if (!useMayLog(pet)) {
+    const isOutgrown = isOverdue && plan?.direction === 'grow' && !pet.archived;
+    return isOutgrown && <Notice icon="weight" text={t('sheet.outgrown')} />;
+  }
+  if (!isFallUnconfirmed && !isOverdue) return null;
   const date = describe.day(dayOf(weights.at(-1)?.at ?? now, timeZone), today);
   const why = plan?.direction === 'grow' ? t('alerts.weighGrowing') : t('alerts.weigh', { date });
   return (

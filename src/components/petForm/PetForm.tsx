@@ -6,6 +6,7 @@ import type { Intent } from '@core/api/writes';
 import { isGrowing } from '@core/coaching/growth';
 import { needsVet } from '@core/coaching/health';
 import { daysBetween } from '@core/days';
+import { firstMealsPerDay } from '@core/feeding/meals';
 import { petDetails } from '@core/model/pet';
 import { MIXED, petValues, readPet, type PetAnswers } from '@/forms/petValues';
 import { useTextForm } from '@/forms/useTextForm';
@@ -43,7 +44,12 @@ export function PetForm({ file }: Partial<PetProps>) {
   const parent = file ? links.pet(file.pet.id) : links.pets;
 
   async function save({ details, kg }: PetAnswers) {
-    const pet = petDetails.parse({ id: ids.pet, ...file?.pet, ...details });
+    const pet = petDetails.parse({
+      id: ids.pet,
+      mealsPerDay: firstMealsPerDay(details, today),
+      ...file?.pet,
+      ...details,
+    });
     const intents: Intent[] = [{ type: 'savePet', pet }];
     const { conditions } = values;
     // Before the first weight, which would otherwise start a plan.

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { bandOf } from '@core/coaching/bodyCondition';
 import { dayTotals } from '@core/feeding/dayTotals';
+import { differsBy } from '@core/weights/checks';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 import { links } from '@/links';
@@ -22,14 +23,32 @@ import { Column, Row, usePanelStyles } from '../ui/Layout';
 import { Tappable } from '../ui/Tappable';
 import { PetName } from './PetName';
 
+/** About half a point of the score. */
+const OUTDATED_BY = 0.05;
+
+function Condition({ file: { assessments, weights } }: PetProps) {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const label = t('pets.condition');
+  const check = assessments.at(-1);
+  if (!check)
+    return <Stat label={label} figure={format.number(null)} note={t('assessment.none')} />;
+
+  const { score, weightKg } = check;
+  const isOutdated = differsBy(weights.at(-1)?.kg ?? weightKg, weightKg) >= OUTDATED_BY;
+  const note = isOutdated
+    ? { note: t('pets.scoredAt', { weight: format.weight(weightKg, units) }) }
+    : { note: t(`assessment.band.${bandOf(score)}`), noteTone: dataTones[bandOf(score)] };
+  return <Stat label={label} figure={t('assessment.score', { score })} {...note} />;
+}
+
 export const PetCard = memo(function PetCard({ file }: PetProps) {
   const { t } = useTranslation();
   const units = useUnits();
   const today = useToday();
   const totals = dayTotals(file, today, useTimeZone());
-  const { pet, weights, assessments } = file;
+  const { pet, weights } = file;
   const [latest, before] = [weights.at(-1), weights.at(-2)];
-  const score = assessments.at(-1)?.score;
 
   return (
     <Tappable onPress={() => router.push(links.pet(pet.id))} style={usePanelStyles().panel}>
@@ -55,12 +74,7 @@ export const PetCard = memo(function PetCard({ file }: PetProps) {
             figure={latest ? format.weight(latest.kg, units) : format.number(null)}
             note={latest && before && format.weightChange(before.kg, latest.kg, units)}
           />
-          <Stat
-            label={t('pets.condition')}
-            figure={score ? t('assessment.score', { score }) : format.number(null)}
-            note={score ? t(`assessment.band.${bandOf(score)}`) : t('assessment.none')}
-            noteTone={score ? dataTones[bandOf(score)] : undefined}
-          />
+          <Condition file={file} />
         </Row>
         <Column gap="sm">
           <Row spread wraps>

@@ -71,7 +71,7 @@ export function HealthRows({ file: { pet } }: PetProps) {
     <>
       <RowGroup>
         <HealthRow pet={pet} />
-        {useMayLog(pet) && pet.species === 'cat' && (
+        {!pet.archived && pet.species === 'cat' && (
           <ListRow
             icon="meal"
             title={t('alerts.isItEating')}

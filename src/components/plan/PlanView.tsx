@@ -77,7 +77,7 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
       )}
       {!draft?.terms && <PlanNews file={file} />}
       <ReviewAdvice file={file} />
-      <DriftNotice file={file} />
+      {!draft?.terms && <DriftNotice file={file} />}
       <NextStep file={file} />
       <WeighInDue file={file} />
       {draft && replanKg !== null && (

@@ -6,6 +6,7 @@ import { petIdOf } from '@core/rules/scope';
 import type { FailedWrite } from '@/data/types';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useClient, useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
+import { useReadOnlyReason } from '@/hooks/useTier';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
 import { offerPro } from '../pro/offerPro';
@@ -19,7 +20,9 @@ export function FailedWriteCard({ write, problem }: FailedWrite) {
   const [attempt] = useAttempt();
   const [units, timeZone] = [useUnits(), useTimeZone()];
   const petName = useLedger(({ files }) => files[petIdOf(write) ?? '']?.pet.name);
-  const allowance = allowanceBehind(problem.code);
+  const isStillReadOnly = useReadOnlyReason(petIdOf(write) ?? '');
+  const isOver = problem.code.endsWith('_read_only') && !isStillReadOnly;
+  const allowance = !isOver && allowanceBehind(problem.code);
   const at = write.type === 'saveEntry' ? write.entry.at : write.editedAt;
   const when = t('days.at', {
     day: format.dayAndMonth(dayOf(at, timeZone)),
@@ -35,7 +38,7 @@ export function FailedWriteCard({ write, problem }: FailedWrite) {
         </AppText>
         <AppText kind="rowTitle">{describe.write(write, units)}</AppText>
         <AppText kind="caption">{describe.joined(petName, when)}</AppText>
-        <AppText>{describe.problem(problem)}</AppText>
+        <AppText>{isOver ? t('readOnly.isOver') : describe.problem(problem)}</AppText>
       </Column>
       {allowance && (
         <ActionButton

@@ -1,14 +1,26 @@
 // Every pet's day, then the time rail. What is out of sight is drawn straight after what is in it.
 import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Day } from '@core/model/fields';
 import type { PetFile } from '@core/model/ledger';
+import { useClientState } from '@/hooks/useClient';
+import { useToday } from '@/hooks/useClock';
 import { usePetsWithPlace } from '@/hooks/useTier';
+import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
 import { DayRail } from './DayRail';
 import { PetDay } from './PetDay';
 
 const IN_SIGHT = 3;
 const NONE_YET: PetFile[] = [];
+
+function MayBeBehind() {
+  const { t } = useTranslation();
+  const isCutOff = useClientState(
+    ({ online, ledger }) => !online && ledger?.household.members.length !== 1,
+  );
+  return isCutOff && <AppText kind="proseStrong">{t('today.mayBeBehind')}</AppText>;
+}
 
 export function PetDays({ day }: { day: Day }) {
   const files = usePetsWithPlace();
@@ -19,6 +31,7 @@ export function PetDays({ day }: { day: Day }) {
   return (
     <>
       <Column gap="md">
+        {useToday() === day && <MayBeBehind />}
         {drawn.map((file) => (
           <PetDay key={file.pet.id} file={file} day={day} isCompact={files.length > 1} />
         ))}

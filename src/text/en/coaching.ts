@@ -106,8 +106,7 @@ export const coaching = {
     lowerGoal: 'Lower the goal',
     raiseGoal: 'Raise the goal',
     goalLimits: 'Choose within {{range}}. This goal gives {{kcal}} a day.',
-    ownSize:
-      '{{name}} is not the breed’s usual size, so the goal comes from the body check and not from the breed’s range.',
+    ownSize: 'The usual range does not fit {{name}}, so this goal comes from the body check.',
     pace: 'Pace',
     weeklyRate: 'Each week',
     ofBodyWeight: 'of body weight',
@@ -129,7 +128,7 @@ export const coaching = {
       'There is no goal weight yet. Weigh {{name}} every week or two and the amount will follow, then turn into an adult’s by itself.',
     reachedTitle: 'Goal reached',
     reached:
-      'Well done, {{name}}. The plan now holds this weight. Keep weighing, as it creeps back easily.',
+      'Well done, {{name}}. The plan now holds this weight. Keep weighing, and do a new body check.',
     dietAgain: 'Start that diet',
     driftAction: { above: 'Feed 10% less', below: 'Feed 10% more' },
     vet: 'Check with your vet before changing {{name}}’s food. If {{name}} is pregnant, nursing, diabetic or unwell, say so under Health.',

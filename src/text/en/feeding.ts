@@ -31,7 +31,8 @@ export const feeding = {
     feedAnyway: 'Log another meal',
     fedTwiceTitle: 'Fed twice?',
     fedTwice:
-      'Two meals for {{name}} look like the same one: {{first}} and {{second}}. If it was given only once, remove one.',
+      '{{first}} and {{second}} look like the same meal. If {{name}} ate both, keep both. If not, remove one.',
+    mayBeBehind: 'You are offline, so meals that others gave may not show. Ask before you feed.',
     removeMine: 'Remove mine',
     over: '{{kcal}} over',
     noPlan: 'No budget on this day',
@@ -87,7 +88,7 @@ export const feeding = {
   history: {
     title: 'Feeding history',
     none: 'No meals here yet',
-    noneText: 'Nothing has been logged for {{name}} since {{date}}.',
+    noneText: 'No food has been logged for {{name}} since {{date}}.',
     earlier: 'Show earlier',
   },
   log: {

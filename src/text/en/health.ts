@@ -162,7 +162,7 @@ export const health = {
     notGrowing: 'At this age {{name}} should be gaining every week. Ask your vet.',
     advice: {
       slow: {
-        lose: 'Check that every meal and treat is logged. If they are, ask your vet how much less is safe.',
+        lose: 'Check that every meal and treat is logged. If they are, ask your vet.',
         gain: 'Check that meals are being finished, and ask your vet if they are.',
       },
       fast: {

@@ -53,6 +53,8 @@ export const pro = {
   },
   readOnly: {
     tag: 'Read-only',
+    since: 'Read-only since Pro ended',
+    isOver: 'This can be saved now.',
     chooseTitle: 'Which pet stays active?',
     choose:
       'Pro has ended, and Free has room for 1 pet. For now that is {{name}}. The others are read-only, with all their history kept.',

@@ -1,7 +1,7 @@
 export const problems = {
   fields: {
-    toMend_one: 'One answer above needs another look.',
-    toMend_other: '{{count}} answers above need another look.',
+    toMend_one: 'One answer needs another look.',
+    toMend_other: '{{count}} answers need another look.',
     chooseOne: 'Choose one.',
     tooLong: 'Keep it to {{max}} characters. This has {{length}}.',
     badCharacter: 'This holds a character that cannot be saved. Try typing it again.',

@@ -11,7 +11,7 @@ export const progress = {
       goal: 'The goal was set to {{goal}}.',
       goalReached: '{{name}} reached {{goal}}, and the plan now holds that weight.',
       drift: '{{name}}’s weight had drifted from {{goal}}.',
-      correction: 'A weigh-in behind the last version turned out to be wrong.',
+      correction: 'A weight was corrected, so the plan was too.',
       tooFast: '{{name}} was losing weight too fast, so the budget went up by 10%.',
       health: 'Put on hold, as only a vet can say what {{name}} needs now.',
       paused: 'The plan was paused.',
@@ -28,8 +28,8 @@ export const progress = {
       lose: '{{pace}}; the aim is to lose {{rate}} a week.',
       gain: '{{pace}}; the aim is to gain {{rate}} a week.',
     },
-    growthSlows: 'Growth has slowed, so less food is needed for the size.',
-    change: '{{from}}\u00a0→\u00a0{{to}}',
+    growthSlows: 'At this age, less food is needed for the size.',
+    change: '{{from}}\u00a0→\u00a0{{to}} a day',
     news: 'New portions for {{name}}',
     smallNews: 'A new budget for {{name}}',
   },
@@ -47,7 +47,7 @@ export const progress = {
     },
     stalled: {
       title: 'Time to ask your vet',
-      text: 'That is after eight weeks on the least that is safe. Do not feed less: a vet can look for a cause, or offer a diet food.',
+      text: 'That is after eight weeks or more on the least that is safe. Do not feed less: a vet can look for a cause, or offer a diet food.',
     },
     raisesFutile: {
       title: 'Time to ask your vet',

@@ -10,7 +10,7 @@ test('offline and read-only', async ({ ann, sam, addPet, person, server, phoneOf
   const sams = await phoneOf(sam);
   await sams.page.context().setOffline(true);
   await sams.tap('Feed all');
-  await look(sams, 'Offline', 'Pending sync');
+  await look(sams, 'Offline', 'meals that others gave may not show');
   await server.endPro(ann.user.householdId);
   await sams.page.context().setOffline(false);
   await look(sams, 'Turned down', '1 change was not saved');

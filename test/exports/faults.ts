@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 export const PLATFORMS = ['ios', 'android', 'web'];
 
-const NEVER_SHIPPED = /^(dev|test|bench|server)\/|^(app|core|src)\/(.*\/)?__tests__\//;
+const NEVER_SHIPPED = /^(dev|test|bench|release|server)\/|^(app|core|src)\/(.*\/)?__tests__\//;
 /** If these are not seen, the paths are being misread, and finding no stray proves nothing. */
 const ALWAYS_SHIPPED = [
   'index.ts',

@@ -7,6 +7,7 @@ import type { Day } from '@core/model/fields';
 import type { Pet } from '@core/model/pet';
 import { useTimeZone } from '@/hooks/useClient';
 import { useFeeding } from '@/hooks/useFeeding';
+import { textLength } from '@/theme/textSize';
 import { space } from '@/theme/tokens';
 import { TapShield } from '../shell/TapShield';
 import { AppText } from '../ui/AppText';
@@ -30,7 +31,7 @@ export function UnloggedMeal({ pet, day, meal }: { pet: Pet; day: Day; meal: Pla
   return (
     <TapShield key={meal.number}>
       <Row spread wraps style={styles.row}>
-        <AppText>{t('today.unlogged', { what })}</AppText>
+        <AppText style={styles.words}>{t('today.unlogged', { what })}</AppText>
         <ActionButton look="quiet" label={t('today.wasGiven')} onPress={logAsPlanned} />
       </Row>
     </TapShield>
@@ -39,4 +40,5 @@ export function UnloggedMeal({ pet, day, meal }: { pet: Pet; day: Day; meal: Pla
 
 const styles = StyleSheet.create({
   row: { rowGap: 0, marginVertical: -space.sm, marginRight: -space.md },
+  words: { flexGrow: 1, flexBasis: textLength(80) },
 });

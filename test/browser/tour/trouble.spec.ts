@@ -1,4 +1,7 @@
 // When the connection, the tier or the pet is not as it should be.
+import { randomUUID } from 'node:crypto';
+import { MAX_FOODS_PER_PET } from '@core/model/limits';
+import { storageWith } from '../../support/signedInPage';
 import { test } from './look';
 
 test('offline and read-only', async ({ ann, sam, addPet, person, server, phoneOf, look }) => {
@@ -29,6 +32,10 @@ test('offline and read-only', async ({ ann, sam, addPet, person, server, phoneOf
   await look(anns, 'Paywall', 'Free has room for 1 pet');
   await anns.page.goto(`/pet/${rex}`);
   await look(anns, 'A read-only pet', 'nothing can be logged');
+  await anns.tap(/^Health/);
+  await look(anns, 'Its health', 'Make this the active pet');
+  await server.grantPro(ann.user.householdId);
+  await look(sams, 'Pro is back', 'This can be saved now');
 });
 
 test('news and alerts', async ({ ann, sam, newPhone, look }) => {
@@ -55,4 +62,20 @@ test('news and alerts', async ({ ann, sam, newPhone, look }) => {
   await look(phone, 'Its plan', 'Ask your vet what to feed');
   await phone.tap('Enter vet’s figure');
   await look(phone, 'The vet’s figure', 'Kcal a day');
+});
+
+test('waiting, and full', async ({ ann, phoneOf, newPhone, server, look }) => {
+  const storageState = storageWith(server.url, await server.signIn(ann.email));
+  const waiting = await newPhone({ storageState });
+  await waiting.page.route('**/sync?*', (route) => route.abort());
+  await waiting.page.goto('/today');
+  await look(waiting, 'A new device, offline', 'Waiting for a connection');
+
+  const [food] = await ann.stored('foods');
+  for (let count = 1; count < MAX_FOODS_PER_PET; count++) {
+    await ann.send({ type: 'saveFood', food: { ...food, id: randomUUID() } });
+  }
+  const phone = await phoneOf(ann);
+  await phone.page.goto(`/pet/${ann.petId}/food`);
+  await look(phone, 'Too many foods', 'No room for another food');
 });

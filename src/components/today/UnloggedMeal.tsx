@@ -39,6 +39,6 @@ export function UnloggedMeal({ pet, day, meal }: { pet: Pet; day: Day; meal: Pla
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0, marginVertical: -space.sm, marginRight: -space.md },
+  row: { marginVertical: -space.sm, marginRight: -space.md },
   words: { flexGrow: 1, flexBasis: textLength(80) },
 });

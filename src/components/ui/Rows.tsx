@@ -6,7 +6,7 @@ import { space, type Tone } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column, Panel, Row } from './Layout';
+import { Column, Panel } from './Layout';
 import { Tappable } from './Tappable';
 
 export function RowGroup({ children }: { children: ReactNode }) {
@@ -24,14 +24,14 @@ type FigureProps = { figure?: string | null; tone?: Tone; children: ReactNode };
 export function WordsAndFigure({ figure, tone, children }: FigureProps) {
   const styles = useStyles();
   return (
-    <Row fills wraps style={styles.both}>
+    <Column fills style={styles.both}>
       <Column style={styles.words}>{children}</Column>
       {figure ? (
         <AppText kind="figure" tone={tone}>
           {figure}
         </AppText>
       ) : null}
-    </Row>
+    </Column>
   );
 }
 
@@ -82,6 +82,6 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  both: { rowGap: 0, columnGap: space.md },
+  both: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(96) },
 }));

@@ -22,6 +22,10 @@ export function nextWeighInDay(file: PetFile, plan: Plan | null, timeZone: strin
 export const isWeighInOverdue = (file: PetFile, plan: Plan | null, now: Instant) =>
   daysBetween(file.weights.at(-1)?.at ?? now, now) > daysBetweenWeighIns(file, plan) + GRACE_DAYS;
 
+/** Whether a growing pet's amounts rest on a weight that it has probably left behind. */
+export const isOutgrown = (file: PetFile, plan: Plan | null, now: Instant) =>
+  plan?.direction === 'grow' && isWeighInOverdue(file, plan, now);
+
 /** Whether the newest weigh-in is so far down that it takes a second to believe it. */
 export function hasUnconfirmedFall(file: PetFile) {
   const weighIn = newestLogged(file);

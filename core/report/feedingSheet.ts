@@ -1,5 +1,5 @@
 // What a sitter needs to know of one pet's day: its meals, the treats that fit, and supplements.
-import { isWeighInOverdue } from '../alerts/weighIns';
+import { isOutgrown } from '../alerts/weighIns';
 import { planOn } from '../coaching/planHistory';
 import { lastPortionOf } from '../feeding/extras';
 import { feedingGuide, type Ration } from '../feeding/guide';
@@ -22,7 +22,7 @@ export function petDiet(file: PetFile, today: Day, timeZone: string) {
     pet,
     plan,
     guide,
-    isOutgrown: plan?.direction === 'grow' && isWeighInOverdue(file, plan, today),
+    isOutgrown: isOutgrown(file, plan, today),
     treats: guide ? treats.map((food) => ({ food, most: mostOf(food, guide.treatKcal) })) : [],
     supplements: foods
       .filter(({ kind }) => kind === 'supplement')

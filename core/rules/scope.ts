@@ -42,9 +42,11 @@ const scopeOfRecord = (target: RecordRef): WriteScope => ({
 });
 
 /** Two days more cover the weigh-in's own, and a clock that is ahead. */
+export const WEIGH_IN_FEED_DAYS = REVIEWED_FEED_DAYS + 2;
+
 const reviewedFeedsFrom = (write: Write) =>
   isFreshWeighIn(write)
-    ? new Date(Date.parse(write.entry.at) - (REVIEWED_FEED_DAYS + 2) * DAY_MS).toISOString()
+    ? new Date(Date.parse(write.entry.at) - WEIGH_IN_FEED_DAYS * DAY_MS).toISOString()
     : undefined;
 
 export function scopeOf(write: Write): WriteScope {

@@ -99,3 +99,7 @@ export function failure(error: unknown) {
   if (error instanceof StorageFailure) return t('problems.storage');
   throw error;
 }
+
+/** With its date even if that is today, for a write that may have waited long. */
+export const datedMoment = (at: Instant, timeZone: string) =>
+  t('days.at', { day: format.dayAndMonth(dayOf(at, timeZone)), time: format.time(at, timeZone) });

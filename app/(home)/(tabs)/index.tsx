@@ -1,8 +1,8 @@
 // The app opens on Today once there is a pet to feed, so that a usual meal is one tap away.
 import { Redirect } from 'expo-router';
-import { usePetFiles } from '@/hooks/useClient';
+import { useHasPets } from '@/hooks/useClient';
 import { links } from '@/links';
 
 export default function Start() {
-  return <Redirect href={usePetFiles().length > 0 ? links.today : links.pets} />;
+  return <Redirect href={useHasPets() ? links.today : links.pets} />;
 }

@@ -1,7 +1,7 @@
 // A gentle nudge, once a weigh-in is a week overdue or the last one was a big fall.
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { isWeighInOverdue } from '@core/alerts/weighIns';
+import { isOutgrown, isWeighInOverdue } from '@core/alerts/weighIns';
 import { planOn } from '@core/coaching/planHistory';
 import { dayOf } from '@core/days';
 import { useTimeZone } from '@/hooks/useClient';
@@ -20,12 +20,11 @@ export function WeighInDue({ file }: PetProps) {
   const [now, today, timeZone] = [useNow(), useToday(), useTimeZone()];
   const plan = planOn(file, today, timeZone);
   const { isFallUnconfirmed } = useWeightAlerts(file);
-  const isOverdue = isWeighInOverdue(file, plan, now);
   if (!useMayLog(pet)) {
-    const isOutgrown = isOverdue && plan?.direction === 'grow' && !pet.archived;
-    return isOutgrown && <Notice icon="weight" text={t('sheet.outgrown')} />;
+    const isStale = !pet.archived && isOutgrown(file, plan, now);
+    return isStale && <Notice icon="weight" text={t('sheet.outgrown')} />;
   }
-  if (!isFallUnconfirmed && !isOverdue) return null;
+  if (!isFallUnconfirmed && !isWeighInOverdue(file, plan, now)) return null;
   const date = describe.day(dayOf(weights.at(-1)?.at ?? now, timeZone), today);
   const why = plan?.direction === 'grow' ? t('alerts.weighGrowing') : t('alerts.weigh', { date });
   return (

@@ -1,6 +1,5 @@
 // A write that the server turned down: what it was, why, and the choice to retry or discard it.
 import { useTranslation } from 'react-i18next';
-import { dayOf } from '@core/days';
 import { allowanceBehind } from '@core/rules/access';
 import { petIdOf } from '@core/rules/scope';
 import type { FailedWrite } from '@/data/types';
@@ -8,7 +7,6 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useClient, useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
 import { useReadOnlyReason } from '@/hooks/useTier';
 import * as describe from '@/text/describe';
-import * as format from '@/text/format';
 import { offerPro } from '../pro/offerPro';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
@@ -24,10 +22,7 @@ export function FailedWriteCard({ write, problem }: FailedWrite) {
   const isOver = problem.code.endsWith('_read_only') && !isStillReadOnly;
   const allowance = !isOver && allowanceBehind(problem.code);
   const at = write.type === 'saveEntry' ? write.entry.at : write.editedAt;
-  const when = t('days.at', {
-    day: format.dayAndMonth(dayOf(at, timeZone)),
-    time: format.time(at, timeZone),
-  });
+  const when = describe.datedMoment(at, timeZone);
   const retry = () => attempt(() => client.retry(write.writeId));
 
   return (

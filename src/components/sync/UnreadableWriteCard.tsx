@@ -1,10 +1,9 @@
 // A queued write that this device cannot read back. It stays until the person discards it.
 import { useTranslation } from 'react-i18next';
-import { dayOf } from '@core/days';
 import type { UnreadableWrite } from '@/data/types';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useClient, useTimeZone } from '@/hooks/useClient';
-import * as format from '@/text/format';
+import * as describe from '@/text/describe';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
 import { Column, Panel } from '../ui/Layout';
@@ -14,12 +13,7 @@ export function UnreadableWriteCard({ writeId, madeAt }: UnreadableWrite) {
   const client = useClient();
   const [attempt] = useAttempt();
   const timeZone = useTimeZone();
-  const when =
-    madeAt &&
-    t('days.at', {
-      day: format.dayAndMonth(dayOf(madeAt, timeZone)),
-      time: format.time(madeAt, timeZone),
-    });
+  const when = madeAt && describe.datedMoment(madeAt, timeZone);
 
   return (
     <Panel>

@@ -1,11 +1,11 @@
 // The cache's form on disk: a head that holds the cursor and names the chunks that go with it.
 import { z } from 'zod';
-import { REVIEWED_FEED_DAYS } from '@core/coaching/dynamicPlan';
 import { addDays, dayBounds, dayOf } from '@core/days';
 import { day, type Instant } from '@core/model/fields';
 import { household, user } from '@core/model/household';
 import { emptyFile } from '@core/model/ledger';
 import { pet } from '@core/model/pet';
+import { WEIGH_IN_FEED_DAYS } from '@core/rules/scope';
 import type { Confirmed } from '../ledger/confirmed';
 import { firstRecentDay, heldSince, later, onwardFrom } from '../ledger/feedSpans';
 import { bytesOf, readChunkInto, toChunks } from './chunks';
@@ -15,7 +15,7 @@ const CACHE_VERSION = 1;
 /** Half of the 6 MB that AsyncStorage holds on Android. */
 export const MAX_CACHE_BYTES = 3_000_000;
 /** A weigh-in made offline must be reviewed on the same feeding as the server will read. */
-const LEAN_FEED_DAYS = REVIEWED_FEED_DAYS + 2;
+const LEAN_FEED_DAYS = WEIGH_IN_FEED_DAYS;
 
 export const cacheHead = z.object({
   version: z.literal(CACHE_VERSION),

@@ -10,6 +10,7 @@ const LEAST_CHANGE = 0.05;
 const MOST_PAST_IDEAL = 0.15;
 const MOST_SHORT_OF_IDEAL = 0.2;
 const OWNER_LEEWAY = 0.1;
+const MOST_BAND_ABOVE_GOAL = 0.15;
 
 /** A pet as it was when scored. */
 export interface Scored {
@@ -89,8 +90,10 @@ export function ownBandKg({ weightKg, score }: Pick<Scored, 'weightKg' | 'score'
 /** The breed's range where it fits the pet. It does not if it would call a heavy pet ideal. */
 export function idealBandKg(scored: Scored): Bounds {
   const { weightKg, score, rangeKg } = scored;
-  if (rangeKg && isBreedSize(scored) && within(weightKg, rangeKg) === (bandOf(score) === 'ideal')) {
-    return rangeKg;
-  }
-  return ownBandKg(scored);
+  const goalKg = breedGoalKg(scored);
+  if (!rangeKg || goalKg === null) return ownBandKg(scored);
+  const callsHeavyIdeal =
+    bandOf(score) === 'over' &&
+    (weightKg <= rangeKg.max || share(rangeKg.max / goalKg - 1) > MOST_BAND_ABOVE_GOAL);
+  return callsHeavyIdeal ? ownBandKg(scored) : rangeKg;
 }

@@ -55,6 +55,12 @@ describe('goal', () => {
     expect(idealBandKg(scored(35.1, 8, 25, 36)).max).toBeCloseTo(28.35);
   });
 
+  test('a wide range is no band for a heavy pet that would enter it far above its goal', () => {
+    expect(idealBandKg(scored(37.7, 8, 25, 36)).max).toBeCloseTo(30.45);
+    expect(idealBandKg(scored(38.5, 6, 25, 36))).toEqual({ min: 25, max: 36 });
+    expect(idealBandKg(scored(20, 2, 25, 36))).toEqual({ min: 25, max: 36 });
+  });
+
   test("saving a goal plans from today's weight and details, and spends no assessment", () => {
     const home = dogOnADiet();
     home.pass(30);

@@ -20,6 +20,14 @@ export function createCacheKeeper(context: Context, userId: string) {
       (error: unknown) => (reportError(error), false),
     );
 
+  async function load() {
+    const stored = await disk.load();
+    if (stored === UNREADABLE) storageNews.tell('cacheUnreadable');
+    saved = stored === UNREADABLE ? null : stored;
+    wasCutShortBefore = saved?.partial ?? false;
+    return saved;
+  }
+
   /** What stays is already on disk, so this needs no room of its own. */
   async function trim() {
     isLean = true;
@@ -61,18 +69,12 @@ export function createCacheKeeper(context: Context, userId: string) {
   }
 
   return {
-    async load() {
-      const stored = await disk.load();
-      if (stored === UNREADABLE) storageNews.tell('cacheUnreadable');
-      saved = stored === UNREADABLE ? null : stored;
-      wasCutShortBefore = saved?.partial ?? false;
-      return saved;
-    },
+    load: () => inTurn(load),
     /** Resolves to false if the disk is left with a cache that is older than `records`. */
     save: (...args: Parameters<typeof save>) => inTurn(() => save(...args)),
     /** Runs a write that the disk has refused again, after giving up more of the cache each time. */
     makeRoomFor: (write: () => Promise<void>) => inTurn(() => makeRoomFor(write)),
     clear: () => inTurn(clear),
-    idle: () => inTurn(disk.idle),
+    idle: () => inTurn(() => undefined),
   };
 }

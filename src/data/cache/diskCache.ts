@@ -5,7 +5,6 @@ import { parseSealed, sealed } from '../checksum';
 import type { Confirmed } from '../ledger/confirmed';
 import type { KeyValueStorage } from '../ports';
 import { ALL_CACHES_PREFIX, cachePrefix } from '../stored';
-import { oneAtATime } from '../tasks';
 import { sizeOf } from './fit';
 import { cacheHead, fromStored, toStored, type Sizing } from './format';
 
@@ -19,16 +18,17 @@ export async function clearOtherCaches(storage: KeyValueStorage, userId: string 
   await storage.remove(keys.filter((key) => !userId || !key.startsWith(cachePrefix(userId))));
 }
 
+/** Its calls must not overlap, which `cacheKeeper` sees to. */
 export function createDiskCache(storage: KeyValueStorage, userId: string) {
   const prefix = cachePrefix(userId);
   const keyOf = (name: string) => prefix + name;
   const headKey = keyOf('head');
-  const inTurn = oneAtATime();
   /** Keys seen at the last look. One that no head names may be another tab's save under way. */
   let seenBefore = new Set<string>();
 
   const readHeadText = async () => (await storage.read([headKey]))[0] ?? null;
 
+  /** Null if there is no cache. One that cannot be trusted is cleared. */
   async function load(): Promise<Confirmed | typeof UNREADABLE | null> {
     seenBefore = new Set(await storage.keys(prefix));
     const text = await readHeadText();
@@ -75,12 +75,5 @@ export function createDiskCache(storage: KeyValueStorage, userId: string) {
     await storage.remove(await storage.keys(prefix));
   }
 
-  return {
-    /** Null if there is no cache. One that cannot be trusted is cleared. */
-    load: () => inTurn(load),
-    save: (...args: Parameters<typeof save>) => inTurn(() => save(...args)),
-    exists: () => inTurn(async () => (await readHeadText()) !== null),
-    clear: () => inTurn(clear),
-    idle: () => inTurn(() => undefined),
-  };
+  return { load, save, clear, exists: async () => (await readHeadText()) !== null };
 }

@@ -30,7 +30,9 @@ function treatWithin(kcal: number, { foods, feeds }: PetFile) {
 export interface WhatIsLeft {
   /** Together these use all of it. */
   mains: Amount[];
-  /** What fits within the treats' tenth, beside any meals still to come. */
+  /** The treats' tenth, less the treats given and whatever the meals need beyond their share. */
+  treatKcal: number;
+  /** What fits within that. */
   treat: Amount | null;
 }
 
@@ -59,8 +61,6 @@ export function whatIsLeft(
 
   const unserved = Math.max(0, (guide?.mealsKcal ?? 0) - servedMealsKcal);
   const mealsKcal = Math.min(unserved, sum(toCome.map(({ kcal }) => kcal)));
-  return {
-    mains: rest ? [rest, ...kept] : kept,
-    treat: treatWithin(Math.min(treatRoomKcal(totals) ?? 0, leftKcal - mealsKcal), file),
-  };
+  const treatKcal = Math.floor(Math.min(treatRoomKcal(totals) ?? 0, leftKcal - mealsKcal));
+  return { mains: rest ? [rest, ...kept] : kept, treatKcal, treat: treatWithin(treatKcal, file) };
 }

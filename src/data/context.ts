@@ -20,6 +20,7 @@ export function createContext(ports: Ports) {
   const store = createStore<ClientState>(() => ({
     session: 'starting',
     online: true,
+    throttledCount: 0,
     storageNews: [],
     unstoredCount: 0,
     ...NO_RECORDS,

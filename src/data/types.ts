@@ -46,6 +46,8 @@ export interface ClientState {
   /** What the person has yet to dismiss, newest first. */
   storageNews: StorageNews[];
   online: boolean;
+  /** How many calls are waiting out a 429. */
+  throttledCount: number;
   /** The days whose feeding is all in `ledger`. The span that reaches today ends far in the future. */
   feedSpans: FeedSpan[];
 }

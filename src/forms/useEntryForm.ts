@@ -2,7 +2,7 @@
 import { useRef, useState } from 'react';
 import type { Entry, EntryDetails, EntryKind } from '@core/model/entry';
 import { findEntry, type PetFile } from '@core/model/ledger';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useClient, useTimeZone, useUnits } from '@/hooks/useClient';
 import { useFeedQuestions } from '@/hooks/useFeedQuestions';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

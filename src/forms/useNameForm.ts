@@ -1,6 +1,6 @@
 // The form for what the household calls a person.
 import { MAX_CHARACTERS } from '@core/model/limits';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useLedger } from '@/hooks/useClient';
 import { t } from '@/text/i18n';
 import { textIn } from './readers';

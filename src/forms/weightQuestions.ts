@@ -19,7 +19,7 @@ const askIfRight = (kg: number, units: WeightUnit, body: string) =>
   });
 
 export async function acceptsJump(
-  { pet, weights }: PetFile,
+  { pet, weights, plans }: PetFile,
   entry: Pick<WeightEntry, 'id' | 'kg' | 'at'>,
   units: WeightUnit,
 ) {
@@ -30,7 +30,8 @@ export async function acceptsJump(
     percent: format.percent(Math.round(Math.abs(jump.share) * 100)),
     weight: format.weight(jump.fromKg, units),
   };
-  return askIfRight(entry.kg, units, t(jump.share < 0 ? 'log.muchLess' : 'log.muchMore', words));
+  const gain = plans.at(-1)?.direction === 'grow' ? 'log.muchGrown' : 'log.muchMore';
+  return askIfRight(entry.kg, units, t(jump.share < 0 ? 'log.muchLess' : gain, words));
 }
 
 export async function acceptsFirstWeight(

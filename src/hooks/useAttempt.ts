@@ -1,12 +1,10 @@
 // Runs what a person asked for, one at a time, and tells them if it could not be done.
 import { useRef, useState } from 'react';
 import { Refusal } from '@core/api/errors';
-import type { Intent } from '@core/api/writes';
 import { allowanceBehind } from '@core/rules/access';
 import { offerPro } from '@/components/pro/offerPro';
 import { showToast } from '@/components/ui/Toast';
 import * as describe from '@/text/describe';
-import { useClient } from './useClient';
 
 type Action = () => Promise<unknown>;
 /** Resolves to whether what failed has been put right and done after all. */
@@ -29,7 +27,7 @@ async function tryTo(action: Action, recover: Recovery) {
 }
 
 /** Resolves to whether the action ran and succeeded. A tap while it runs does nothing. */
-function useSingleFlight(recover: Recovery) {
+export function useSingleFlight(recover: Recovery = showPaywallOrReason) {
   const isRunning = useRef(false);
   return async (action: Action) => {
     if (isRunning.current) return false;
@@ -38,15 +36,8 @@ function useSingleFlight(recover: Recovery) {
   };
 }
 
-/** For writes, which show at once and need no network. */
-export function useSubmit() {
-  const client = useClient();
-  const run = useSingleFlight(showPaywallOrReason);
-  return (...intents: Intent[]) => run(() => client.submit(...intents));
-}
-
 /** For calls that wait on the server. */
-export function useAttempt(recover: Recovery = showPaywallOrReason) {
+export function useAttempt(recover?: Recovery) {
   const [isBusy, setBusy] = useState(false);
   const run = useSingleFlight(recover);
   const attempt = (action: Action) =>

@@ -6,7 +6,7 @@ import { toRemove, toRestore } from '@core/rules/entries';
 import { confirm } from '@/components/ui/Confirm';
 import { showToast } from '@/components/ui/Toast';
 import { links } from '@/links';
-import { useSubmit } from './useAttempt';
+import { useSubmit } from './useSubmit';
 import { useClient, useOwnId } from './useClient';
 import { useNames } from './useNames';
 

@@ -3,7 +3,7 @@ import type { Helping } from '@core/feeding/guide';
 import type { FeedDetails } from '@core/model/entry';
 import { toRemove, toSave } from '@core/rules/entries';
 import { showToast } from '@/components/ui/Toast';
-import { useSubmit } from './useAttempt';
+import { useSubmit } from './useSubmit';
 import { useClient } from './useClient';
 
 export function useFeeding() {

@@ -7,7 +7,7 @@ import { goalTerms } from '@core/coaching/planTerms';
 import type { PetFile } from '@core/model/ledger';
 import type { Plan } from '@core/model/plan';
 import { goalBasis } from '@core/rules/plans';
-import { useSubmit } from './useAttempt';
+import { useSubmit } from './useSubmit';
 import { useTimeZone } from './useClient';
 import { useNow } from './useClock';
 import { useMayManage } from './useTier';

@@ -7,7 +7,7 @@ import { weightToScore } from '@core/weights/checks';
 import type { Action } from '@/components/ui/Buttons';
 import { showToast } from '@/components/ui/Toast';
 import { links } from '@/links';
-import { useSubmit } from './useAttempt';
+import { useSubmit } from './useSubmit';
 import { useNow } from './useClock';
 
 export function useResume(file: PetFile): Action {

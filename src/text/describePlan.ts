@@ -1,6 +1,7 @@
-// Why a plan changed, in one sentence.
+// A plan in words: its goal, and why it changed.
 import { directionTo } from '@core/coaching/goal';
 import { isGrowthSlowing, versionBefore } from '@core/coaching/planHistory';
+import type { PlanTerms } from '@core/coaching/planTerms';
 import { daysBetween } from '@core/days';
 import { feedingGuide, fillsTheRest } from '@core/feeding/guide';
 import type { WeightUnit } from '@core/model/household';
@@ -13,6 +14,13 @@ import { t } from './i18n';
 
 export const describeBudget = (plan: Plan) =>
   plan.status === 'paused' ? format.number(null) : format.kcal(plan.dailyKcal);
+
+/** A goal that is the pet's weight to 0.1 kg is given as that, or in pounds it would look like another. */
+export function describeGoal({ goalWeightKg, startWeightKg }: PlanTerms, unit: WeightUnit) {
+  return goalWeightKg === null || directionTo(goalWeightKg, startWeightKg) === 'maintain'
+    ? format.weight(startWeightKg, unit)
+    : format.roughWeight(goalWeightKg, unit);
+}
 
 const trendOf = (weeklyChangePct: number) =>
   roundTo(weeklyChangePct, 0.1) === 0 ? 'steady' : weeklyChangePct < 0 ? 'losing' : 'gaining';
@@ -36,12 +44,7 @@ export function describeReason(pet: Pet, plan: Plan, unit: WeightUnit) {
   if (plan.reason === 'adjustment')
     return describePace(pet, plan, plan.review?.weeklyChangePct ?? 0);
   const weight = format.weight(plan.startWeightKg, unit);
-  const goalKg = plan.goalWeightKg ?? plan.startWeightKg;
-  // A goal that is this weight to 0.1 kg would look like another in pounds.
-  const goal =
-    directionTo(goalKg, plan.startWeightKg) === 'maintain'
-      ? weight
-      : format.roughWeight(goalKg, unit);
+  const goal = describeGoal(plan, unit);
   return t(`versions.reason.${plan.reason}`, { name: pet.name, weight, goal });
 }
 

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { startSentryListener } from '../support/sentryListener';
 import { signedInPage } from '../support/signedInPage';
 import { test as base, expect } from './fixtures';
+import { breakFigures } from './mishaps';
 import { phoneOn } from './phone';
 
 const NOTE = 'Sick after the garden';
@@ -17,21 +18,6 @@ const test = base.extend({
     await page.close();
   },
 });
-
-/** Makes whatever next draws a figure throw `message`. Resolves to the cure. */
-async function breakFigures({ page }, message) {
-  const cure = await page.evaluateHandle((text) => {
-    const { prototype } = Intl.NumberFormat;
-    const working = Object.getOwnPropertyDescriptor(prototype, 'format');
-    Object.defineProperty(prototype, 'format', {
-      get() {
-        throw new RangeError(text);
-      },
-    });
-    return () => void Object.defineProperty(prototype, 'format', working);
-  }, message);
-  return () => cure.evaluate((run) => run());
-}
 
 /** Biscuit's page throws, and the app goes on to log a meal and sync it. */
 async function crashThenFeed(phone, ann) {

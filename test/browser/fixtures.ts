@@ -20,6 +20,9 @@ const TABS = { Pets: '/my-pets', Today: '/today', Household: '/people', Settings
 export const test = base.extend({
   serverOptions: [{}, { option: true }],
 
+  /** Part of an error that the test brings about. */
+  expectedError: [null, { option: true }],
+
   /** A Tuesday morning. The app takes its time from the server. */
   startsAt: ['2027-03-09T08:00:00Z', { option: true }],
 
@@ -38,7 +41,7 @@ export const test = base.extend({
     await server.close();
   },
 
-  async newPhone({ browser, server }, provide) {
+  async newPhone({ browser, server, expectedError }, provide) {
     const contexts = [];
     const errors = [];
     await provide(async (options = {}) => {
@@ -61,7 +64,7 @@ export const test = base.extend({
       });
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(errors).toEqual([]);
+    expect(errors.filter((error) => !expectedError || !error.includes(expectedError))).toEqual([]);
   },
 
   /** Someone who acts through the API, to set a scene or to be the other end of one. */

@@ -149,3 +149,27 @@ test('a meal logged while someone else fed the pet asks first, and is then flagg
   await sams.sees('252 of 560 kcal');
   await sams.seesNo('Fed twice?');
 });
+
+test('a second supper that syncs the next morning is pointed out on Today', async ({
+  ann,
+  sam,
+  time,
+  phoneOf,
+}) => {
+  const meal = { petId: ann.petId, kind: 'meal', kcal: 252 };
+  await ann.log({ ...meal, mealNumber: 1 });
+  time.passHours(10);
+  const supper = { ...meal, mealNumber: 2, at: time.now().toISOString() };
+  await ann.log(supper);
+  time.passHours(14);
+  const phone = await phoneOf(ann);
+  await phone.sees('0 of 560 kcal');
+  await phone.seesNo(/fed twice/i);
+
+  await sam.log(supper);
+  await phone.tap(/^Was Biscuit fed twice yesterday\?.*196\skcal over/);
+  await phone.tap('Remove mine');
+  await phone.sees('504 of 560 kcal');
+  await phone.tap('Next day');
+  await phone.seesNo(/fed twice/i);
+});

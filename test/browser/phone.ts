@@ -49,8 +49,9 @@ export function phoneOn(page: Page) {
     },
 
     /** From Today. */
-    async logWeight(weight) {
+    async logWeight(weight, petName?) {
       await phone.tap('Log');
+      if (petName) await phone.choose(petName);
       await phone.choose('Weight');
       await phone.type('Weight', weight);
       await phone.tap('Save');

@@ -1,40 +1,8 @@
 // A browser whose localStorage is really full, damaged or switched off.
 import { expect, test } from './fixtures';
+import { cutOff, cutShort, fillStorage, storedKeys } from './mishaps';
 
 const SMALL = { viewport: { width: 360, height: 640 } };
-
-/** Takes every character that is left, as another app on the same origin might. */
-const fillStorage = ({ page }) =>
-  page.evaluate(() => {
-    for (let size = 2 ** 22; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem('filler', (localStorage.getItem('filler') ?? '') + 'x'.repeat(size));
-      } catch {
-        // The next piece is smaller.
-      }
-    }
-  });
-
-const storedKeys = ({ page }, part) =>
-  page.evaluate((text) => Object.keys(localStorage).filter((key) => key.includes(text)), part);
-
-async function cutShort(phone, part) {
-  await expect.poll(() => storedKeys(phone, part)).not.toEqual([]);
-  await phone.page.evaluate(
-    (key) => localStorage.setItem(key, localStorage[key].slice(0, localStorage[key].length / 2)),
-    (await storedKeys(phone, part))[0],
-  );
-}
-
-/** Returns the way to reconnect. The page itself still loads. */
-async function cutOff({ page }) {
-  const context = page.context();
-  await context.route(/\/(sync|entries|health)\b/, (route) => route.abort());
-  return async () => {
-    await context.unrouteAll({ behavior: 'wait' });
-    await page.reload();
-  };
-}
 
 test('a full device makes room for a meal offline, says so once, and still opens', async ({
   ann,

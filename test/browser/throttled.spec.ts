@@ -15,7 +15,11 @@ test("an export waits out a proxy's 429 on every page, and is whole", async ({ a
   });
 
   await phone.tap(/^Export data/);
-  const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(/^Download/)]);
+  const [file] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tap(/^Download/).then(() => phone.sees('The server is busy')),
+  ]);
+  await phone.seesNo('The server is busy');
   expect(refused.size).toBeGreaterThan(1);
   const kgs = (await readFile(await file.path(), 'utf8')).match(/(?<=,)(20|19\.\d)(?=,)/g);
   expect(kgs).toEqual(['20', '19.9', '19.8', '19.7', '19.6']);

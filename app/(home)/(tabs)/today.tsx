@@ -60,7 +60,7 @@ export default function Today() {
       <ActivePetChoice />
       <ReadOnlyMember />
       <FeedsGate day={day}>
-        <PetDays day={day} />
+        <PetDays {...shown} />
       </FeedsGate>
       <PetLinks label={t('readOnly.since')} files={readOnlyFiles} />
     </Page>

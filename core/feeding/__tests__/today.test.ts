@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { dogOnADiet, MEMBER, OWNER } from '../../__tests__/home';
 import { dayTotals } from '../dayTotals';
 import { usualExtra } from '../extras';
+import { feedingGuide } from '../guide';
 import { EATEN_SHARES, eatenShareOf, splitByShare } from '../leftovers';
 import { nextMeal } from '../meals';
 import { doubledMeal, dueMeal, lastSitting, mealJustGiven } from '../sittings';
@@ -60,6 +61,13 @@ describe('what is left', () => {
     home.saveFood(STEW);
     feed(OWNER, { mealNumber: 1 });
     expect(left()).toEqual(['68 g + 0.5 can', '2 piece']);
+  });
+
+  test('leaves treats only what the meals do not need, as the plan does', () => {
+    const { home, totals } = kitchen();
+    home.saveFood({ ...STEW, serving: { unit: 'can', kcal: 540 } });
+    expect(whatIsLeft(home.file, totals(), 1).treatKcal).toBe(20);
+    expect(feedingGuide(560, home.file.foods, 2).treatKcal).toBe(20);
   });
 
   test('says by how much treats have passed their tenth', () => {

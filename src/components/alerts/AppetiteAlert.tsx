@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fastOf } from '@core/alerts/appetite';
 import type { Instant } from '@core/model/fields';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
 import * as describe from '@/text/describe';

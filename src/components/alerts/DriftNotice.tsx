@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { courseBackToGoal, driftOffer, type Drift } from '@core/alerts/drift';
 import type { Intent } from '@core/api/writes';
 import { goalBasis } from '@core/rules/plans';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
 import { useNow } from '@/hooks/useClock';
 import { useWeightAlerts } from '@/hooks/useCoaching';
 import { useMayManage } from '@/hooks/useTier';
+import { describeGoal } from '@/text/describePlan';
 import * as format from '@/text/format';
 import type { PetProps } from '../shell/withPet';
 import { Notice } from '../ui/Notice';
@@ -15,7 +16,7 @@ import { showToast } from '../ui/Toast';
 
 function WayBack({ file, drift }: PetProps & { drift: Drift }) {
   const { t } = useTranslation();
-  const { pet, plans } = file;
+  const [pet, plan] = [file.pet, file.plans.at(-1)];
   const { way, trendKg, goalKg } = drift;
   const [submit, mayManage, units] = [useSubmit(), useMayManage(pet.id), useUnits()];
   const basis = goalBasis(file, useNow(), useTimeZone());
@@ -24,11 +25,11 @@ function WayBack({ file, drift }: PetProps & { drift: Drift }) {
   const kcal = format.kcal(budget?.dailyKcal ?? null);
   const intent: Intent = diet
     ? { type: 'setGoal', petId: pet.id, goalWeightKg: goalKg }
-    : { type: 'correctDrift', petId: pet.id, planVersion: plans.at(-1)?.version ?? 0 };
+    : { type: 'correctDrift', petId: pet.id, planVersion: plan?.version ?? 0 };
   const text = [
     t('alerts.drift', {
       trend: format.roughWeight(trendKg, units),
-      goal: format.roughWeight(goalKg, units),
+      goal: plan && describeGoal(plan, units),
     }),
     t(`alerts.wayBack.${diet ? 'diet' : budget ? way : 'none'}`, { kcal }),
   ];

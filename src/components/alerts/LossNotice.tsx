@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { currentVetsFigure, type Budget } from '@core/coaching/budget';
 import { withCondition } from '@core/coaching/health';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useIsOwner } from '@/hooks/useClient';
 import { useMayManage } from '@/hooks/useTier';
 import * as format from '@/text/format';

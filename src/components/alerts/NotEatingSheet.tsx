@@ -1,7 +1,7 @@
 // Marks a cat as not eating, by asking when it last did.
 import { useTranslation } from 'react-i18next';
 import type { Pet } from '@core/model/pet';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useNow } from '@/hooks/useClock';
 import { TapShield } from '../shell/TapShield';
 import { AppText } from '../ui/AppText';

@@ -8,7 +8,7 @@ import { isHeld } from '@core/coaching/course';
 import { isGrowing } from '@core/coaching/growth';
 import { isVeryThin, needsVet, withCondition } from '@core/coaching/health';
 import { steps as stepsSchema, type StepAnswer } from '@core/model/pet';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useToday } from '@/hooks/useClock';
 import { useWeightAlerts } from '@/hooks/useCoaching';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

@@ -9,6 +9,7 @@ import { dayOf } from '@core/days';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 import { useForecast } from '@/hooks/useCoaching';
+import { describeGoal } from '@/text/describePlan';
 import * as format from '@/text/format';
 import { usePalette } from '@/theme/usePalette';
 import type { PetProps } from '../shell/withPet';
@@ -32,7 +33,7 @@ export function Legend({ file }: PetProps) {
   const units = useUnits();
   const marks = markStyles(usePalette());
   const [today, timeZone, forecast] = [useToday(), useTimeZone(), useForecast(file)];
-  const { goalWeightKg: goalKg, goalDate } = file.plans.at(-1) ?? {};
+  const plan = file.plans.at(-1);
   const isYoung = isGrowing(file.pet, today);
   const bandKg = chartBandKg(file, today, timeZone);
   const band = isYoung
@@ -51,8 +52,8 @@ export function Legend({ file }: PetProps) {
           <Path {...marks.trend} d="M0 6h16" />
         </Key>
       )}
-      {goalKg ? (
-        <Key label={t('pets.goal', { weight: format.roughWeight(goalKg, units) })}>
+      {plan?.goalWeightKg ? (
+        <Key label={t('pets.goal', { weight: describeGoal(plan, units) })}>
           <Path {...marks.goal} d="M1 6h16" />
         </Key>
       ) : null}
@@ -61,9 +62,9 @@ export function Legend({ file }: PetProps) {
           <Rect {...marks.band} stroke={marks.band.fill} width={16} height={12} />
         </Key>
       )}
-      {forecast && goalDate && (
+      {forecast && plan?.goalDate && (
         <>
-          <Key label={t('chart.planned', { date: format.date(goalDate) })}>
+          <Key label={t('chart.planned', { date: format.date(plan.goalDate) })}>
             <Path {...marks.planned} d={diamondAt(8, 6)} />
           </Key>
           <Key label={likely}>

@@ -4,6 +4,7 @@ import { EXPORTS } from '@core/export/kinds';
 import { useClientState } from '@/hooks/useClient';
 import { handsOverBy } from '@/services/shareFile';
 import * as format from '@/text/format';
+import { ServerBusy } from '../sync/ServerBusy';
 import { AppText } from '../ui/AppText';
 import { ActionButton } from '../ui/Buttons';
 import { Bar, spokenAsProgress } from '../ui/Figures';
@@ -63,6 +64,7 @@ export function ExportFooter(exporter: Exporter) {
       : { label: state.status === 'failed' ? t('common.retry') : usual, onPress: start };
   return (
     <Column gap="md" aria-live={state.status === 'working' ? 'off' : 'polite'}>
+      {state.status === 'working' && <ServerBusy />}
       <Status {...exporter} />
       <ActionButton icon={handsOverBy} isBusy={state.status === 'working'} {...action} />
     </Column>

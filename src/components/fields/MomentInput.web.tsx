@@ -1,5 +1,6 @@
 import { size, textStyles } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
+import { inputTextSize } from './inputTextSize';
 import type { MomentProps } from './MomentInput';
 
 export function MomentInput({ label, mode, value, onChange, latest }: MomentProps) {
@@ -24,5 +25,5 @@ const plain = {
   borderRadius: 0,
   background: 'none',
   fontFamily: textStyles.input.fontFamily,
-  fontSize: textStyles.input.fontSize,
+  fontSize: inputTextSize(textStyles.input).fontSize,
 };

@@ -2,11 +2,11 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { TextInput } from 'react-native-paper';
 import { useField, type Bound } from '@/forms/useField';
-import { followingTextSize } from '@/theme/textSize';
 import { size, textStyles } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Layout';
+import { inputTextSize, LARGEST_INPUT_SCALE } from './inputTextSize';
 import { Labelled, type Labels } from './Labelled';
 
 type InputProps = Omit<ComponentProps<typeof TextInput>, 'label' | 'error'>;
@@ -19,14 +19,6 @@ export interface TextProps extends InputProps, Labels {
   isLarge?: boolean;
 }
 
-/** As much as the field's height has room for. */
-const LARGEST_SCALE = 1.5;
-
-const sized = ({ fontSize }: { fontSize: number }) => ({
-  fontSize,
-  ...followingTextSize({ fontSize }, LARGEST_SCALE),
-});
-
 type BareProps = InputProps & Pick<TextProps, 'unit' | 'isLarge'> & { error?: boolean };
 
 /** For a row that is labelled as a whole. */
@@ -37,7 +29,7 @@ export function BareInput({ unit, isLarge, ...input }: BareProps) {
       <TextInput
         dense
         aria-invalid={input.error}
-        maxFontSizeMultiplier={LARGEST_SCALE}
+        maxFontSizeMultiplier={LARGEST_INPUT_SCALE}
         underlineColor="transparent"
         selectionColor={usePalette().outline}
         style={[styles.frame, isLarge && styles.largeFrame]}
@@ -84,6 +76,6 @@ const useStyles = themedStyles((palette) => ({
     borderBottomColor: palette.outline,
   },
   largeFrame: { height: 60 },
-  text: { minWidth: 0, width: '100%', ...sized(textStyles.input) },
-  largeText: { fontFamily: textStyles.brand.fontFamily, ...sized(textStyles.brand) },
+  text: { minWidth: 0, width: '100%', ...inputTextSize(textStyles.input) },
+  largeText: { fontFamily: textStyles.brand.fontFamily, ...inputTextSize(textStyles.brand) },
 }));

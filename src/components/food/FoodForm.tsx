@@ -16,7 +16,7 @@ import {
 } from '@/forms/foodValues';
 import { readLabel, usualBasis } from '@/forms/labelValues';
 import { peek, useTextForm } from '@/forms/useTextForm';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useClient } from '@/hooks/useClient';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { goBack, links } from '@/links';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isVetsFigure } from '@core/coaching/budget';
 import { needsVet } from '@core/coaching/health';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useResume } from '@/hooks/useResume';
 import { useMayManage } from '@/hooks/useTier';
 import * as format from '@/text/format';

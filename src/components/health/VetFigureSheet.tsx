@@ -5,7 +5,7 @@ import { vetKcalLimits } from '@core/coaching/holds';
 import { within } from '@core/model/limits';
 import { amountIn } from '@/forms/readers';
 import { useTextForm } from '@/forms/useTextForm';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import * as format from '@/text/format';
 import { TextField } from '../fields/TextField';
 import type { PetProps } from '../shell/withPet';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pastImports, toUndo } from '@core/import/pastImports';
 import { inOrderAdded } from '@core/model/ledger';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useLedger } from '@/hooks/useClient';
 import { showToast } from '../ui/Toast';
 

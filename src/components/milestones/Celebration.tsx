@@ -8,7 +8,7 @@ import { cameTooFast, uncelebratedBy } from '@core/coaching/milestones';
 import { dayOf } from '@core/days';
 import type { Ledger } from '@core/model/ledger';
 import type { Milestone } from '@core/model/milestone';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
 import { links } from '@/links';
 import * as describe from '@/text/describe';

@@ -11,7 +11,7 @@ import { petDetails } from '@core/model/pet';
 import { MIXED, petValues, readPet, type PetAnswers } from '@/forms/petValues';
 import { useTextForm } from '@/forms/useTextForm';
 import { acceptsFirstWeight, acceptsJump } from '@/forms/weightQuestions';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useClient, useUnits } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { isPaused, planOn } from '@core/coaching/planHistory';
 import { dayOf } from '@core/days';
 import { petRef } from '@core/model/ledger';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useTimeZone } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 import { useMayLog, useMayManage, useTierAllows } from '@/hooks/useTier';

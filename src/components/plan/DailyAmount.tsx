@@ -6,7 +6,7 @@ import { helpingOf, type FeedingGuide } from '@core/feeding/guide';
 import { mealNames } from '@core/feeding/meals';
 import { servingsIn } from '@core/feeding/portions';
 import type { Pet } from '@core/model/pet';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useMayManage } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as describe from '@/text/describe';

@@ -1,7 +1,7 @@
 // The goal and the pace towards it, which the owner can move within what is safe.
 import { useTranslation } from 'react-i18next';
 import { isVetsFigure } from '@core/coaching/budget';
-import { directionTo, isBreedSize } from '@core/coaching/goal';
+import { isBreedSize } from '@core/coaching/goal';
 import { safeRates } from '@core/coaching/pace';
 import type { PlanTerms } from '@core/coaching/planTerms';
 import { isLargeChange } from '@core/coaching/standing';
@@ -9,6 +9,7 @@ import type { Pet } from '@core/model/pet';
 import { useUnits } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 import type { GoalDraft } from '@/hooks/useGoalDraft';
+import { describeGoal } from '@/text/describePlan';
 import * as format from '@/text/format';
 import { AppText } from '../ui/AppText';
 import { SegmentedSwitch } from '../ui/Choices';
@@ -72,23 +73,19 @@ function Pace({ pet, terms, draft }: Omit<Props, 'goalKg'>) {
 export function GoalPanel({ pet, terms, goalKg, draft }: Props) {
   const { t } = useTranslation();
   const units = useUnits();
-  const start = format.weight(terms.startWeightKg, units);
   return (
     <>
       <Section label={t(`plan.direction.${terms.direction}`)}>
         <Panel>
-          {directionTo(goalKg, terms.startWeightKg) === 'maintain' ? (
-            // The goal is this weight to 0.1 kg, which in pounds would look like another.
-            <Row>
-              <Stat label={t('plan.goal')} figure={start} />
-            </Row>
-          ) : (
-            <Row gap="lg">
-              <Stat label={t('plan.from')} figure={start} />
-              <Icon name="to" tone="inkQuiet" />
-              <Stat label={t('plan.goal')} figure={format.roughWeight(goalKg, units)} />
-            </Row>
-          )}
+          <Row gap="lg">
+            {terms.direction !== 'maintain' && (
+              <>
+                <Stat label={t('plan.from')} figure={format.weight(terms.startWeightKg, units)} />
+                <Icon name="to" tone="inkQuiet" />
+              </>
+            )}
+            <Stat label={t('plan.goal')} figure={describeGoal(terms, units)} />
+          </Row>
           {draft && <GoalSlider goalKg={goalKg} draft={draft} />}
           {draft && (
             <AppText kind="caption">

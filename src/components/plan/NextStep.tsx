@@ -5,7 +5,7 @@ import { isVetsFigure } from '@core/coaching/budget';
 import { isNear } from '@core/coaching/goal';
 import { planNews, planOn } from '@core/coaching/planHistory';
 import { goalBasis } from '@core/rules/plans';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useIsOwner, useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
 import { useWeightAlerts } from '@/hooks/useCoaching';

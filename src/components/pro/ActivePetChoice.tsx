@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Pet } from '@core/model/pet';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useIsOwner, useLedger, usePetFiles } from '@/hooks/useClient';
 import { usePetsWithPlace } from '@/hooks/useTier';
 import * as describe from '@/text/describe';

@@ -1,6 +1,6 @@
 // The settings that the whole household shares.
 import { useTranslation } from 'react-i18next';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useIsOwner, useLedger } from '@/hooks/useClient';
 import { deviceTimeZone } from '@/services/locale';
 import { LeaveRow } from '../household/Members';

@@ -1,7 +1,7 @@
 // Kilograms or pounds, for this person.
 import { useTranslation } from 'react-i18next';
 import { weightUnit, type WeightUnit } from '@core/model/household';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useUnits } from '@/hooks/useClient';
 import { SegmentedSwitch } from '../ui/Choices';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useClient, useClientState } from '@/hooks/useClient';
 import { EmptyBowl } from '../drawings/EmptyBowl';
 import { Page } from '../shell/Page';
+import { ServerBusy } from '../sync/ServerBusy';
 import { ActionButton } from '../ui/Buttons';
 import { Empty, Loading } from '../ui/Placeholder';
 
@@ -28,6 +29,7 @@ export function FirstPull() {
           text={waiting > 0 ? `${why} ${t('sync.keptToSend', { count: waiting })}` : why}
         />
       )}
+      <ServerBusy />
     </Page>
   );
 }

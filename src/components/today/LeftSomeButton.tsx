@@ -6,7 +6,7 @@ import { lastSitting, type Sitting } from '@core/feeding/sittings';
 import { servedKcal, type FeedEntry } from '@core/model/entry';
 import { mayChangeEntry } from '@core/rules/access';
 import { toSave } from '@core/rules/entries';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useLedger, useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
 import * as describe from '@/text/describe';

@@ -1,14 +1,14 @@
 // Every pet's day, then the time rail. What is out of sight is drawn straight after what is in it.
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Day } from '@core/model/fields';
 import type { PetFile } from '@core/model/ledger';
 import { useClientState } from '@/hooks/useClient';
-import { useToday } from '@/hooks/useClock';
+import type { ShownDay } from '@/hooks/useShownDay';
 import { usePetsWithPlace } from '@/hooks/useTier';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
 import { DayRail } from './DayRail';
+import { FedTwiceYesterday } from './FedTwiceYesterday';
 import { PetDay } from './PetDay';
 
 const IN_SIGHT = 3;
@@ -22,7 +22,8 @@ function MayBeBehind() {
   return isCutOff && <AppText kind="proseStrong">{t('today.mayBeBehind')}</AppText>;
 }
 
-export function PetDays({ day }: { day: Day }) {
+export function PetDays(shown: ShownDay) {
+  const { day, today } = shown;
   const files = usePetsWithPlace();
   const deferred = useDeferredValue(files, NONE_YET);
   const drawn = files.flatMap((file, index) =>
@@ -31,10 +32,11 @@ export function PetDays({ day }: { day: Day }) {
   return (
     <>
       <Column gap="md">
-        {useToday() === day && <MayBeBehind />}
+        {day === today && <MayBeBehind />}
         {drawn.map((file) => (
           <PetDay key={file.pet.id} file={file} day={day} isCompact={files.length > 1} />
         ))}
+        {day === today && <FedTwiceYesterday files={drawn} {...shown} />}
       </Column>
       <DayRail files={drawn} day={day} />
     </>

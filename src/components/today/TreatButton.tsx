@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayTotals } from '@core/feeding/dayTotals';
 import { usualExtra } from '@core/feeding/extras';
-import { treatRoomKcal } from '@core/feeding/whatIsLeft';
+import type { NextMeal } from '@core/feeding/meals';
+import { whatIsLeft } from '@core/feeding/whatIsLeft';
 import type { Food } from '@core/model/food';
 import { NO_FOOD } from '@/forms/entryValues';
 import { useIsOwner } from '@/hooks/useClient';
@@ -24,13 +25,13 @@ import { Sheet } from '../ui/Sheet';
 
 const KINDS = ['treat', 'supplement'] as const;
 
-type Props = PetProps & { totals: DayTotals };
+type Props = PetProps & { totals: DayTotals; meal: NextMeal | null };
 
-function TreatSheet({ file, totals, onClose }: Props & { onClose: () => void }) {
+function TreatSheet({ file, totals, meal, onClose }: Props & { onClose: () => void }) {
   const { t } = useTranslation();
   const { pet, foods } = file;
   const { entriesFor, log } = useFeeding();
-  const room = Math.min(treatRoomKcal(totals) ?? Infinity, totals.leftKcal ?? Infinity);
+  const room = whatIsLeft(file, totals, meal?.number ?? null).treatKcal;
   const goTo = (link: string) => {
     onClose();
     router.push(link);
@@ -66,7 +67,7 @@ function TreatSheet({ file, totals, onClose }: Props & { onClose: () => void }) 
   );
   return (
     <Sheet title={t('treats.title', pet)} onClose={onClose}>
-      {Number.isFinite(room) && (
+      {totals.budgetKcal !== null && (
         <AppText>
           {room > 0 ? t('treats.room', { kcal: format.kcal(room) }) : t('treats.noRoom')}
         </AppText>

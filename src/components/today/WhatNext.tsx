@@ -37,7 +37,7 @@ export function WhatNext({ file, day, totals, isCompact }: Props) {
         <NoNextMeal file={file} totals={totals} />
       )}
       <Row spread wraps style={styles.extras}>
-        <TreatButton file={file} totals={totals} />
+        <TreatButton {...{ file, totals, meal }} />
         <LeftSomeButton file={file} />
       </Row>
     </>

@@ -1,5 +1,6 @@
 // How long to wait before trying again, and making a call again once a 429 is waited out.
 import { Refusal } from '@core/api/errors';
+import type { Context } from '../context';
 import type { Ports } from '../ports';
 
 const FIRST_BACKOFF_MS = 1000;
@@ -16,7 +17,7 @@ export function delayAfter(error: unknown, failures: number, random: Ports['rand
 }
 
 /** Ends early if a signal aborts. */
-export function pause({ clock }: Ports, ms: number, signals: AbortSignal[]) {
+function pause({ clock }: Ports, ms: number, signals: AbortSignal[]) {
   return new Promise<void>((resolve) => {
     const cancel = clock.after(ms, end);
     function end() {
@@ -29,6 +30,21 @@ export function pause({ clock }: Ports, ms: number, signals: AbortSignal[]) {
   });
 }
 
+/** Screens can tell why they wait while it is the server that asked for it. */
+export async function pauseAfter(
+  context: Context,
+  error: unknown,
+  ms: number,
+  signals: AbortSignal[],
+) {
+  const count = (change: number) =>
+    isThrottle(error) &&
+    context.show({ throttledCount: context.store.getState().throttledCount + change });
+  count(1);
+  await pause(context, ms, signals);
+  count(-1);
+}
+
 export const PATIENCE_MS = {
   /** Someone is looking at a busy button, and would rather be told how long to wait. */
   tap: 10_000,
@@ -38,7 +54,7 @@ export const PATIENCE_MS = {
 
 /** Passes the refusal on if the waits would add up to over `patienceMs`, or a signal aborts. */
 export async function waitOut<Result>(
-  ports: Ports,
+  context: Context,
   call: () => Promise<Result>,
   patienceMs: number,
   signals: AbortSignal[] = [],
@@ -48,9 +64,9 @@ export async function waitOut<Result>(
       return await call();
     } catch (error) {
       if (!isThrottle(error)) throw error;
-      const delayMs = delayAfter(error, failures, ports.random);
+      const delayMs = delayAfter(error, failures, context.random);
       if ((waitedMs += delayMs) > patienceMs) throw error;
-      await pause(ports, delayMs, signals);
+      await pauseAfter(context, error, delayMs, signals);
       if (signals.some(({ aborted }) => aborted)) throw error;
     }
   }

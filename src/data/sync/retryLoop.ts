@@ -1,8 +1,8 @@
 // Repeats a step until it is stopped, backing off with jitter while the step fails.
 import { Refusal, type Problem } from '@core/api/errors';
 import { Unreachable } from '../backend';
-import type { Ports } from '../ports';
-import { delayAfter, isThrottle, pause } from './backOff';
+import type { Context } from '../context';
+import { delayAfter, isThrottle, pauseAfter } from './backOff';
 
 export interface Turn {
   /** The last turn left nothing to do, and nobody has asked for another. */
@@ -22,7 +22,7 @@ export const untilAborted = (signal: AbortSignal) =>
 
 export type RetryLoop = ReturnType<typeof createRetryLoop>;
 
-export function createRetryLoop(ports: Ports, step: Step, onFailure: (error: unknown) => void) {
+export function createRetryLoop(context: Context, step: Step, onFailure: (error: unknown) => void) {
   const waiters: { resolve: () => void; reject: (error: unknown) => void }[] = [];
   let alarm = new AbortController();
   let throttle: { problem: Problem; untilMs: number } | null = null;
@@ -30,14 +30,14 @@ export function createRetryLoop(ports: Ports, step: Step, onFailure: (error: unk
 
   async function backOff(failures: number, error: unknown) {
     if (isStopped) return;
-    const delayMs = delayAfter(error, failures, ports.random);
+    const delayMs = delayAfter(error, failures, context.random);
     if (isThrottle(error)) {
       // The server asked for this wait, so nothing but stopping cuts it short.
       const askedMs = (error.problem.retryAfterSeconds ?? 0) * 1000;
-      throttle = { problem: error.problem, untilMs: ports.clock.nowMs() + askedMs };
+      throttle = { problem: error.problem, untilMs: context.clock.nowMs() + askedMs };
       alarm = new AbortController();
     }
-    await pause(ports, delayMs, [alarm.signal]);
+    await pauseAfter(context, error, delayMs, [alarm.signal]);
     alarm.abort();
     throttle = null;
   }
@@ -77,7 +77,7 @@ export function createRetryLoop(ports: Ports, step: Step, onFailure: (error: unk
     catchUp() {
       if (isStopped) return Promise.reject(new Unreachable());
       if (throttle) {
-        const leftMs = throttle.untilMs - ports.clock.nowMs();
+        const leftMs = throttle.untilMs - context.clock.nowMs();
         const retryAfterSeconds = Math.max(1, Math.ceil(leftMs / 1000));
         return Promise.reject(new Refusal({ ...throttle.problem, retryAfterSeconds }));
       }

@@ -9,7 +9,7 @@ import { Page } from '@/components/shell/Page';
 import { withPet } from '@/components/shell/withPet';
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Layout';
-import { useSubmit } from '@/hooks/useAttempt';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useMayManage, useReadOnlyReason } from '@/hooks/useTier';
 import { links } from '@/links';
 

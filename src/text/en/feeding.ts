@@ -32,6 +32,8 @@ export const feeding = {
     fedTwiceTitle: 'Fed twice?',
     fedTwice:
       '{{first}} and {{second}} look like the same meal. If {{name}} ate both, keep both. If not, remove one.',
+    fedTwiceYesterday: 'Was {{name}} fed twice yesterday?',
+    feedAsUsual: 'It came to {{kcal}} over budget. Feed as usual today.',
     mayBeBehind: 'You are offline, so meals that others gave may not show. Ask before you feed.',
     removeMine: 'Remove mine',
     over: '{{kcal}} over',
@@ -122,6 +124,8 @@ export const feeding = {
       'That is {{percent}} less than {{name}}’s last weight of {{weight}}. If it is right and came quickly, ask your vet.',
     muchMore:
       'That is {{percent}} more than {{name}}’s last weight of {{weight}}. If that one is the mistake, correct it in the chart instead.',
+    muchGrown:
+      'That is {{percent}} more than {{name}}’s last weight of {{weight}}. Youngsters grow fast, so this is only to catch a typing slip.',
     saveAnyway: 'Yes, save it',
     delete: 'Delete entry',
     deleteTitle: 'Delete this entry?',

@@ -129,6 +129,7 @@ export const problems = {
     pending: 'Pending sync',
     failed: 'Not saved',
     fetching: 'Fetching your household…',
+    serverBusy: 'The server is busy. This will carry on by itself.',
     waitingTitle: 'Waiting for a connection',
     waitingText: 'This device needs to fetch your household once. After that it works offline.',
     waitingAgainText:

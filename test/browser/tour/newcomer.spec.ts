@@ -71,3 +71,25 @@ test('an empty pet', async ({ person, phoneOf, look }) => {
   await phone.page.goto(`/pet/${id}/report`);
   await look(phone, 'report', 'Vet reports come with Pro');
 });
+
+test('a thin dog of no breed', async ({ person, phoneOf, look }) => {
+  const phone = await phoneOf(await person('Noor'), 'Pets');
+  await phone.tap('Add pet');
+  const fern = { name: 'Fern', search: 'zzzz', breed: 'Mixed/Other', weight: '12' };
+  await phone.fillPet({ species: 'Dog', ...fern });
+  await phone.choose('Medium');
+  await phone.choose('Birth date');
+  await look(phone, 'Mixed/Other', 'Size when grown');
+  await phone.choose('Adult');
+  await phone.tap('Save and continue');
+  for (const step of [1, 2, 3]) {
+    await phone.sees(`${step} of 3`);
+    await phone.page
+      .getByRole('radio')
+      .nth(step === 3 ? 1 : 0)
+      .click();
+    await look(phone, `Body check ${step}`, `${step} of 3`);
+    await phone.tap('Next');
+  }
+  await look(phone, 'The score', 'Under ideal');
+});

@@ -70,6 +70,11 @@ test('waiting, and full', async ({ ann, phoneOf, newPhone, server, look }) => {
   await waiting.page.route('**/sync?*', (route) => route.abort());
   await waiting.page.goto('/today');
   await look(waiting, 'A new device, offline', 'Waiting for a connection');
+  await waiting.page.route('**/sync?*', (route) =>
+    route.fulfill({ status: 429, headers: { 'Retry-After': '60' } }),
+  );
+  await waiting.page.reload();
+  await look(waiting, 'A busy server', 'The server is busy');
 
   const [food] = await ann.stored('foods');
   for (let count = 1; count < MAX_FOODS_PER_PET; count++) {
@@ -78,4 +83,36 @@ test('waiting, and full', async ({ ann, phoneOf, newPhone, server, look }) => {
   const phone = await phoneOf(ann);
   await phone.page.goto(`/pet/${ann.petId}/food`);
   await look(phone, 'Too many foods', 'No room for another food');
+});
+
+test('cats', async ({ ann, sam, server, time, phoneOf, look }) => {
+  await server.grantPro(ann.user.householdId);
+  const petId = randomUUID();
+  const cat = { species: 'cat', sex: 'female', neutered: false, activity: 'normal' };
+  const pip = { id: petId, name: 'Pip', breedId: 'cat-siamese', birthDate: '2026-12-01', ...cat };
+  await ann.send({ type: 'savePet', pet: pip });
+  await ann.log({ petId, kind: 'weight', kg: 1.2 });
+  time.passHours(20 * 24);
+  const supper = { petId: ann.petId, kind: 'meal', kcal: 300, mealNumber: 2 };
+  await Promise.all([ann.log(supper), sam.log(supper)]);
+  time.passHours(24);
+
+  const phone = await phoneOf(ann);
+  await look(phone, 'The morning after', 'Was Biscuit fed twice yesterday?');
+  await phone.logWeight('1.6', 'Pip');
+  await look(phone, 'Growing fast', 'Youngsters grow fast');
+  await phone.answer('Cancel');
+  await phone.page.goto(`/pet/${petId}/food`);
+  await phone.tap('Use another pet’s food');
+  await look(phone, 'Another pet’s food', 'Kibble');
+  await phone.page.goto('/today');
+  await phone.tap('Not eating?');
+  await look(phone, 'Not eating', 'A day ago or more');
+  await phone.tap('A day ago or more');
+  await look(phone, 'Call the vet', 'Call your vet');
+
+  await server.endPro(ann.user.householdId);
+  await ann.send({ type: 'setActivePet', petId: ann.petId });
+  await phone.page.goto(`/pet/${petId}`);
+  await look(phone, 'A read-only kitten', 'these amounts may be too small');
 });

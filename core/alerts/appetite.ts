@@ -11,7 +11,7 @@ import type { Pet } from '../model/pet';
 const STALE_DAYS = 7;
 const GAP_DAYS = 1.5;
 const SMALL_KITTEN_DAYS = 183;
-const SAFE_DAYS = { none: 1, kitten: 0.5, diabetic: 0 };
+export const SAFE_DAYS = { none: 1, kitten: 0.5, diabetic: 0 };
 
 export interface Fast {
   /** When it last ate or, if that is not known, first left a meal. */
@@ -24,7 +24,7 @@ export interface Fast {
 }
 
 /** Insulin with no food can kill within hours, and a small kitten has no reserves. */
-function frailtyOf({ conditions, birthDate }: Pet, now: Instant) {
+export function frailtyOf({ conditions, birthDate }: Pet, now: Instant) {
   if (conditions.includes('diabetic')) return 'diabetic';
   return birthDate && daysBetween(birthDate, now) < SMALL_KITTEN_DAYS ? 'kitten' : 'none';
 }

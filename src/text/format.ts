@@ -9,7 +9,7 @@ import { fromKg, shownChange, shownWeight } from '@core/units';
 import { locale } from '@/services/locale';
 import { t } from './i18n';
 
-const UNKNOWN = '–';
+export const UNKNOWN = '–';
 
 const figures = new Intl.NumberFormat(locale.tag, { maximumFractionDigits: 2 });
 

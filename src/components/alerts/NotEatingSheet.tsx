@@ -1,5 +1,6 @@
 // Marks a cat as not eating, by asking when it last did.
 import { useTranslation } from 'react-i18next';
+import { frailtyOf, SAFE_DAYS } from '@core/alerts/appetite';
 import type { Pet } from '@core/model/pet';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useNow } from '@/hooks/useClock';
@@ -31,7 +32,10 @@ export function LastAte({ pet, onClose }: Props) {
     onClose();
     if (!(await submit({ type: 'noteAppetite', petId: pet.id, notEatingSince }))) return;
     // The alert is at the top of a page that may have been scrolled down.
-    showToast(hoursAgo < 24 ? t('alerts.isNotEating', pet) : t('alerts.fastShort'));
+    const frailty = frailtyOf(pet, now);
+    const isUrgent = hoursAgo >= SAFE_DAYS[frailty] * 24;
+    const advice = t(`alerts.fastTitle.${frailty}`);
+    showToast(t(isUrgent ? 'alerts.isFasting' : 'alerts.isNotEating', { name: pet.name, advice }));
   }
 
   return (

@@ -22,7 +22,7 @@ export function WeighInDue({ file }: PetProps) {
   const { isFallUnconfirmed } = useWeightAlerts(file);
   if (!useMayLog(pet)) {
     const isStale = !pet.archived && isOutgrown(file, plan, now);
-    return isStale && <Notice icon="weight" text={t('sheet.outgrown')} />;
+    return isStale && <Notice icon="weight" text={t('alerts.outgrown', pet)} />;
   }
   if (!isFallUnconfirmed && !isWeighInOverdue(file, plan, now)) return null;
   const date = describe.day(dayOf(weights.at(-1)?.at ?? now, timeZone), today);

@@ -22,6 +22,6 @@ const useStyles = themedStyles((palette) => ({
     overflow: 'hidden',
     borderRadius: corner.large,
     borderWidth: BORDER,
-    borderColor: palette.hairline,
+    borderColor: palette.outline,
   },
 }));

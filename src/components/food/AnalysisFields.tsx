@@ -2,8 +2,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Analysis } from '@core/feeding/estimate';
 import type { FoodFields } from '@/forms/foodValues';
+import { FieldPair } from '../fields/FieldPair';
 import { TextField } from '../fields/TextField';
-import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 
 export function AnalysisFields({ form, understood }: FoodFields & { understood?: string }) {
@@ -26,14 +26,14 @@ export function AnalysisFields({ form, understood }: FoodFields & { understood?:
           onPress: () => form.setValue('isFromAnalysis', false),
         }}
       />
-      <Row gap="xl" align="flex-start">
-        <Column fills>{field('protein')}</Column>
-        <Column fills>{field('fat')}</Column>
-      </Row>
-      <Row gap="xl" align="flex-start">
-        <Column fills>{field('fibre')}</Column>
-        <Column fills>{field('ash', t('food.analysis.ashHint'))}</Column>
-      </Row>
+      <FieldPair>
+        {field('protein')}
+        {field('fat')}
+      </FieldPair>
+      <FieldPair>
+        {field('fibre')}
+        {field('ash', t('food.analysis.ashHint'))}
+      </FieldPair>
       {field('moisture', understood ?? t('food.analysis.moistureHint'))}
     </>
   );

@@ -23,6 +23,8 @@ export function CopyFood({ file, kind, onPick }: Props) {
   const [isOpen, setOpen] = useState(false);
   const offered = new Map(
     usePetFiles()
+      // A cat cannot live on a dog's food.
+      .filter(({ pet }) => kind !== 'main' || pet.species === file.pet.species)
       .flatMap(({ foods }) => foods.filter((food) => food.kind === kind))
       .map((food) => [labelKey(food), food]),
   );

@@ -6,13 +6,13 @@ import { useToday } from '@/hooks/useClock';
 import { useEntryActions } from '@/hooks/useEntryActions';
 import { links } from '@/links';
 import { ChoiceField } from '../fields/ChoiceField';
+import { FieldPair } from '../fields/FieldPair';
 import { MomentField } from '../fields/MomentField';
 import { TextField } from '../fields/TextField';
 import { WeightField } from '../fields/WeightField';
 import { FormPage } from '../shell/FormPage';
 import { ActionButton } from '../ui/Buttons';
 import { SegmentedSwitch } from '../ui/Choices';
-import { Column, Row } from '../ui/Layout';
 import { EatenShare } from './EatenShare';
 import { HelpingFields } from './HelpingFields';
 
@@ -78,14 +78,10 @@ export function EntryForm(start: EntryStart) {
           onChange={(share) => form.setValue('eatenShare', share, { shouldDirty: true })}
         />
       )}
-      <Row gap="lg" align="flex-start">
-        <Column fills>
-          <MomentField form={form} name="day" mode="date" label={t('log.date')} latest={today} />
-        </Column>
-        <Column fills>
-          <MomentField form={form} name="time" mode="time" label={t('log.time')} />
-        </Column>
-      </Row>
+      <FieldPair>
+        <MomentField form={form} name="day" mode="date" label={t('log.date')} latest={today} />
+        <MomentField form={form} name="time" mode="time" label={t('log.time')} />
+      </FieldPair>
       <TextField form={form} name="note" label={t('log.note')} placeholder={t('common.optional')} />
       {entry && (
         <ActionButton

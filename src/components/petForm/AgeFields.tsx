@@ -4,9 +4,10 @@ import type { Day } from '@core/model/fields';
 import type { PetValues } from '@/forms/petValues';
 import type { Form } from '@/forms/useField';
 import { ChoiceField } from '../fields/ChoiceField';
+import { FieldPair } from '../fields/FieldPair';
 import { MomentField } from '../fields/MomentField';
 import { TextField } from '../fields/TextField';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 
 interface Props {
   form: Form<PetValues>;
@@ -36,13 +37,17 @@ export function AgeFields({ form, ageBy, today }: Props) {
         />
       )}
       {ageBy === 'rough' && (
-        <Row gap="xl" align="flex-start">
+        <FieldPair>
           {(['years', 'months'] as const).map((name) => (
-            <Column key={name} fills>
-              <TextField form={form} name={name} label={t(`petForm.${name}`)} inputMode="decimal" />
-            </Column>
+            <TextField
+              key={name}
+              form={form}
+              name={name}
+              label={t(`petForm.${name}`)}
+              inputMode="decimal"
+            />
           ))}
-        </Row>
+        </FieldPair>
       )}
     </Column>
   );

@@ -119,7 +119,7 @@ export function PetForm({ file }: Partial<PetProps>) {
         form={form}
         name="activity"
         label={t('petForm.activity')}
-        hint={t(`petForm.activityHint.${values.species ?? 'dog'}.${values.activity}`)}
+        hint={values.species && t(`petForm.activityHint.${values.species}.${values.activity}`)}
         options={['low', 'normal', 'high']}
         labelOf={(level) => t(`petForm.activityLevel.${level}`)}
       />

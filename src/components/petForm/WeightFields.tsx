@@ -11,12 +11,12 @@ import { typedWeight } from '@/forms/readers';
 import type { Form } from '@/forms/useField';
 import { useUnits } from '@/hooks/useClient';
 import * as format from '@/text/format';
+import { FieldPair } from '../fields/FieldPair';
 import { Labelled } from '../fields/Labelled';
 import { TextField } from '../fields/TextField';
 import { WeightField } from '../fields/WeightField';
 import { UnitSwitch } from '../settings/UnitSwitch';
 import { ChoiceChips } from '../ui/Choices';
-import { Column, Row } from '../ui/Layout';
 
 interface Props {
   form: Form<PetValues>;
@@ -82,19 +82,18 @@ export function RangeFields({
           onChange={fillFrom}
         />
       </Labelled>
-      <Row gap="xl" align="flex-start">
+      <FieldPair>
         {(['lightest', 'heaviest'] as const).map((name) => (
-          <Column key={name} fills>
-            <TextField
-              form={form}
-              name={name}
-              label={t(`petForm.${name}`)}
-              unit={t(`units.${units}`)}
-              inputMode="decimal"
-            />
-          </Column>
+          <TextField
+            key={name}
+            form={form}
+            name={name}
+            label={t(`petForm.${name}`)}
+            unit={t(`units.${units}`)}
+            inputMode="decimal"
+          />
         ))}
-      </Row>
+      </FieldPair>
     </>
   );
 }

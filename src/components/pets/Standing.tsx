@@ -6,6 +6,7 @@ import { planOn } from '@core/coaching/planHistory';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
 import { useOutlook, useWeightAlerts } from '@/hooks/useCoaching';
+import { useMayLog } from '@/hooks/useTier';
 import { describeOutlook } from '@/text/describeOutlook';
 import * as format from '@/text/format';
 import type { PetProps } from '../shell/withPet';
@@ -16,6 +17,7 @@ export function Standing({ file }: PetProps) {
   const { pet } = file;
   const [now, today, timeZone, units] = [useNow(), useToday(), useTimeZone(), useUnits()];
   const [found, alerts] = [useOutlook(file), useWeightAlerts(file)];
+  const mayLog = useMayLog(pet);
   // Good news must not stand beside an alert.
   const isGood = ['steady', 'onPace', 'growing'].includes(found?.state ?? '');
   const outlook = isGood && Object.values(alerts).some(Boolean) ? null : found;
@@ -23,9 +25,13 @@ export function Standing({ file }: PetProps) {
   const nextDay = nextWeighInDay(file, plan, timeZone);
   if (pet.archived || !nextDay) return null;
 
-  const isSaidElsewhere =
-    outlook?.state === 'unconfirmed' || hasLossAlert(alerts) || isWeighInOverdue(file, plan, now);
-  if (!outlook && isSaidElsewhere) return null;
+  // Nobody is asked for a weight that they cannot log, or that a notice asks for already.
+  const isLeftUnsaid =
+    !mayLog ||
+    outlook?.state === 'unconfirmed' ||
+    hasLossAlert(alerts) ||
+    isWeighInOverdue(file, plan, now);
+  if (!outlook && isLeftUnsaid) return null;
   const next =
     nextDay > today
       ? t('outlook.weighNext', { date: format.longDate(nextDay) })
@@ -33,7 +39,7 @@ export function Standing({ file }: PetProps) {
   return (
     <AppText>
       {outlook && <AppText kind="proseStrong">{`${t(`outlook.title.${outlook.state}`)} `}</AppText>}
-      {[outlook && describeOutlook(file, outlook, units, timeZone), !isSaidElsewhere && next]
+      {[outlook && describeOutlook(file, outlook, units, timeZone), !isLeftUnsaid && next]
         .filter(Boolean)
         .join(' ')}
     </AppText>

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { QUICK_PERIODS } from '@core/report/period';
 import { useToday } from '@/hooks/useClock';
 import type { useReportPeriod } from '@/hooks/useReportPeriod';
+import { FieldPair } from '../fields/FieldPair';
 import { Labelled } from '../fields/Labelled';
 import { MomentInput } from '../fields/MomentInput';
 import { SegmentedSwitch } from '../ui/Choices';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 
 type Props = Omit<ReturnType<typeof useReportPeriod>, 'period'>;
 
@@ -22,21 +23,19 @@ export function PeriodFields({ quick, dates, errors, choose }: Props) {
         value={quick}
         onChange={(option) => choose(option)}
       />
-      <Row gap="lg" align="flex-start">
+      <FieldPair>
         {(['from', 'to'] as const).map((end) => (
-          <Column key={end} fills>
-            <Labelled label={t(`report.${end}`)} error={errors[end]}>
-              <MomentInput
-                mode="date"
-                label={t(`report.${end}`)}
-                latest={today}
-                value={dates[end]}
-                onChange={(value) => choose({ ...dates, [end]: value })}
-              />
-            </Labelled>
-          </Column>
+          <Labelled key={end} label={t(`report.${end}`)} error={errors[end]}>
+            <MomentInput
+              mode="date"
+              label={t(`report.${end}`)}
+              latest={today}
+              value={dates[end]}
+              onChange={(value) => choose({ ...dates, [end]: value })}
+            />
+          </Labelled>
         ))}
-      </Row>
+      </FieldPair>
     </Column>
   );
 }

@@ -43,7 +43,11 @@ export function FailedWriteCard({ write, problem }: FailedWrite) {
       )}
       <Row>
         <Column fills>
-          <ActionButton look="outline" label={t('common.retry')} onPress={retry} />
+          <ActionButton
+            look={isOver ? undefined : 'outline'}
+            label={t('common.retry')}
+            onPress={retry}
+          />
         </Column>
         <Column fills>
           <ActionButton

@@ -1,10 +1,11 @@
 // The day's energy split into meals, treats and supplements.
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { DayTotals } from '@core/feeding/dayTotals';
 import { feedKind } from '@core/model/entry';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
-import { dataTones } from '@/theme/tokens';
+import { dataTones, space } from '@/theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Bar, Dot } from '../ui/Figures';
 import { Row } from '../ui/Layout';
@@ -34,9 +35,12 @@ export function EatenFigure({
 
 export function BudgetKey({ totals }: { totals: DayTotals }) {
   const { t } = useTranslation();
+  const kinds = feedKind.options.filter(
+    (kind) => kind !== 'supplement' || totals.kcalByKind.supplement > 0,
+  );
   return (
-    <Row wraps spread>
-      {feedKind.options.map((kind) => (
+    <Row wraps style={styles.key}>
+      {kinds.map((kind) => (
         <Row key={kind} gap="xs">
           <Dot tone={dataTones[kind]} />
           <AppText kind="caption">{`${t(`today.kind.${kind}`)} ${format.number(totals.kcalByKind[kind])}`}</AppText>
@@ -45,3 +49,5 @@ export function BudgetKey({ totals }: { totals: DayTotals }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ key: { columnGap: space.lg } });

@@ -1,6 +1,7 @@
 // Ways to show a number: the screen's hero, a labelled figure, a bar, and a key to its colours.
 import { View } from 'react-native';
 import { sum } from '@core/numbers';
+import { UNKNOWN } from '@/text/format';
 import { corner, space, type Tone } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
@@ -8,7 +9,7 @@ import { Column } from './Layout';
 
 export function Hero({ figure, unit }: { figure: string; unit: string }) {
   return (
-    <AppText kind="hero" testID="hero">
+    <AppText kind="hero" tone={figure === UNKNOWN ? 'inkQuiet' : undefined} testID="hero">
       {figure}
       <AppText kind="heading" tone="inkQuiet">{`  ${unit}`}</AppText>
     </AppText>

@@ -1,5 +1,6 @@
 export const foods = {
   food: {
+    seeAll: 'See the foods',
     title: 'Foods',
     add: 'Add food',
     editTitle: 'Edit food',

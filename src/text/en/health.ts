@@ -97,7 +97,7 @@ export const health = {
     servedTitle: 'Did {{name}} eat it?',
     served: 'A meal was logged after a spell without food. If it is left too, call your vet today.',
     isNotEating: '{{name}} is marked as not eating.',
-    fastShort: 'Call your vet today. A cat must not go a day without food.',
+    isFasting: '{{advice}}. {{name}} must not go without food.',
     worseSigns:
       'If {{name}} is also being sick, hiding or straining in the tray, call your vet now.',
     eatingAgain: 'Eating again',
@@ -139,6 +139,8 @@ export const health = {
     weigh: 'Last weighed on {{date}}',
     weighAgainTitle: 'Weigh {{name}} again',
     weighAgain: 'That was a big fall. If it is right, call your vet.',
+    outgrown:
+      '{{name}} is growing and has not been weighed lately, so the plan may give too little.',
     weighGrowing: 'A new weight keeps the portions right',
   },
   outlook: {

@@ -62,7 +62,7 @@ export const pro = {
     chooseHow: 'You can log for one pet at a time, and switch from any pet’s page.',
     chosen: '{{name}} is now the active pet.',
     pet: 'Free has room for 1 pet, so nothing can be logged or changed for {{name}}. All the history is kept.',
-    makeActive: 'Make this the active pet',
+    makeActive: 'Make this pet active',
     switchTitle: 'Switch to {{name}}?',
     switchBody: '{{name}} becomes read-only instead, for the whole household.',
     switch: 'Switch',

@@ -33,7 +33,7 @@ test('offline and read-only', async ({ ann, sam, addPet, person, server, phoneOf
   await anns.page.goto(`/pet/${rex}`);
   await look(anns, 'A read-only pet', 'nothing can be logged');
   await anns.tap(/^Health/);
-  await look(anns, 'Its health', 'Make this the active pet');
+  await look(anns, 'Its health', 'Make this pet active');
   await server.grantPro(ann.user.householdId);
   await look(sams, 'Pro is back', 'This can be saved now');
 });
@@ -83,6 +83,8 @@ test('waiting, and full', async ({ ann, phoneOf, newPhone, server, look }) => {
   const phone = await phoneOf(ann);
   await phone.page.goto(`/pet/${ann.petId}/food`);
   await look(phone, 'Too many foods', 'No room for another food');
+  await phone.tap('See the foods');
+  await phone.sees('Main food');
 });
 
 test('cats', async ({ ann, sam, server, time, phoneOf, look }) => {
@@ -92,6 +94,8 @@ test('cats', async ({ ann, sam, server, time, phoneOf, look }) => {
   const pip = { id: petId, name: 'Pip', breedId: 'cat-siamese', birthDate: '2026-12-01', ...cat };
   await ann.send({ type: 'savePet', pet: pip });
   await ann.log({ petId, kind: 'weight', kg: 1.2 });
+  const fish = { name: 'Dried fish', kind: 'treat', kcalPer100g: 330 };
+  await ann.send({ type: 'saveFood', food: { id: randomUUID(), petId: ann.petId, ...fish } });
   time.passHours(20 * 24);
   const supper = { petId: ann.petId, kind: 'meal', kcal: 300, mealNumber: 2 };
   await Promise.all([ann.log(supper), sam.log(supper)]);
@@ -103,16 +107,19 @@ test('cats', async ({ ann, sam, server, time, phoneOf, look }) => {
   await look(phone, 'Growing fast', 'Youngsters grow fast');
   await phone.answer('Cancel');
   await phone.page.goto(`/pet/${petId}/food`);
+  await phone.sees('Food name');
+  await phone.seesNo('Use another pet’s food');
+  await phone.choose('Treat');
   await phone.tap('Use another pet’s food');
-  await look(phone, 'Another pet’s food', 'Kibble');
+  await look(phone, 'Another pet’s food', 'Dried fish');
   await phone.page.goto('/today');
   await phone.tap('Not eating?');
   await look(phone, 'Not eating', 'A day ago or more');
-  await phone.tap('A day ago or more');
-  await look(phone, 'Call the vet', 'Call your vet');
+  await phone.tap('About half a day ago');
+  await look(phone, 'Call the vet', 'Call your vet now. Pip must not');
 
   await server.endPro(ann.user.householdId);
   await ann.send({ type: 'setActivePet', petId: ann.petId });
   await phone.page.goto(`/pet/${petId}`);
-  await look(phone, 'A read-only kitten', 'these amounts may be too small');
+  await look(phone, 'A read-only kitten', 'the plan may give too little');
 });

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/chromium';
+import { launchOptions } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -10,7 +10,7 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: launchOptions(),
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

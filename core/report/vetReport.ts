@@ -68,8 +68,6 @@ export function vetReport(request: ReportRequest) {
     today,
     timeZone,
     endsToday,
-    /** The one in force at the period's end. */
-    plan,
     weight: weightSummary(weights, timeZone),
     /** The newest weigh-in from before the period. */
     weightBefore: file.weights.at(-weights.length - 1) ?? null,

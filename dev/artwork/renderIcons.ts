@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test';
 import { mark } from '@/components/drawings/art/mark';
 import { pathProps, type Shape } from '@/components/drawings/art/shapes';
 import { palettes } from '@/theme/tokens';
-import { findChromium } from '../chromium';
+import { launchOptions } from '../chromium';
 
 interface Icon {
   file: string;
@@ -54,7 +54,7 @@ function pageMarkup({ pixels, share, groundRadius, isAllWhite }: Icon) {
 }
 
 async function renderIcons() {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(launchOptions());
   try {
     for (const icon of ICONS) {
       const page = await browser.newPage({ viewport: { width: icon.pixels, height: icon.pixels } });

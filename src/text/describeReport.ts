@@ -12,7 +12,7 @@ import { dayCount } from '@core/report/period';
 import type { VetReport } from '@core/report/vetReport';
 import * as describe from './describe';
 import { describeEnergy } from './describeFood';
-import { describeBudget, describeGoal } from './describePlan';
+import { describeBudget } from './describePlan';
 import * as format from './format';
 import { t } from './i18n';
 
@@ -64,7 +64,7 @@ export function describeAim(plan: Plan, unit: WeightUnit) {
   if (plan.status === 'paused') return t('report.aim.paused');
   const aim = t(`report.aim.${plan.direction}`, {
     rate: format.percent(plan.weeklyRatePct ?? 0),
-    goal: describeGoal(plan, unit),
+    goal: format.roughWeight(plan.goalWeightKg ?? plan.startWeightKg, unit),
   });
   return describe.joined(!isOnHold(plan) && aim, isVetsFigure(plan) && t('report.aim.vet'));
 }

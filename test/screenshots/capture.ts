@@ -2,7 +2,7 @@
 import { resolve } from 'node:path';
 import { chromium } from '@playwright/test';
 import { palettes } from '@/theme/tokens';
-import { findChromium } from '../../dev/chromium';
+import { launchOptions } from '../../dev/chromium';
 import { DEMO_PEOPLE } from '../../dev/demo/people';
 import { seedDemoHousehold } from '../../dev/demo/seed';
 import { startRealServer } from '../support/realServer';
@@ -13,7 +13,7 @@ const GAP = 24;
 
 async function main() {
   const server = await startRealServer({ webRoot: resolve('dist/web'), clock: () => now });
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(launchOptions());
   try {
     const { pets } = await seedDemoHousehold(server.pool, {
       timeZone: 'Europe/London',

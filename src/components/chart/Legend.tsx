@@ -9,7 +9,6 @@ import { dayOf } from '@core/days';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 import { useForecast } from '@/hooks/useCoaching';
-import { describeGoal } from '@/text/describePlan';
 import * as format from '@/text/format';
 import { usePalette } from '@/theme/usePalette';
 import type { PetProps } from '../shell/withPet';
@@ -33,7 +32,7 @@ export function Legend({ file }: PetProps) {
   const units = useUnits();
   const marks = markStyles(usePalette());
   const [today, timeZone, forecast] = [useToday(), useTimeZone(), useForecast(file)];
-  const plan = file.plans.at(-1);
+  const { goalWeightKg: goalKg, goalDate } = file.plans.at(-1) ?? {};
   const isYoung = isGrowing(file.pet, today);
   const bandKg = chartBandKg(file, today, timeZone);
   const band = isYoung
@@ -52,8 +51,8 @@ export function Legend({ file }: PetProps) {
           <Path {...marks.trend} d="M0 6h16" />
         </Key>
       )}
-      {plan?.goalWeightKg ? (
-        <Key label={t('pets.goal', { weight: describeGoal(plan, units) })}>
+      {goalKg ? (
+        <Key label={t('pets.goal', { weight: format.roughWeight(goalKg, units) })}>
           <Path {...marks.goal} d="M1 6h16" />
         </Key>
       ) : null}
@@ -62,9 +61,9 @@ export function Legend({ file }: PetProps) {
           <Rect {...marks.band} stroke={marks.band.fill} width={16} height={12} />
         </Key>
       )}
-      {forecast && plan?.goalDate && (
+      {forecast && goalDate && (
         <>
-          <Key label={t('chart.planned', { date: format.date(plan.goalDate) })}>
+          <Key label={t('chart.planned', { date: format.date(goalDate) })}>
             <Path {...marks.planned} d={diamondAt(8, 6)} />
           </Key>
           <Key label={likely}>

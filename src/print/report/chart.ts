@@ -3,7 +3,6 @@ import type { WeightUnit } from '@core/model/household';
 import type { VetReport } from '@core/report/vetReport';
 import { chartGeometry } from '@core/weights/chart';
 import { chartLabels, chartPaths, markStyles, plotWithin } from '@/components/chart/marks';
-import { describeGoal } from '@/text/describePlan';
 import * as format from '@/text/format';
 import { t } from '@/text/i18n';
 import { attributes, html, type Markup } from '../html';
@@ -15,11 +14,11 @@ const [WIDTH, HEIGHT] = [680, 270];
 const key = (label: string, mark: Markup | null) =>
   html`<span>${mark && html`<svg width="16" height="12">${mark}</svg>`}${label}</span>`;
 
-export function chart({ chart: series, plan, timeZone }: VetReport, unit: WeightUnit) {
+export function chart({ chart: series, timeZone }: VetReport, unit: WeightUnit) {
   const geometry = chartGeometry({ ...series, unit, plot: plotWithin(WIDTH, HEIGHT) });
   if (!geometry) return html`<p class="ruled soft">${t('report.noChart')}</p>`;
 
-  const { bandKg } = series;
+  const { goalKg, bandKg } = series;
   const marks = markStyles(inks);
   const labels = chartLabels(geometry, inks, timeZone).map(
     ({ text, place }) => html`<text ${attributes(place)}>${text}</text>`,
@@ -27,9 +26,9 @@ export function chart({ chart: series, plan, timeZone }: VetReport, unit: Weight
   const legend = [
     key(t('chart.weighIn'), path({ ...marks.readings, d: 'M8 6h0.01' })),
     key(t('chart.trendKey'), path({ ...marks.trend, d: 'M0 6h16' })),
-    !!plan?.goalWeightKg &&
+    goalKg !== null &&
       key(
-        t('pets.goal', { weight: describeGoal(plan, unit) }),
+        t('pets.goal', { weight: format.roughWeight(goalKg, unit) }),
         path({ ...marks.goal, d: 'M1 6h16' }),
       ),
     bandKg &&

@@ -1,13 +1,13 @@
 // A pet that is meant to hold its weight and has left it, and the ways back.
 import { bandOf } from '../coaching/bodyCondition';
 import { isVetsFigure, steppedBudget, type Budget } from '../coaching/budget';
-import { directionTo, ownBandKg } from '../coaching/goal';
+import { directionTo, isNear, ownBandKg } from '../coaching/goal';
 import { goalTerms, type GoalRequest, type PlanTerms } from '../coaching/planTerms';
 import { daysBetween } from '../days';
 import type { PetFile } from '../model/ledger';
 import type { Plan } from '../model/plan';
 import { mean } from '../numbers';
-import type { Reading } from '../scale/series';
+import { lastWeeks, type Reading } from '../scale/series';
 import { differsBy } from '../weights/checks';
 import { TREND_WINDOW } from '../weights/trend';
 import { newestLogged, watchedSeries } from './watched';
@@ -17,6 +17,7 @@ const DRIFT_PCT = 3;
 const LEAST_READINGS = 2;
 /** In standard errors. */
 const SURE = 3.5;
+const RECENT_WEEKS = 8;
 const TRIAL_DAYS = 27;
 const HEADING_BACK = 0.005;
 /** Too much for 10% less to take off. */
@@ -40,24 +41,41 @@ function isStepWorking({ reason, startsAt }: Plan, goalKg: number, readings: Rea
   );
 }
 
+/** The trend's readings, or the last two alone if both are far above the goal. */
+function tellingKgs(readings: Reading[], goalKg: number) {
+  const kgs = readings.slice(-TREND_WINDOW).map(({ kg }) => kg);
+  const newest = kgs.slice(-LEAST_READINGS);
+  return newest.every((kg) => kg > goalKg && differsBy(kg, goalKg) > NEEDS_A_DIET) ? newest : kgs;
+}
+
 export function driftOf(file: PetFile): Drift | null {
   const [plan, weighIn] = [file.plans.at(-1), newestLogged(file)];
   if (!weighIn || !plan?.goalWeightKg || plan.direction !== 'maintain') return null;
   const goalKg = plan.goalWeightKg;
-  const { readings, noiseVariance } = watchedSeries(file, weighIn);
+  const series = watchedSeries(file, weighIn);
+  const { readings, noiseVariance } = series;
+  const recent = (lastWeeks(RECENT_WEEKS, series) ?? series).readings;
   // Readings from the diet before would look like regain.
-  const kgs = readings.slice(-TREND_WINDOW).flatMap(({ at, kg }) => (at > plan.startsAt ? kg : []));
+  const kgs = tellingKgs(
+    recent.filter(({ at }) => at > plan.startsAt),
+    goalKg,
+  );
   if (kgs.length < LEAST_READINGS || isStepWorking(plan, goalKg, readings)) return null;
 
-  // An ideal score makes one reading the goal, which is then as unsure as any other.
+  // An ideal score makes one reading the goal, which is then as unsure as any other, unless a diet led to it.
   const check = file.assessments.at(-1);
-  const isOneReading = directionTo(goalKg, check?.weightKg ?? 0) === 'maintain';
+  const wasReached = file.plans.some(
+    ({ status, goalWeightKg }) => status === 'reached' && isNear(goalWeightKg ?? 0, goalKg),
+  );
+  const isOneReading = !wasReached && directionTo(goalKg, check?.weightKg ?? 0) === 'maintain';
   const error = Math.sqrt(noiseVariance * (1 / kgs.length + Number(isOneReading)));
   const trendKg = mean(kgs);
   if (100 * differsBy(trendKg, goalKg) < Math.max(DRIFT_PCT, SURE * error)) return null;
   // A thin pet's goal is the least that is healthy, and filling out beyond it is no fault.
-  const wasThin = check && bandOf(check.score) === 'under';
-  if (wasThin && trendKg > goalKg && trendKg <= ownBandKg(check).max) return null;
+  const wasThin =
+    file.assessments.map(({ score }) => bandOf(score)).findLast((band) => band !== 'ideal') ===
+    'under';
+  if (check && wasThin && trendKg > goalKg && trendKg <= ownBandKg(check).max) return null;
   return { way: trendKg > goalKg ? 'above' : 'below', trendKg, goalKg };
 }
 
@@ -69,11 +87,12 @@ export function driftOffer(file: PetFile, drift = driftOf(file)): Budget | null 
   return budget.dailyKcal === plan.dailyKcal ? null : budget;
 }
 
-export function courseBackToGoal(request: GoalRequest): PlanTerms | null {
+export function courseBackToGoal(request: GoalRequest, { trendKg }: Drift): PlanTerms | null {
   const plan = request.plans.at(-1);
   if (plan?.direction !== 'maintain' || !plan.goalWeightKg || isVetsFigure(plan)) return null;
   const terms = goalTerms({ ...request, goalKg: plan.goalWeightKg });
-  const hasStrayed = differsBy(request.weight.kg, plan.goalWeightKg) > NEEDS_A_DIET;
+  const hasStrayed =
+    differsBy(Math.min(request.weight.kg, trendKg), plan.goalWeightKg) > NEEDS_A_DIET;
   const isLess = terms.direction === 'lose' && terms.dailyKcal < plan.dailyKcal;
   return hasStrayed && isLess ? terms : null;
 }

@@ -57,7 +57,7 @@ function standingMilestone(file: PetFile, course: Course, now: WeightEntry) {
   const { first, goalKg, endedBy } = course;
   const stands = ({ type, markKg: passedKg, weightId }: Milestone) => {
     if (type === 'goal' && weightId === now.id) return true;
-    if (type === 'halfway' && endedBy) return false;
+    if ((type === 'first5pct' || type === 'halfway') && endedBy) return false;
     // The goal may have moved since.
     const markKg = type === 'halfway' ? (first.startWeightKg + goalKg) / 2 : passedKg;
     const wayKg = beyond(course, first.startWeightKg, markKg);

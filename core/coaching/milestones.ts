@@ -12,9 +12,9 @@ import type { Plan } from '../model/plan';
 import { roundTo } from '../numbers';
 import { withoutSpikes } from '../weights/checks';
 import { latestCourse, runningCourse, startError, WORTH_REPLANNING, type Course } from './course';
-import { GOAL_STEP_KG, idealBandKg } from './goal';
+import { GOAL_STEP_KG } from './goal';
 import { measuredPace } from './measuredPace';
-import { adultScore } from './standing';
+import { scoredBandKg } from './standing';
 
 const FIRST_SHARE = 0.05;
 
@@ -24,11 +24,6 @@ function passes({ direction }: Plan, { type, markKg }: Mark, kg: number) {
   // A goal is known to a tenth, and the plan judges it so.
   const judgedKg = type === 'goal' ? roundTo(kg, GOAL_STEP_KG) : kg;
   return direction === 'lose' ? judgedKg <= markKg : judgedKg >= markKg;
-}
-
-function bandOf(file: PetFile, timeZone: string) {
-  const scored = adultScore(file, timeZone);
-  return scored && idealBandKg(scored);
 }
 
 /** Those that lay ahead at its start, so the ideal band is one only if it began outside. */
@@ -51,7 +46,7 @@ export function marksAhead(file: PetFile, timeZone: string): Mark[] {
   const { first, goalKg } = course;
   const held = heldMilestones(file).filter(({ planVersion }) => planVersion === first.version);
   const distance = ({ markKg }: Mark) => Math.abs(markKg - first.startWeightKg);
-  return marksOf(course, bandOf(file, timeZone))
+  return marksOf(course, scoredBandKg(file, timeZone))
     .filter((mark) => passes(first, mark, goalKg) && !held.some(({ type }) => type === mark.type))
     .sort((a, b) => distance(a) - distance(b));
 }
@@ -72,7 +67,7 @@ export function newMilestones(file: PetFile, timeZone: string): Milestone[] {
   if (!weight || weight.at < course.first.startsAt) return [];
   const { first } = course;
   const heldIds = heldMilestones(file).map(({ id }) => id);
-  const band = bandOf(file, timeZone);
+  const band = scoredBandKg(file, timeZone);
   const passed = marksOf(course, band)
     .filter((mark) => passes(first, mark, weight.kg))
     .filter(({ type }) => type !== 'idealBand' || (band && within(weight.kg, band)))

@@ -3,22 +3,23 @@ import { rapidLoss } from '../alerts/rapidLoss';
 import { PACE_STANDS_DAYS } from '../alerts/weightAlerts';
 import { daysBetween } from '../days';
 import type { WeightEntry } from '../model/entry';
-import type { Day } from '../model/fields';
+import type { Day, Instant } from '../model/fields';
 import type { PetFile } from '../model/ledger';
 import { errorOf, fitOf } from '../scale/fit';
-import { halfYearTo, lastWeeks, seriesOf, type Series } from '../scale/series';
+import { halfYearTo, lastWeeks, seriesOf, spansWeeks, type Series } from '../scale/series';
 import { trendKgAt } from '../weights/trend';
 import { isVetsFigure } from './budget';
 import { runningCourse } from './course';
 import { forecastFrom, type Forecast } from './forecast';
 import { isNear } from './goal';
-import { isGrowing } from './growth';
+import { grownUpOn, isGrowing } from './growth';
 import { growthCurveOf } from './growthCurve';
 import { isBreeding } from './health';
 import { measuredPace, pastBounds, plainVerdict, type CheckUp, type Verdict } from './measuredPace';
 
 export type Outlook =
   | { state: Verdict | 'onPace'; weeklyChangePct: number; forecast: Forecast | null }
+  | { state: 'stalled'; since: Instant }
   | { state: 'growing'; weeklyKg: number }
   | { state: 'tooEarly' | 'unconfirmed' | 'outOfDate' | 'steady' | 'notGrowing' };
 
@@ -30,6 +31,14 @@ const STEADY_WEEKS = 4;
 const GROWTH_WEEKS = 3;
 /** Beyond this share of its adult weight, a youngster may well stand still for some weeks. */
 const FAST_GROWTH_SHARE = 0.7;
+
+/** The first of four weeks or more of readings that are all the same. The fit is slow to forget the pace before. */
+function stalledSince({ readings }: Series) {
+  const newest = readings.at(-1);
+  const same = readings.slice(readings.findLastIndex(({ kg }) => kg !== newest?.kg) + 1);
+  const [first] = same;
+  return first && newest && same.length > 2 && spansWeeks(STEADY_WEEKS, first, newest) && first.at;
+}
 
 function courseOutlook(checkUp: CheckUp, adapts: boolean): Outlook {
   const pace = measuredPace(checkUp);
@@ -46,7 +55,9 @@ function courseOutlook(checkUp: CheckUp, adapts: boolean): Outlook {
   const isClear = verdict
     ? rangeErrors >= RANGE_ERRORS.offPace || past[verdict] > EARLY_ERRORS * error
     : rangeErrors >= RANGE_ERRORS.onPace;
-  if (!isClear) return { state: 'tooEarly' };
+  if (!isClear || (verdict === 'slow' && fit.count < 3)) return { state: 'tooEarly' };
+  const since = verdict === 'slow' && stalledSince(pace.series);
+  if (since) return { state: 'stalled', since };
   const forecast = rangeErrors >= RANGE_ERRORS.onPace ? forecastFrom(fit, checkUp, adapts) : null;
   return { state: verdict ?? 'onPace', weeklyChangePct, forecast };
 }
@@ -80,7 +91,10 @@ export function outlookOf(file: PetFile, today: Day, adapts: boolean): Outlook |
   if (daysBetween(weight.at, today) > PACE_STANDS_DAYS) return { state: 'outOfDate' };
   if (isGrowing(file.pet, today)) return growthOutlook(file, weight);
 
-  const series = seriesOf(halfYearTo(file.weights, weight.at));
+  // Growing up is no change of an adult's weight.
+  const from = course ? '' : (grownUpOn(file.pet) ?? '');
+  if (weight.at < from) return null;
+  const series = seriesOf(halfYearTo(file.weights, weight.at, from));
   if (series.readings.at(-1)?.at !== weight.at) return { state: 'unconfirmed' };
   if (!course) return holdingOutlook(file, weight, series);
   return courseOutlook({ file, course, weight }, adapts && !isVetsFigure(course.last));

@@ -54,14 +54,18 @@ export function grownUpVersion(file: PetFile, day: Day, timeZone: string): Plan 
   return nextVersion(file, estimateTerms(file.pet, weight), occasion);
 }
 
+export function versionsBy(file: PetFile, day: Day, timeZone: string) {
+  const grownUp = grownUpVersion(file, day, timeZone);
+  return grownUp ? [...file.plans, grownUp] : file.plans;
+}
+
 /**
  * The version in force at the end of `day`, so that a past day keeps the budget that it had. Null
  * while the plan is paused, as there is then no budget.
  */
 export function planOn(file: PetFile, day: Day, timeZone: string): Plan | null {
   const { end } = dayBounds(day, timeZone);
-  const versions = [...file.plans, grownUpVersion(file, day, timeZone)];
-  const plan = versions.findLast((version) => version !== null && version.startsAt < end);
+  const plan = versionsBy(file, day, timeZone).findLast(({ startsAt }) => startsAt < end);
   return plan && plan.status !== 'paused' ? plan : null;
 }
 

@@ -7,10 +7,10 @@ import type { PetFile } from '../model/ledger';
 import { clamp, within, type Bounds } from '../model/limits';
 import type { Assessment, PetDetails } from '../model/pet';
 import { differsBy, SCORE_WITHIN_DAYS } from '../weights/checks';
-import { ownIdealKg } from './bodyCondition';
+import { bandOf, ownIdealKg } from './bodyCondition';
 import { gainBudget, lossBudget, maintenanceBudget } from './budget';
 import { runningCourse } from './course';
-import { defaultGoalKg, goalLimitsKg, idealBandKg, type Scored } from './goal';
+import { defaultGoalKg, goalLimitsKg, idealBandKg, ownBandKg, type Scored } from './goal';
 import { grownUpOn, isGrowing } from './growth';
 import type { PlanTerms } from './planTerms';
 
@@ -32,11 +32,24 @@ export function adultScore(
   return { weightKg: latest.weightKg, score: latest.score, rangeKg: adultRangeKg(pet) };
 }
 
+/** Null with no score. A range that holds a weight at which the pet was thin or heavy is not its own. */
+export function scoredBandKg(file: PetFile, timeZone: string): Bounds | null {
+  const scored = adultScore(file, timeZone);
+  if (!scored) return null;
+  const bandKg = idealBandKg(scored);
+  const isBelied = file.assessments.some(
+    ({ score, weightKg, createdAt }) =>
+      bandOf(score) !== 'ideal' &&
+      within(weightKg, bandKg) &&
+      !isGrowing(file.pet, dayOf(createdAt, timeZone)),
+  );
+  return isBelied ? ownBandKg(scored) : bandKg;
+}
+
 /** Null for a growing pet, who is meant to be below it. */
 export function chartBandKg(file: PetFile, today: Day, timeZone: string): Bounds | null {
   if (isGrowing(file.pet, today)) return null;
-  const scored = adultScore(file, timeZone);
-  return scored ? idealBandKg(scored) : adultRangeKg(file.pet);
+  return scoredBandKg(file, timeZone) ?? adultRangeKg(file.pet);
 }
 
 /** The index of its first weight as an adult, or past the end. */
@@ -67,6 +80,19 @@ export function progressOf({ plans, weights }: PetFile): Progress | null {
 /** A goal more than a fifth away calls for a vet's check first. */
 export const isLargeChange = ({ startWeightKg, goalWeightKg }: PlanTerms) =>
   goalWeightKg !== null && differsBy(goalWeightKg, startWeightKg) > 0.2;
+
+const YOUNG_ADULT_DAYS = 90;
+
+/** So does a diet soon after growing up, which may halve what the pet ate weeks before. */
+export function isYoungAdultsDiet(pet: PetDetails, { direction }: PlanTerms, today: Day) {
+  const grownOn = grownUpOn(pet);
+  return direction === 'lose' && grownOn !== null && daysBetween(grownOn, today) < YOUNG_ADULT_DAYS;
+}
+
+/** A gain's budget is a fifth above the needs at its start, which the gain itself uses up. */
+export const hasOutgrownGain = ({ pet, weights }: PetFile, { working, dailyKcal }: PlanTerms) =>
+  working.method === 'gain' &&
+  maintenanceBudget(pet, weights.at(-1)?.kg ?? 0).dailyKcal > 0.92 * dailyKcal;
 
 /** The goal to plan for afresh, if the pet's details have been edited in a way that bears on the plan. */
 export function goalToReplan(terms: PlanTerms, pet: PetDetails, scored: Scored): number | null {

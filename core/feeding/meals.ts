@@ -35,7 +35,7 @@ export const mealNames = (mealsPerDay: number) =>
 export const firstMealsPerDay = ({ birthDate }: Pick<Pet, 'birthDate'>, today: Day) =>
   birthDate && wholeMonthsBetween(birthDate, today) < 6 ? 3 : 2;
 
-function mealNumberAt(at: Instant, mealsPerDay: number, timeZone: string) {
+export function mealNumberAt(at: Instant, mealsPerDay: number, timeZone: string) {
   const time = clockTimeOf(at, timeZone);
   return Object.values(SCHEDULES[mealsPerDay - 1] ?? {}).filter((from) => from <= time).length;
 }

@@ -8,13 +8,14 @@ import type { Pet } from '../model/pet';
 import { roundTo } from '../numbers';
 import { dayTotals, type DayTotals } from './dayTotals';
 import type { Helping } from './guide';
-import { givenMealNumbers, nextMeal } from './meals';
+import { givenMealNumbers, mealNumberAt, nextMeal } from './meals';
 import { kcalIn } from './portions';
 
 export type Sitting = [FeedEntry, ...FeedEntry[]];
 
 const TOGETHER_HOURS = 0.25;
 const JUST_GIVEN_HOURS = 2;
+const SAME_MEAL_HOURS = 6;
 /** Last night's bowl is found in the morning. */
 const BOWL_STANDS_HOURS = 24;
 const REPEATABLE_HOURS = 48;
@@ -53,9 +54,22 @@ function sittingsAround(at: Instant, hours: number, { feeds }: PetFile) {
 export const lastSitting = (file: PetFile, now: Instant) =>
   sittingsAround(now, BOWL_STANDS_HOURS, file).at(-1);
 
-/** A meal so close to this one that they are probably the same one twice. */
-export const mealJustGiven = (file: PetFile, meal: Meal) =>
-  sittingsAround(meal.at, JUST_GIVEN_HOURS, file).findLast((other) => !belongsTo(other, meal))?.[0];
+/**
+ * A meal that this one probably repeats: one close to it, or one that someone else gave in the
+ * hours that still run, as when a late riser is offered dinner at breakfast time.
+ */
+export function mealJustGiven(file: PetFile, meal: Meal, timeZone: string) {
+  const slotAt = (at: Instant) => mealNumberAt(at, file.pet.mealsPerDay, timeZone);
+  const isEarly = (meal.mealNumber ?? 0) > slotAt(meal.at);
+  const isRepeated = (other: Sitting) => {
+    const [{ at, userId }] = other;
+    if (hoursApart(at, meal.at) < JUST_GIVEN_HOURS) return !belongsTo(other, meal);
+    return userId !== meal.userId && slotAt(at) === slotAt(meal.at);
+  };
+  return sittingsAround(meal.at, isEarly ? SAME_MEAL_HOURS : JUST_GIVEN_HOURS, file).findLast(
+    isRepeated,
+  )?.[0];
+}
 
 /** The next meal, if its hours have come and the pet has not just eaten. */
 export function dueMeal(file: PetFile, now: Instant, timeZone: string) {

@@ -30,6 +30,8 @@ function treatWithin(kcal: number, { foods, feeds }: PetFile) {
 export interface WhatIsLeft {
   /** Together these use all of it. */
   mains: Amount[];
+  /** What the meals to come leave over, in the food that fills the day. */
+  spare: Amount | null;
   /** The treats' tenth, less the treats given and whatever the meals need beyond their share. */
   treatKcal: number;
   /** What fits within that. */
@@ -60,7 +62,16 @@ export function whatIsLeft(
   const rest = filler && amountWithin(slackKcal, filler.food, filler.portion.unit);
 
   const unserved = Math.max(0, (guide?.mealsKcal ?? 0) - servedMealsKcal);
-  const mealsKcal = Math.min(unserved, sum(toCome.map(({ kcal }) => kcal)));
+  const toComeKcal = sum(toCome.map(({ kcal }) => kcal));
+  const mealsKcal = Math.min(unserved, toComeKcal);
   const treatKcal = Math.floor(Math.min(treatRoomKcal(totals) ?? 0, leftKcal - mealsKcal));
-  return { mains: rest ? [rest, ...kept] : kept, treatKcal, treat: treatWithin(treatKcal, file) };
+  return {
+    mains: rest ? [rest, ...kept] : kept,
+    spare:
+      filler && toComeKcal < leftKcal
+        ? amountWithin(leftKcal - toComeKcal, filler.food, filler.portion.unit)
+        : null,
+    treatKcal,
+    treat: treatWithin(treatKcal, file),
+  };
 }

@@ -1,6 +1,6 @@
 // Between a pet and what its form holds.
 import { addDays, addMonths, wholeMonthsBetween } from '@core/days';
-import { readNumber } from '@core/input/number';
+import { readAge } from '@core/input/age';
 import { day, type Day } from '@core/model/fields';
 import type { WeightUnit } from '@core/model/household';
 import type { PetFile } from '@core/model/ledger';
@@ -58,10 +58,7 @@ export function petValues({ file, units, today }: PetContext): PetValues {
 }
 
 function roughBirthDate({ years, months }: PetValues, { file, today }: PetContext): Worded<Day> {
-  const [inYears, inMonths] = [years, months].map((typed) =>
-    readNumber(typed.trim() || '0', 'decimal'),
-  );
-  const age = (inYears ?? NaN) * 12 + (inMonths ?? NaN);
+  const age = (readAge(years, 'years') ?? NaN) + (readAge(months, 'months') ?? NaN);
   if (!(age > 0 && age <= MAX_AGE_YEARS * 12))
     return { fault: t('petForm.badAge', { max: MAX_AGE_YEARS }) };
   const stored = file?.pet.birthDate;

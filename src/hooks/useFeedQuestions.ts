@@ -13,7 +13,7 @@ export function useFeedQuestions() {
   const [timeZone, nameOf, userId] = [useTimeZone(), useNames(), useOwnId()];
 
   async function acceptsMeal(file: PetFile, meal: FeedDetails) {
-    const recent = mealJustGiven(file, { ...meal, userId });
+    const recent = mealJustGiven(file, { ...meal, userId }, timeZone);
     if (!recent) return true;
     const time = format.time(recent.at, timeZone);
     return confirm({

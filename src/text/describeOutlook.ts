@@ -1,7 +1,9 @@
 // How a pet is doing, in a sentence or two.
 import type { Forecast } from '@core/coaching/forecast';
+import type { Verdict } from '@core/coaching/measuredPace';
 import type { Outlook } from '@core/coaching/outlook';
 import { safeRates } from '@core/coaching/pace';
+import { hasOutgrownGain } from '@core/coaching/standing';
 import { dayOf, daysBetween } from '@core/days';
 import type { Instant } from '@core/model/fields';
 import type { WeightUnit } from '@core/model/household';
@@ -31,23 +33,32 @@ function describeArrival(
 }
 
 export function describeOutlook(
-  { pet, plans, weights }: PetFile,
+  file: PetFile,
   outlook: Outlook,
   unit: WeightUnit,
   timeZone: string,
 ) {
+  const { pet, plans, weights } = file;
   if (outlook.state === 'growing') {
     const inWords = outlook.weeklyKg < 0.3 ? format.weight : format.roughWeight;
     return t('outlook.growing', { name: pet.name, weight: inWords(outlook.weeklyKg, unit) });
   }
+  const plan = plans.at(-1);
+  const direction = plan?.direction === 'gain' ? 'gain' : 'lose';
+  const adviceOn = (verdict: Verdict) =>
+    verdict === 'slow' && plan && hasOutgrownGain(file, plan)
+      ? t('outlook.advice.outgrown')
+      : t(`outlook.advice.${verdict}.${direction}`);
+  if (outlook.state === 'stalled') {
+    const date = format.dayAndMonth(dayOf(outlook.since, timeZone));
+    return `${t('outlook.stalled', { name: pet.name, date })} ${adviceOn('slow')}`;
+  }
   if (!('forecast' in outlook)) return t(`outlook.${outlook.state}`, pet);
 
   const { state, weeklyChangePct, forecast } = outlook;
-  const plan = plans.at(-1);
   if (!plan) return null;
-  const direction = plan.direction === 'gain' ? 'gain' : 'lose';
   if (state !== 'onPace') {
-    return `${describePace(pet, plan, weeklyChangePct)} ${t(`outlook.advice.${state}.${direction}`)}`;
+    return `${describePace(pet, plan, weeklyChangePct)} ${adviceOn(state)}`;
   }
   const healthy = t('outlook.healthy', {
     pace: describeChangeRate(pet, weeklyChangePct),

@@ -1,26 +1,17 @@
-// A plan in words: its goal, and why it changed.
-import { directionTo } from '@core/coaching/goal';
+// Why a plan changed, in one sentence.
 import { isGrowthSlowing, versionBefore } from '@core/coaching/planHistory';
-import type { PlanTerms } from '@core/coaching/planTerms';
 import { daysBetween } from '@core/days';
 import { feedingGuide, fillsTheRest } from '@core/feeding/guide';
 import type { WeightUnit } from '@core/model/household';
 import type { PetFile } from '@core/model/ledger';
 import type { Pet } from '@core/model/pet';
 import type { Plan } from '@core/model/plan';
-import { roundTo } from '@core/numbers';
+import { floorTo, roundTo } from '@core/numbers';
 import * as format from './format';
 import { t } from './i18n';
 
 export const describeBudget = (plan: Plan) =>
   plan.status === 'paused' ? format.number(null) : format.kcal(plan.dailyKcal);
-
-/** A goal that is the pet's weight to 0.1 kg is given as that, or in pounds it would look like another. */
-export function describeGoal({ goalWeightKg, startWeightKg }: PlanTerms, unit: WeightUnit) {
-  return goalWeightKg === null || directionTo(goalWeightKg, startWeightKg) === 'maintain'
-    ? format.weight(startWeightKg, unit)
-    : format.roughWeight(goalWeightKg, unit);
-}
 
 const trendOf = (weeklyChangePct: number) =>
   roundTo(weeklyChangePct, 0.1) === 0 ? 'steady' : weeklyChangePct < 0 ? 'losing' : 'gaining';
@@ -34,8 +25,13 @@ export const describeChangeRate = ({ name }: Pet, weeklyChangePct: number) =>
 export function describePace(pet: Pet, plan: Plan, weeklyChangePct: number) {
   const direction = plan.direction === 'lose' ? 'lose' : 'gain';
   const isAsAimed = trendOf(weeklyChangePct) === (direction === 'lose' ? 'losing' : 'gaining');
+  // Rounded up, a slow pace could read as the least that is healthy.
+  const isSlow = isAsAimed && Math.abs(weeklyChangePct) < (plan.weeklyRatePct ?? 0);
+  const shownPct = isSlow
+    ? Math.sign(weeklyChangePct) * Math.max(0.1, floorTo(Math.abs(weeklyChangePct), 0.1))
+    : weeklyChangePct;
   return t(`versions.aim.${isAsAimed ? 'same' : direction}`, {
-    pace: describeChangeRate(pet, weeklyChangePct),
+    pace: describeChangeRate(pet, shownPct),
     rate: format.percent(plan.weeklyRatePct ?? 0),
   });
 }
@@ -44,7 +40,7 @@ export function describeReason(pet: Pet, plan: Plan, unit: WeightUnit) {
   if (plan.reason === 'adjustment')
     return describePace(pet, plan, plan.review?.weeklyChangePct ?? 0);
   const weight = format.weight(plan.startWeightKg, unit);
-  const goal = describeGoal(plan, unit);
+  const goal = format.roughWeight(plan.goalWeightKg ?? plan.startWeightKg, unit);
   return t(`versions.reason.${plan.reason}`, { name: pet.name, weight, goal });
 }
 

@@ -10,7 +10,7 @@ test('a meal takes one tap and can be undone, and a second so soon asks first', 
   await phone.tap('Undo');
   await phone.tap('Feed breakfast · 72 g');
   await phone.tap('Feed dinner · 72 g');
-  await phone.sees('Biscuit has just eaten');
+  await phone.sees('Biscuit has already eaten');
   await phone.answer('Cancel');
   await expect.poll(() => ann.stored('feeds')).toMatchObject([{ kcal: 252, mealNumber: 1 }]);
 });

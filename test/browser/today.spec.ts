@@ -31,7 +31,7 @@ test('from Today, a meal takes one tap, a saved treat two and a bare kcal figure
   await saveFood(ann, CHEW);
   const phone = await phoneOf(ann);
   expect(await tapsIn(phone, () => phone.tap(/^Feed breakfast · 72/))).toBe(1);
-  await phone.sees('Left today: 88 g of Kibble, or meals as planned and 2 pieces of Chew.');
+  await phone.sees('The meals to come leave room for 16 g of Kibble, or 2 pieces of Chew.');
 
   const treat = async () => {
     await phone.tap('Treat');
@@ -146,7 +146,7 @@ test('a meal that nobody logged is not offered as food left, and takes one tap t
   const phone = await phoneOf(ann);
   await phone.tap(/^Feed dinner/);
   await phone.sees('Breakfast not logged');
-  await phone.seesNo('Left today');
+  await phone.seesNo(/Left today|leave room/);
   await phone.tap('It was given');
   await phone.sees('Left today: 16 g of Kibble.');
 

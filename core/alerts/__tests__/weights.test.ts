@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { dogOnADiet, homeWith, refusedWith, thrownBy } from '../../__tests__/home';
 import { storyOf } from '../../card/story';
+import { chartBandKg } from '../../coaching/standing';
 import { addDays } from '../../days';
 import { moreFoodOffer } from '../rapidLoss';
 import { isWeighInOverdue, nextWeighInDay } from '../weighIns';
@@ -203,6 +204,23 @@ describe('regain after the goal', () => {
     expect(alertsOf(home).drift).toMatchObject({ way: 'above', goalKg: 16 });
   });
 
+  test('is told no later for a new body check at the goal', () => {
+    const home = dogOnADiet();
+    weighEvery(200, home, 16);
+    home.score(5);
+    weighEvery(14, home, 16, 16.1, 16.3, 16.5, 16.6, 16.7, 16.7);
+    expect(alertsOf(home).drift).toMatchObject({ way: 'above', goalKg: 16 });
+  });
+
+  test('is told as soon as two monthly weigh-ins agree on a large gain', () => {
+    const home = homeWith({ species: 'cat', range: [3, 5] }, 4.3);
+    home.score(5);
+    weighEvery(28, home, 4.3, 4.3, 4.3, 4.3, 4.3, 4.7);
+    expect(alertsOf(home).drift).toBeNull();
+    home.weighWeekly(4.7);
+    expect(alertsOf(home).drift).toEqual({ way: 'above', trendKg: 4.7, goalKg: 4.3 });
+  });
+
   test('is not cut for again within four weeks, nor while the weight heads back', () => {
     const home = dogOnADiet();
     weighEvery(200, home, 16);
@@ -225,6 +243,16 @@ describe('regain after the goal', () => {
     expect(alertsOf(home)).toEqual(NONE);
     weighEvery(28, home, 20.5, 21.5, 22, 22.5, 22.5, 22.5);
     expect(alertsOf(home).drift.way).toBe('above');
+  });
+
+  test('is not one filling out after a second, ideal score either', () => {
+    const home = homeWith({ range: [10, 25] }, 13.2);
+    home.score(2);
+    weighEvery(100, home, 15.9);
+    home.score(4);
+    weighEvery(14, home, 16.4, 16.9, 17.3, 17.4, 17.4);
+    expect(alertsOf(home)).toEqual(NONE);
+    expect(chartBandKg(home.file, home.today, 'UTC').min).toBeCloseTo(15.9);
   });
 
   test("is not one step of a small cat's scale", () => {

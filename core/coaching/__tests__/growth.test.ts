@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { dogOnADiet, homeWith, refusedWith, thrownBy } from '../../__tests__/home';
 import { addMonths } from '../../days';
 import { planNews, planOn } from '../planHistory';
+import { isYoungAdultsDiet } from '../standing';
 
 const aged = (months) => addMonths('2027-01-08', -months);
 const kitten = (months, kg) =>
@@ -109,4 +110,13 @@ test('a step down for age is news, and so is growing up, but following the weigh
   home.weigh(4);
   home.pass(8);
   expect(news()).toBe('grownUp');
+});
+
+test('a diet in the first three months of adulthood calls for the vet first', () => {
+  const home = kitten(13, 5);
+  home.score(6);
+  const callsForVet = () => isYoungAdultsDiet(home.file.pet, home.plan, home.today);
+  expect(callsForVet()).toBe(true);
+  home.pass(60);
+  expect(callsForVet()).toBe(false);
 });

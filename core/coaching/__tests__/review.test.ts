@@ -212,10 +212,10 @@ test('a corrected breed offers the goal that it gives', () => {
   expect(offered()).toBe(34);
 });
 
-test('a pet that regains is offered the diet again', () => {
+test('a pet that regains is offered the diet again, though not for one weigh-in', () => {
   const home = dogOnADiet();
-  const offered = () => courseBackToGoal(goalBasis(home.file, home.now, 'UTC'));
-  home.weighWeekly(16, 16.9);
+  const offered = () => courseBackToGoal(goalBasis(home.file, home.now, 'UTC'), driftOf(home.file));
+  home.weighWeekly(16, 16.9, 17.5);
   expect(offered()).toBeNull();
   home.weighWeekly(17.5);
   expect(offered()).toMatchObject({ goalWeightKg: 16, dailyKcal: 560 });

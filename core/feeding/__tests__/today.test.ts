@@ -150,7 +150,7 @@ describe('two meals', () => {
     const { home, kibble, feed } = kitchen();
     feed(OWNER, {});
     const isAsked = (userId, foodId) =>
-      !!mealJustGiven(home.file, { userId, foodId, at: home.now, mealNumber: null });
+      !!mealJustGiven(home.file, { userId, foodId, at: home.now, mealNumber: null }, 'UTC');
     expect([isAsked(MEMBER, 'wet'), isAsked(OWNER, kibble.id), isAsked(OWNER, 'wet')]).toEqual([
       true,
       true,
@@ -181,4 +181,15 @@ test('dinner is not due for a pet that had a late breakfast', () => {
   expect(dueMeal(home.file, home.now, 'UTC')).toBeNull();
   wait(2);
   expect(dueMeal(home.file, home.now, 'UTC').name).toBe('dinner');
+});
+
+test("dinner in breakfast's hours is questioned after someone else's breakfast", () => {
+  const { home, feed, wait, kibble } = kitchen();
+  feed(OWNER, { mealNumber: 1 });
+  const asks = (userId) =>
+    !!mealJustGiven(home.file, { userId, foodId: kibble.id, at: home.now, mealNumber: 2 }, 'UTC');
+  wait(2.5);
+  expect([asks(MEMBER), asks(OWNER)]).toEqual([true, false]);
+  wait(3);
+  expect(asks(MEMBER)).toBe(false);
 });

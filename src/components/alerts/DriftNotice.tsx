@@ -8,7 +8,6 @@ import { useTimeZone, useUnits } from '@/hooks/useClient';
 import { useNow } from '@/hooks/useClock';
 import { useWeightAlerts } from '@/hooks/useCoaching';
 import { useMayManage } from '@/hooks/useTier';
-import { describeGoal } from '@/text/describePlan';
 import * as format from '@/text/format';
 import type { PetProps } from '../shell/withPet';
 import { Notice } from '../ui/Notice';
@@ -20,18 +19,19 @@ function WayBack({ file, drift }: PetProps & { drift: Drift }) {
   const { way, trendKg, goalKg } = drift;
   const [submit, mayManage, units] = [useSubmit(), useMayManage(pet.id), useUnits()];
   const basis = goalBasis(file, useNow(), useTimeZone());
-  const diet = basis && courseBackToGoal(basis);
+  const diet = basis && courseBackToGoal(basis, drift);
   const budget = diet ?? driftOffer(file, drift);
   const kcal = format.kcal(budget?.dailyKcal ?? null);
+  const now = format.kcal(plan?.dailyKcal ?? null);
   const intent: Intent = diet
     ? { type: 'setGoal', petId: pet.id, goalWeightKg: goalKg }
     : { type: 'correctDrift', petId: pet.id, planVersion: plan?.version ?? 0 };
   const text = [
     t('alerts.drift', {
       trend: format.roughWeight(trendKg, units),
-      goal: plan && describeGoal(plan, units),
+      goal: format.roughWeight(goalKg, units),
     }),
-    t(`alerts.wayBack.${diet ? 'diet' : budget ? way : 'none'}`, { kcal }),
+    t(`alerts.wayBack.${diet ? 'diet' : budget ? way : 'none'}`, { kcal, now }),
   ];
   const action = {
     label: diet ? t('plan.dietAgain') : t(`plan.driftAction.${way}`),

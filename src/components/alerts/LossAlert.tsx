@@ -34,6 +34,7 @@ function Unplanned({ file, loss }: PetProps & { loss: UnplannedLoss }) {
   const { t } = useTranslation();
   const units = useUnits();
   const drift = driftOf(file);
+  const isOnSteppedBudget = file.plans.at(-1)?.working.method === 'lastBudget';
   return (
     <LossNotice
       file={file}
@@ -44,7 +45,7 @@ function Unplanned({ file, loss }: PetProps & { loss: UnplannedLoss }) {
         from: format.roughWeight(loss.fromKg, units),
         to: format.roughWeight(loss.toKg, units),
       })}
-      advice={t('alerts.noDiet')}
+      advice={t(isOnSteppedBudget ? 'alerts.afterDiet' : 'alerts.noDiet')}
       offer={{
         type: 'correctDrift',
         budget: drift?.way === 'below' ? driftOffer(file, drift) : null,

@@ -103,12 +103,13 @@ export function Celebration() {
           </ScrollView>
           <TapShield>
             <Column gap="sm">
-              <ActionButton
-                look={isTooFast ? 'outline' : 'solid'}
-                icon="share"
-                label={t('milestones.share')}
-                onPress={closeFor(links.card)}
-              />
+              {!isTooFast && (
+                <ActionButton
+                  icon="share"
+                  label={t('milestones.share')}
+                  onPress={closeFor(links.card)}
+                />
+              )}
               {milestone.type === 'goal' && (
                 <ActionButton
                   look="outline"
@@ -116,7 +117,11 @@ export function Celebration() {
                   onPress={closeFor(links.plan)}
                 />
               )}
-              <ActionButton look="quiet" label={t('milestones.later')} onPress={closeFor()} />
+              <ActionButton
+                look={isTooFast ? 'outline' : 'quiet'}
+                label={t(isTooFast ? 'common.close' : 'milestones.later')}
+                onPress={closeFor()}
+              />
             </Column>
           </TapShield>
         </Column>

@@ -23,7 +23,7 @@ export function AgeFields({ form, ageBy, today }: Props) {
         form={form}
         name="ageBy"
         label={t('petForm.age')}
-        hint={ageBy === 'adult' ? t('petForm.adultHint') : null}
+        hint={ageBy === 'date' ? null : t(`petForm.ageHint.${ageBy}`)}
         options={['rough', 'date', 'adult']}
         labelOf={(way) => t(`petForm.ageBy.${way}`)}
       />

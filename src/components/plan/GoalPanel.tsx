@@ -9,7 +9,6 @@ import type { Pet } from '@core/model/pet';
 import { useUnits } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 import type { GoalDraft } from '@/hooks/useGoalDraft';
-import { describeGoal } from '@/text/describePlan';
 import * as format from '@/text/format';
 import { AppText } from '../ui/AppText';
 import { SegmentedSwitch } from '../ui/Choices';
@@ -84,7 +83,7 @@ export function GoalPanel({ pet, terms, goalKg, draft }: Props) {
                 <Icon name="to" tone="inkQuiet" />
               </>
             )}
-            <Stat label={t('plan.goal')} figure={describeGoal(terms, units)} />
+            <Stat label={t('plan.goal')} figure={format.roughWeight(goalKg, units)} />
           </Row>
           {draft && <GoalSlider goalKg={goalKg} draft={draft} />}
           {draft && (

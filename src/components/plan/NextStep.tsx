@@ -9,10 +9,11 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { useIsOwner, useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
 import { useWeightAlerts } from '@/hooks/useCoaching';
-import { useReadOnlyReason } from '@/hooks/useTier';
+import { useReadOnlyReason, useTierAllows } from '@/hooks/useTier';
 import { links } from '@/links';
 import { ReadOnlyMember, ReadOnlyPet } from '../pro/ReadOnly';
 import type { PetProps } from '../shell/withPet';
+import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 export function NextStep({ file }: PetProps) {
@@ -25,6 +26,7 @@ export function NextStep({ file }: PetProps) {
   const timeZone = useTimeZone();
   const plan = planOn(file, useToday(), timeZone);
   const isOffGoal = Object.values(useWeightAlerts(file)).some(Boolean);
+  const hasCheckLeft = useTierAllows('assessments');
   const forOwner = (label: string, onPress: () => unknown) => isOwner && { label, onPress };
 
   if (pet.archived) {
@@ -49,7 +51,11 @@ export function NextStep({ file }: PetProps) {
     basis &&
     isNear(plan.goalWeightKg, basis.weight.kg)
   )
-    return <Notice icon="goal" title={t('plan.reachedTitle')} text={t('plan.reached', pet)} />;
+    return (
+      <Notice icon="goal" title={t('plan.reachedTitle')} text={t('plan.reached', pet)}>
+        {hasCheckLeft && <AppText>{t('plan.checkAgain')}</AppText>}
+      </Notice>
+    );
   if (plan.goalWeightKg !== null || plan.direction === 'grow') return null;
   const check = () => router.push(links.assess(pet.id));
   return (

@@ -1,9 +1,11 @@
 // The plan's versions, newest first, each with its date and its reason.
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { versionsBy } from '@core/coaching/planHistory';
 import { dayOf } from '@core/days';
 import type { Plan } from '@core/model/plan';
 import { useTimeZone, useUnits } from '@/hooks/useClient';
+import { useToday } from '@/hooks/useClock';
 import { links } from '@/links';
 import * as describe from '@/text/describe';
 import { describeBudget, describeVersion } from '@/text/describePlan';
@@ -31,7 +33,7 @@ export function VersionCard({ file, plan }: PetProps & { plan: Plan }) {
 
 export function PlanVersions({ file }: PetProps) {
   const { t } = useTranslation();
-  const { pet, plans } = file;
+  const plans = versionsBy(file, useToday(), useTimeZone());
   return (
     <Section label={t('versions.title')}>
       {plans
@@ -44,7 +46,7 @@ export function PlanVersions({ file }: PetProps) {
         <ActionButton
           look="outline"
           label={t('versions.all', { count: plans.length })}
-          onPress={() => router.push(links.versions(pet.id))}
+          onPress={() => router.push(links.versions(file.pet.id))}
         />
       )}
     </Section>

@@ -2,12 +2,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isVetsFigure } from '@core/coaching/budget';
-import { goalToReplan, isLargeChange } from '@core/coaching/standing';
 import { feedingGuide } from '@core/feeding/guide';
 import type { Plan } from '@core/model/plan';
 import { useGoalDraft, type GoalDraft } from '@/hooks/useGoalDraft';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useMayManage } from '@/hooks/useTier';
+import { useMayLog, useMayManage } from '@/hooks/useTier';
 import { goToTab, links } from '@/links';
 import { DriftNotice } from '../alerts/DriftNotice';
 import { PetAlerts } from '../alerts/PetAlerts';
@@ -30,7 +29,9 @@ import { GoalPanel } from './GoalPanel';
 import { NextStep } from './NextStep';
 import { PlanNews } from './PlanNews';
 import { PlanVersions } from './PlanVersions';
+import { Replan } from './Replan';
 import { ReviewAdvice } from './ReviewAdvice';
+import { VetFirst } from './VetFirst';
 import { Working } from './Working';
 
 function SaveGoal({ draft }: { draft: GoalDraft }) {
@@ -51,12 +52,11 @@ function SaveGoal({ draft }: { draft: GoalDraft }) {
 export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
   const { t } = useTranslation();
   const { pet, foods } = file;
-  const mayManage = useMayManage(pet.id);
+  const [mayLog, mayManage] = [useMayLog(pet), useMayManage(pet.id)];
   const draft = useGoalDraft(file, plan);
   useLeaveGuard(!!draft?.terms);
   const terms = draft?.terms ?? plan;
   const guide = feedingGuide(terms.dailyKcal, foods, pet.mealsPerDay);
-  const replanKg = draft && goalToReplan(terms, pet, draft.scored);
   const onward =
     !guide && mayManage
       ? { label: t('food.add'), onPress: () => router.push(links.food(pet.id)) }
@@ -72,28 +72,18 @@ export function PlanView({ file, plan }: PetProps & { plan: Plan }) {
       <PetAlerts file={file} />
       <HoldNotice file={file} />
       {isVetsFigure(plan) && <Notice icon="vet" text={t('hold.byVet')} />}
-      {isLargeChange(plan) && !isVetsFigure(plan) && (
-        <Notice icon="vet" title={t('plan.vetFirstTitle')} text={t('plan.vetFirst', pet)} />
-      )}
+      <VetFirst pet={pet} plan={plan} />
       {!draft?.terms && <PlanNews file={file} />}
       <ReviewAdvice file={file} />
       {!draft?.terms && <DriftNotice file={file} />}
       <NextStep file={file} />
       <WeighInDue file={file} />
-      {draft && replanKg !== null && (
-        <Notice
-          text={t('plan.detailsChanged', pet)}
-          action={{
-            label: t('plan.recalculate'),
-            onPress: () => draft.change({ goalKg: replanKg }),
-          }}
-        />
-      )}
+      {draft && <Replan {...{ file, terms, draft }} />}
       <MealSplit pet={pet} guide={guide} />
       {terms.goalWeightKg !== null && (
         <GoalPanel pet={pet} terms={terms} goalKg={terms.goalWeightKg} draft={draft} />
       )}
-      {terms.direction === 'grow' && (
+      {terms.direction === 'grow' && mayLog && (
         <Notice title={t('plan.growingTitle')} text={t('plan.growing', pet)} />
       )}
       <Working pet={pet} terms={terms} />

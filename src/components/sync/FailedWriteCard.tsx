@@ -4,7 +4,7 @@ import { allowanceBehind } from '@core/rules/access';
 import { petIdOf } from '@core/rules/scope';
 import type { FailedWrite } from '@/data/types';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useClient, useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
+import { useClient, useIsOwner, useLedger, useTimeZone, useUnits } from '@/hooks/useClient';
 import { useReadOnlyReason } from '@/hooks/useTier';
 import * as describe from '@/text/describe';
 import { offerPro } from '../pro/offerPro';
@@ -20,7 +20,9 @@ export function FailedWriteCard({ write, problem }: FailedWrite) {
   const petName = useLedger(({ files }) => files[petIdOf(write) ?? '']?.pet.name);
   const isStillReadOnly = useReadOnlyReason(petIdOf(write) ?? '');
   const isOver = problem.code.endsWith('_read_only') && !isStillReadOnly;
-  const allowance = !isOver && allowanceBehind(problem.code);
+  const isBlocked = problem.code.endsWith('_read_only') && !isOver;
+  const allowance = useIsOwner() && !isOver && allowanceBehind(problem.code);
+  const isFeed = write.type === 'saveEntry' && write.entry.kind !== 'weight';
   const at = write.type === 'saveEntry' ? write.entry.at : write.editedAt;
   const when = describe.datedMoment(at, timeZone);
   const retry = () => attempt(() => client.retry(write.writeId));
@@ -34,6 +36,7 @@ export function FailedWriteCard({ write, problem }: FailedWrite) {
         <AppText kind="rowTitle">{describe.write(write, units)}</AppText>
         <AppText kind="caption">{describe.joined(petName, when)}</AppText>
         <AppText>{isOver ? t('readOnly.isOver') : describe.problem(problem)}</AppText>
+        {isFeed && isBlocked && <AppText kind="proseStrong">{t('sync.tellOthers')}</AppText>}
       </Column>
       {allowance && (
         <ActionButton
@@ -42,13 +45,15 @@ export function FailedWriteCard({ write, problem }: FailedWrite) {
         />
       )}
       <Row>
-        <Column fills>
-          <ActionButton
-            look={isOver ? undefined : 'outline'}
-            label={t('common.retry')}
-            onPress={retry}
-          />
-        </Column>
+        {!isBlocked && (
+          <Column fills>
+            <ActionButton
+              look={isOver ? undefined : 'outline'}
+              label={t('common.retry')}
+              onPress={retry}
+            />
+          </Column>
+        )}
         <Column fills>
           <ActionButton
             look="destructive"

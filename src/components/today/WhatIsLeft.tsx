@@ -23,14 +23,16 @@ export function WhatIsLeft({ file, totals, meal, isCompact }: Props) {
   const left = whatIsLeft(file, totals, meal?.number ?? null);
   const worded = ({ food, portion }: Amount) =>
     t('left.amountOf', { amount: format.portion(portion), name: food.name });
-  const [mains, treat] = [left.mains.map(worded).join(' + '), left.treat && worded(left.treat)];
-  if (!mains && !treat) return null;
-  const withTreat = !mains ? 'treat' : meal ? 'orMealsAndTreat' : 'orTreat';
-  const withoutTreat = overKcal > 0 ? 'mealOver' : meal && overKcal < 0 ? 'mealsAndAll' : 'mains';
-  const form = treat ? withTreat : withoutTreat;
+  // Above the button, a figure that counted the meal in would be read as its amount.
+  const isBesideMeal = meal !== null && overKcal <= 0;
+  const mains = (isBesideMeal ? [left.spare ?? []].flat() : left.mains).map(worded).join(' + ');
+  const treat = left.treat && worded(left.treat);
+  const what = mains && treat ? t('left.either', { mains, treat }) : mains || treat;
+  if (!what) return null;
+  const form = isBesideMeal ? 'besideMeals' : meal && !treat ? 'mealOver' : 'today';
   return (
     <AppText kind={isCompact ? 'caption' : 'prose'} tone="inkSoft">
-      {t(`left.${form}`, { mains, treat, over: format.kcal(overKcal) })}
+      {t(`left.${form}`, { what, over: format.kcal(overKcal) })}
     </AppText>
   );
 }

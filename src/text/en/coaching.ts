@@ -110,7 +110,7 @@ export const coaching = {
     pace: 'Pace',
     weeklyRate: 'Each week',
     ofBodyWeight: 'of body weight',
-    goalDate: 'Goal around',
+    goalDate: 'Planned for',
     pastGoalDate: 'Was planned for',
     tooFast: 'Capped at {{rate}} a week. Losing any faster can damage a cat’s liver.',
     tooSlow: 'Kept at {{rate}} a week. Any slower, and a dog’s progress is too small to follow.',
@@ -120,6 +120,7 @@ export const coaching = {
     saved: 'The new plan starts today.',
     toToday: 'Go to Today',
     detailsChanged: '{{name}}’s details have changed since this plan was made.',
+    outgrown: '{{name}} has filled out, and now needs more food to keep gaining.',
     recalculate: 'Work it out again',
     estimate:
       'For now the budget keeps {{name}} at the current weight. A body check shows whether that weight is right, and sets a goal.',
@@ -127,13 +128,14 @@ export const coaching = {
     growing:
       'There is no goal weight yet. Weigh {{name}} every week or two and the amount will follow, then turn into an adult’s by itself.',
     reachedTitle: 'Goal reached',
-    reached:
-      'Well done, {{name}}. The plan now holds this weight. Keep weighing, and do a new body check.',
+    reached: 'Well done, {{name}}. The plan now holds this weight. Keep weighing.',
+    checkAgain: 'A new body check will show whether this weight is right.',
     dietAgain: 'Start that diet',
     driftAction: { above: 'Feed 10% less', below: 'Feed 10% more' },
     vet: 'Check with your vet before changing {{name}}’s food. If {{name}} is pregnant, nursing, diabetic or unwell, say so under Health.',
     vetFirstTitle: 'See your vet first',
     vetFirst: 'This goal changes {{name}}’s weight by more than 20%.',
+    vetFirstYoung: '{{name}} has only just grown up, and this is far less than a youngster eats.',
     largeChange: 'That is a change of more than 20%. See your vet first.',
     catsMustEat:
       'A cat must never go without food. If {{name}} eats nothing for a day, call your vet.',

@@ -116,6 +116,7 @@ export const health = {
     unplanned: 'It is down {{share}} since {{date}}, from about {{from}} to {{to}}.',
     noDiet:
       'No diet explains that. It can be the first sign of illness, even in a pet who seems well.',
+    afterDiet: 'The portions may still be too small. But it can also be the first sign of illness.',
     notGrowingTitle: '{{name}} is not growing',
     unlessBirth: 'If she has given birth, that explains it.',
     givenBirth: 'She has given birth',
@@ -130,7 +131,7 @@ export const health = {
     },
     drift: 'Lately it has been about {{trend}}, and the goal is {{goal}}.',
     wayBack: {
-      diet: 'A diet of {{kcal}} a day would lead back to it.',
+      diet: 'A diet of {{kcal}} a day, down from {{now}}, would lead back to it.',
       above: 'Feeding {{kcal}} a day should bring it back.',
       below: 'Feeding {{kcal}} a day should bring it back. If it keeps falling, see your vet.',
       none: 'Check that every meal and treat is measured, and ask your vet what to feed.',
@@ -140,13 +141,14 @@ export const health = {
     weighAgainTitle: 'Weigh {{name}} again',
     weighAgain: 'That was a big fall. If it is right, call your vet.',
     outgrown:
-      '{{name}} is growing and has not been weighed lately, so the plan may give too little.',
+      '{{name}} is growing and has not been weighed lately, so the plan may be out of date.',
     weighGrowing: 'A new weight keeps the portions right',
   },
   outlook: {
     title: {
       onPace: 'On pace.',
       slow: 'Slower than planned.',
+      stalled: 'At a standstill.',
       fast: 'Too fast.',
       tooEarly: 'Too early to tell.',
       unconfirmed: 'Weigh again to be sure.',
@@ -159,10 +161,13 @@ export const health = {
     unconfirmed:
       'The last weight is far from those before it. If it is right and you do not know why, ask your vet.',
     outOfDate: 'Weigh {{name}} to see how it is going.',
+    stalled: '{{name}}’s weight has not moved since {{date}}.',
     steady: '{{name}}’s weight has hardly moved.',
     growing: '{{name}} has lately put on about {{weight}} a week.',
     notGrowing: 'At this age {{name}} should be gaining every week. Ask your vet.',
     advice: {
+      outgrown:
+        'The budget was set for a lighter pet. The owner can work it out again on the plan.',
       slow: {
         lose: 'Check that every meal and treat is logged. If they are, ask your vet.',
         gain: 'Check that meals are being finished, and ask your vet if they are.',
@@ -174,7 +179,7 @@ export const health = {
     },
     arrives: 'The goal looks likely around {{month}}.',
     arrivesLate: 'That tends to slow, so expect the goal later than planned, around {{month}}.',
-    farOff: 'The goal is probably over a year away.',
+    farOff: 'That tends to slow, so the goal is probably over a year away.',
     healthy: '{{pace}}, within the healthy {{from}} to {{to}}.',
     weighNext: 'Weigh next on {{date}}.',
     weighToday: 'The next weigh-in is due.',

@@ -66,7 +66,10 @@ export const pets = {
     neuteredHint: 'Once grown, neutered pets need a little less food.',
     age: 'Age',
     ageBy: { rough: 'Rough age', date: 'Birth date', adult: 'Adult' },
-    adultHint: 'For a fully grown pet whose age you do not know.',
+    ageHint: {
+      rough: 'For a youngster, 9 weeks is about 2 months.',
+      adult: 'For a fully grown pet whose age you do not know.',
+    },
     years: 'Years',
     months: 'Months',
     born: 'Born on',

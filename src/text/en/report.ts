@@ -38,8 +38,8 @@ export const report = {
     changeOver_one: '{{percent}} in 1 day',
     changeOver_other: '{{percent}} in {{days}} days',
     weeklyRate: 'Weekly rate',
-    onAverage: 'On average',
-    recentRate: '{{rate}} a week since {{date}}',
+    onAverage: 'Over the whole period',
+    recentRate: 'Since {{date}}: {{rate}} a week',
     noRate: 'Needs 2 weights a week apart',
     scoredBy: { owner: 'Owner’s check', vet: 'Given by a vet' },
     aim: {

@@ -18,7 +18,7 @@ export const sheet = {
     check: 'Check',
     over: 'These meals are {{kcal}} a day more than the plan allows.',
     short: 'These meals are {{kcal}} a day less than the plan calls for.',
-    outgrown: 'Not weighed lately, so these amounts may be too small.',
+    outgrown: 'Not weighed lately, so the amounts may be out of date.',
     treats_zero: 'Up to {{kcal}} a day.',
     treats_one: 'Each day, up to',
     treats_other: 'One kind a day: up to',

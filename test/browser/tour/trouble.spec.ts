@@ -120,6 +120,7 @@ test('cats', async ({ ann, sam, server, time, phoneOf, look }) => {
 
   await server.endPro(ann.user.householdId);
   await ann.send({ type: 'setActivePet', petId: ann.petId });
-  await phone.page.goto(`/pet/${petId}`);
-  await look(phone, 'A read-only kitten', 'the plan may give too little');
+  await look(phone, 'Beside the active pet', 'the amounts may be out of date');
+  await phone.tap(/^Pip/);
+  await look(phone, 'A read-only kitten', 'the plan may be out of date');
 });

@@ -37,4 +37,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// By default, one core of two would stay idle.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 module.exports = config;

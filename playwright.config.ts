@@ -4,7 +4,8 @@ import { launchOptions } from './dev/chromium';
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
-  workers: 2,
+  // One more than a small machine's cores, as each test spends a while waiting.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,

@@ -2,7 +2,8 @@
 import { DAY_MS } from '@core/days';
 import { later, MINUTE_MS } from '../../clock';
 
-let current = '2027-03-10T15:00:00.000Z';
+const START = '2027-03-10T15:00:00.000Z';
+let current = START;
 
 export const now = () => current;
 export const clock = () => new Date(current);
@@ -12,4 +13,8 @@ export const fromNow = ({ days = 0, minutes = 0 }) =>
 
 export function advance(by) {
   current = fromNow(by);
+}
+
+export function rewind() {
+  current = START;
 }

@@ -7,7 +7,7 @@ import { applyChanges } from '@core/model/applyChanges';
 import { startRealServer } from '../../../test/support/realServer';
 import { WaitingRoom } from '../../sync/waitingRoom';
 import { petBody } from './bodies';
-import { clock } from './clock';
+import { clock, rewind } from './clock';
 
 export const newAddress = () => `${randomUUID()}@example.com`;
 
@@ -92,6 +92,8 @@ export function client(url, token?) {
 export async function serverForFile(options = {}) {
   const server = await startRealServer({ clock, ...options });
   afterAll(server.close, 30_000);
+  // The next file in this process shares the clock.
+  afterAll(rewind);
 
   async function person(email = newAddress(), preferences = {}) {
     const { token, user } = await server.signIn(email, preferences);

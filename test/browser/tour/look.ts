@@ -1,13 +1,17 @@
 // Stops at a screen to check it, and under `npm run sheets` to take its pictures too.
-import { AxeBuilder } from '@axe-core/playwright';
+import axeCore from 'axe-core';
 import { APPEARANCE_KEY } from '@/data/stored';
 import { test as base, expect } from '../fixtures';
 import { drawSheets, takePictures } from './sheets';
 import { NARROW, show, USUAL } from './views';
 
 async function axeFindings(page, onlyRules?) {
-  const axe = new AxeBuilder({ page }).setLegacyMode();
-  const { violations } = await (onlyRules ? axe.withRules(onlyRules) : axe).analyze();
+  // Loaded once a page, as parsing it takes longer than a check.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axeCore.source);
+  const violations = await page.evaluate(
+    async (runOnly) => (await window.axe.run({ runOnly, resultTypes: ['violations'] })).violations,
+    onlyRules,
+  );
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
@@ -54,7 +58,7 @@ export const test = base.extend({
       await page.mouse.move(0, 0);
       expect.soft(await axeFindings(page), name).toEqual([]);
       await show(page, { ...NARROW, colorScheme: 'light' });
-      expect.soft(await axeFindings(page, 'color-contrast'), `${name}, light`).toEqual([]);
+      expect.soft(await axeFindings(page, ['color-contrast']), `${name}, light`).toEqual([]);
       expect.soft(await spoiltWords(page), `${name}, narrow`).toEqual([]);
       await show(page, { ...USUAL, textPercent: 200 });
       expect.soft(await spoiltWords(page), `${name}, with large text`).toEqual([]);

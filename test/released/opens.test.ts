@@ -1,4 +1,4 @@
-// What release 0.1 stored, for a dog on a diet with a meal and a treat. It must always open whole.
+// What releases stored, for a dog on a diet with a meal and a treat. It must always open whole.
 import { readFileSync } from 'node:fs';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { expect, it, onTestFinished } from 'vitest';
@@ -9,6 +9,7 @@ import { createMemoryBackend } from '../memoryBackend';
 import { createDevice } from '../support/device';
 import { startRealServer } from '../support/realServer';
 import cache from './cache-0.1.json';
+import withQueue from './device-0.4.json';
 
 const USER_ID = 'bcba09d2-84ba-41f1-9fb5-c8ea93fd1e33';
 
@@ -25,14 +26,19 @@ const BISCUIT = {
   ],
 };
 
-it("opens a device's cache with no network", async () => {
+const credentials = JSON.stringify({ token: 'kept', userId: USER_ID });
+
+it.each([
+  ['0.1', { ...cache, [CREDENTIALS_KEY]: credentials }, 0],
+  ['0.4', withQueue, 1],
+])('opens what %s left on a device, with no network', async (_, stored, queued) => {
   const device = createDevice(createMemoryBackend());
   onTestFinished(device.client.stop);
-  for (const [key, value] of Object.entries(cache)) device.disk.change(key, value);
-  device.disk.change(CREDENTIALS_KEY, JSON.stringify({ token: 'kept', userId: USER_ID }));
+  for (const [key, value] of Object.entries(stored)) device.disk.change(key, value);
   device.goOffline();
   await device.client.start();
   expect(Object.values(device.state.ledger.files)).toMatchObject([BISCUIT]);
+  expect(device.state.pending).toHaveLength(queued);
 });
 
 it('migrates the database', async () => {

@@ -64,7 +64,11 @@ export function Page({ kind = 'pushed', title, back, headerEnd, footer, isList, 
             ) : null}
             <Column fills>
               {title ? (
-                <AppText kind={back ? 'heading' : 'title'} role="heading" numberOfLines={2}>
+                <AppText
+                  kind={back ? 'heading' : 'title'}
+                  role="heading"
+                  numberOfLines={back ? 2 : 3}
+                >
                   {title}
                 </AppText>
               ) : null}

@@ -1,11 +1,10 @@
 // The day's energy split into meals, treats and supplements.
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { DayTotals } from '@core/feeding/dayTotals';
 import { feedKind } from '@core/model/entry';
 import * as describe from '@/text/describe';
 import * as format from '@/text/format';
-import { dataTones, space } from '@/theme/tokens';
+import { dataTones } from '@/theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Bar, Dot } from '../ui/Figures';
 import { Row } from '../ui/Layout';
@@ -39,7 +38,7 @@ export function BudgetKey({ totals }: { totals: DayTotals }) {
     (kind) => kind !== 'supplement' || totals.kcalByKind.supplement > 0,
   );
   return (
-    <Row wraps style={styles.key}>
+    <Row wraps gap="lg">
       {kinds.map((kind) => (
         <Row key={kind} gap="xs">
           <Dot tone={dataTones[kind]} />
@@ -49,5 +48,3 @@ export function BudgetKey({ totals }: { totals: DayTotals }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ key: { columnGap: space.lg } });

@@ -4,8 +4,11 @@ import { Platform } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { announce } from '@/hooks/useAnnounced';
+import { useReducedMotion } from '@/services/reducedMotion';
+import { followingTextSize } from '@/theme/textSize';
 import { size, space, textStyles } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
+import { AppText } from './AppText';
 
 interface Message {
   text: string;
@@ -35,6 +38,7 @@ export function ToastOutlet() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { message } = useToast();
+  const isStill = useReducedMotion();
   if (!message) return null;
   const { text, undo } = message;
   return (
@@ -42,6 +46,7 @@ export function ToastOutlet() {
       visible
       duration={Infinity}
       elevation={0}
+      theme={{ animation: { scale: isStill ? 0 : 1 } }}
       onDismiss={hideToast}
       action={
         undo && {
@@ -54,7 +59,7 @@ export function ToastOutlet() {
       style={styles.toast}
       wrapperStyle={styles.wrapper}
     >
-      {text}
+      <AppText tone="ink">{text}</AppText>
     </Snackbar>
   );
 }
@@ -62,6 +67,6 @@ export function ToastOutlet() {
 const useStyles = themedStyles((palette) => ({
   wrapper: { paddingBottom: 0, paddingHorizontal: space.lg },
   toast: { borderWidth: 1, borderColor: palette.outline },
-  action: textStyles.button,
+  action: { ...textStyles.button, ...followingTextSize(textStyles.button) },
   target: { minHeight: size.touch },
 }));

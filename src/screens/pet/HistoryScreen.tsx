@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { EmptyBowl } from '@/components/drawings/EmptyBowl';
@@ -7,6 +8,7 @@ import { HistoryDay } from '@/components/today/HistoryDay';
 import { ActionButton } from '@/components/ui/Buttons';
 import { Empty } from '@/components/ui/Placeholder';
 import { useFedDays } from '@/hooks/useFedDays';
+import { useMayLog } from '@/hooks/useTier';
 import { links } from '@/links';
 import * as format from '@/text/format';
 
@@ -14,8 +16,15 @@ export const HistoryScreen = withPet(function History({ file }) {
   const { t } = useTranslation();
   const { content, sections } = usePageStyles();
   const { days, since, loadEarlier, isLoading } = useFedDays(file);
+  const log = useMayLog(file.pet) && days.length === 0 && (
+    <ActionButton
+      icon="add"
+      label={t('log.open')}
+      onPress={() => router.push(links.log({ petId: file.pet.id }))}
+    />
+  );
   return (
-    <Page isList title={t('history.title')} back={links.pet(file.pet.id)}>
+    <Page isList title={t('history.title')} back={links.pet(file.pet.id)} footer={log}>
       <FlatList
         data={days}
         keyExtractor={(day) => day}

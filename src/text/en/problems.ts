@@ -146,7 +146,8 @@ export const problems = {
     unreadableTitle: 'A change made on this device',
     unreadableText:
       'It may not have reached your household. Check your latest meals and weights, and log any that is missing. Then you can discard this.',
-    tellOthers: 'Nobody else can see this, so tell them that it was given.',
+    tellOthers:
+      'Nobody else can see this, so tell them that it was given. It waits here until there is room to save it.',
     unsentTitle: 'Not saved',
     unsentIntro:
       'These were turned down. They are kept on this device, and do not count in any total.',

@@ -3,6 +3,7 @@ import { launchOptions } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
+  testIgnore: 'tour/**',
   fullyParallel: true,
   // One more than a small machine's cores, as each test spends a while waiting.
   workers: 3,

@@ -62,7 +62,7 @@ export function driftOf(file: PetFile): Drift | null {
   );
   if (kgs.length < LEAST_READINGS || isStepWorking(plan, goalKg, readings)) return null;
 
-  // An ideal score makes one reading the goal, which is then as unsure as any other, unless a diet led to it.
+  // With no diet behind it, an ideal score makes one reading the goal, as unsure as any other.
   const check = file.assessments.at(-1);
   const wasReached = file.plans.some(
     ({ status, goalWeightKg }) => status === 'reached' && isNear(goalWeightKg ?? 0, goalKg),

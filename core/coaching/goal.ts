@@ -89,11 +89,10 @@ export function ownBandKg({ weightKg, score }: Pick<Scored, 'weightKg' | 'score'
 
 /** The breed's range where it fits the pet. It does not if it would call a heavy pet ideal. */
 export function idealBandKg(scored: Scored): Bounds {
-  const { weightKg, score, rangeKg } = scored;
+  const { score, rangeKg } = scored;
   const goalKg = breedGoalKg(scored);
   if (!rangeKg || goalKg === null) return ownBandKg(scored);
   const callsHeavyIdeal =
-    bandOf(score) === 'over' &&
-    (weightKg <= rangeKg.max || share(rangeKg.max / goalKg - 1) > MOST_BAND_ABOVE_GOAL);
+    bandOf(score) === 'over' && share(rangeKg.max / goalKg - 1) > MOST_BAND_ABOVE_GOAL;
   return callsHeavyIdeal ? ownBandKg(scored) : rangeKg;
 }

@@ -32,7 +32,7 @@ const GROWTH_WEEKS = 3;
 /** Beyond this share of its adult weight, a youngster may well stand still for some weeks. */
 const FAST_GROWTH_SHARE = 0.7;
 
-/** The first of four weeks or more of readings that are all the same. The fit is slow to forget the pace before. */
+/** When four weeks or more of equal readings began. The fit would still show the pace before. */
 function stalledSince({ readings }: Series) {
   const newest = readings.at(-1);
   const same = readings.slice(readings.findLastIndex(({ kg }) => kg !== newest?.kg) + 1);

@@ -54,6 +54,7 @@ export function grownUpVersion(file: PetFile, day: Day, timeZone: string): Plan 
   return nextVersion(file, estimateTerms(file.pet, weight), occasion);
 }
 
+/** Those stored, and the adult one if it has taken over by `day`. */
 export function versionsBy(file: PetFile, day: Day, timeZone: string) {
   const grownUp = grownUpVersion(file, day, timeZone);
   return grownUp ? [...file.plans, grownUp] : file.plans;

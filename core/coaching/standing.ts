@@ -32,7 +32,7 @@ export function adultScore(
   return { weightKg: latest.weightKg, score: latest.score, rangeKg: adultRangeKg(pet) };
 }
 
-/** Null with no score. A range that holds a weight at which the pet was thin or heavy is not its own. */
+/** Null with no score. A range does not fit if the pet has been thin or heavy within it. */
 export function scoredBandKg(file: PetFile, timeZone: string): Bounds | null {
   const scored = adultScore(file, timeZone);
   if (!scored) return null;

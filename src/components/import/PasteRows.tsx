@@ -61,8 +61,6 @@ const useStyles = themedStyles((palette) => ({
     height: size.chart,
     padding: space.md,
     borderRadius: corner.medium,
-    // A browser's focus ring then lies on the border, and not beside it.
-    outlineOffset: -1,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.card,

@@ -19,8 +19,8 @@ export function FailedWriteCard({ write, problem }: FailedWrite) {
   const [units, timeZone] = [useUnits(), useTimeZone()];
   const petName = useLedger(({ files }) => files[petIdOf(write) ?? '']?.pet.name);
   const isStillReadOnly = useReadOnlyReason(petIdOf(write) ?? '');
-  const isOver = problem.code.endsWith('_read_only') && !isStillReadOnly;
-  const isBlocked = problem.code.endsWith('_read_only') && !isOver;
+  const wasReadOnly = problem.code.endsWith('_read_only');
+  const [isBlocked, isOver] = [wasReadOnly && !!isStillReadOnly, wasReadOnly && !isStillReadOnly];
   const allowance = useIsOwner() && !isOver && allowanceBehind(problem.code);
   const isFeed = write.type === 'saveEntry' && write.entry.kind !== 'weight';
   const at = write.type === 'saveEntry' ? write.entry.at : write.editedAt;

@@ -36,7 +36,7 @@ export function PetDays(shown: ShownDay) {
         {drawn.map((file) => (
           <PetDay key={file.pet.id} file={file} day={day} isCompact={files.length > 1} />
         ))}
-        {day === today && <FedTwiceYesterday files={drawn} {...shown} />}
+        {day === today && <FedTwiceYesterday files={deferred} {...shown} />}
       </Column>
       <DayRail files={drawn} day={day} />
     </>

@@ -48,6 +48,23 @@ function tellingKgs(readings: Reading[], goalKg: number) {
   return newest.every((kg) => kg > goalKg && differsBy(kg, goalKg) > NEEDS_A_DIET) ? newest : kgs;
 }
 
+/** With no diet behind it, an ideal score makes one reading the goal, as unsure as any other. */
+function isOneReading(goalKg: number, { plans, assessments }: PetFile) {
+  const wasReached = plans.some(
+    ({ status, goalWeightKg }) => status === 'reached' && isNear(goalWeightKg ?? 0, goalKg),
+  );
+  return !wasReached && directionTo(goalKg, assessments.at(-1)?.weightKg ?? 0) === 'maintain';
+}
+
+/** A thin pet's goal is the least that is healthy, and filling out beyond it is no fault. */
+function isFillingOut(trendKg: number, { assessments }: PetFile) {
+  const check = assessments.at(-1);
+  const lastOffIdeal = assessments
+    .map(({ score }) => bandOf(score))
+    .findLast((band) => band !== 'ideal');
+  return check !== undefined && lastOffIdeal === 'under' && trendKg <= ownBandKg(check).max;
+}
+
 export function driftOf(file: PetFile): Drift | null {
   const [plan, weighIn] = [file.plans.at(-1), newestLogged(file)];
   if (!weighIn || !plan?.goalWeightKg || plan.direction !== 'maintain') return null;
@@ -62,20 +79,10 @@ export function driftOf(file: PetFile): Drift | null {
   );
   if (kgs.length < LEAST_READINGS || isStepWorking(plan, goalKg, readings)) return null;
 
-  // With no diet behind it, an ideal score makes one reading the goal, as unsure as any other.
-  const check = file.assessments.at(-1);
-  const wasReached = file.plans.some(
-    ({ status, goalWeightKg }) => status === 'reached' && isNear(goalWeightKg ?? 0, goalKg),
-  );
-  const isOneReading = !wasReached && directionTo(goalKg, check?.weightKg ?? 0) === 'maintain';
-  const error = Math.sqrt(noiseVariance * (1 / kgs.length + Number(isOneReading)));
+  const error = Math.sqrt(noiseVariance * (1 / kgs.length + Number(isOneReading(goalKg, file))));
   const trendKg = mean(kgs);
   if (100 * differsBy(trendKg, goalKg) < Math.max(DRIFT_PCT, SURE * error)) return null;
-  // A thin pet's goal is the least that is healthy, and filling out beyond it is no fault.
-  const wasThin =
-    file.assessments.map(({ score }) => bandOf(score)).findLast((band) => band !== 'ideal') ===
-    'under';
-  if (check && wasThin && trendKg > goalKg && trendKg <= ownBandKg(check).max) return null;
+  if (trendKg > goalKg && isFillingOut(trendKg, file)) return null;
   return { way: trendKg > goalKg ? 'above' : 'below', trendKg, goalKg };
 }
 

@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isOutgrown } from '@core/alerts/weighIns';
-import { isPaused, planOn } from '@core/coaching/planHistory';
+import { planOn } from '@core/coaching/planHistory';
 import type { PetFile } from '@core/model/ledger';
 import { useTimeZone } from '@/hooks/useClient';
 import { useNow, useToday } from '@/hooks/useClock';
@@ -18,7 +18,7 @@ function PetLink({ file }: PetProps) {
   const { pet } = file;
   const [now, today, timeZone] = [useNow(), useToday(), useTimeZone()];
   // A read-only pet still has to be fed.
-  const plan = pet.archived || isPaused(file) ? null : planOn(file, today, timeZone);
+  const plan = pet.archived ? null : planOn(file, today, timeZone);
   return (
     <ListRow
       title={pet.name}

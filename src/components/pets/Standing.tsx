@@ -20,9 +20,9 @@ export function Standing({ file }: PetProps) {
   const mayLog = useMayLog(pet);
   // Good news must not stand beside an alert.
   const isGood = ['steady', 'onPace', 'growing'].includes(found?.state ?? '');
-  const asksForWeight = ['outOfDate', 'unconfirmed'].includes(found?.state ?? '');
-  const isUnfit = isGood ? Object.values(alerts).some(Boolean) : asksForWeight && !mayLog;
-  const outlook = isUnfit ? null : found;
+  const isContradicted = isGood && Object.values(alerts).some(Boolean);
+  const asksInVain = !mayLog && ['outOfDate', 'unconfirmed'].includes(found?.state ?? '');
+  const outlook = isContradicted || asksInVain ? null : found;
   const plan = planOn(file, today, timeZone);
   const nextDay = nextWeighInDay(file, plan, timeZone);
   if (pet.archived || !nextDay) return null;

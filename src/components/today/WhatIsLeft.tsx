@@ -25,7 +25,9 @@ export function WhatIsLeft({ file, totals, meal, isCompact }: Props) {
     t('left.amountOf', { amount: format.portion(portion), name: food.name });
   // Above the button, a figure that counted the meal in would be read as its amount.
   const isBesideMeal = meal !== null && overKcal <= 0;
-  const mains = (isBesideMeal ? [left.spare ?? []].flat() : left.mains).map(worded).join(' + ');
+  const mains = isBesideMeal
+    ? left.spare && worded(left.spare)
+    : left.mains.map(worded).join(' + ');
   const treat = left.treat && worded(left.treat);
   const what = mains && treat ? t('left.either', { mains, treat }) : mains || treat;
   if (!what) return null;
